@@ -1,0 +1,19 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@notifee',
+  '@bam.tech',
+  'lucide-react-native',
+  'react-error-boundary',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/desktop'],
+  testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  testTimeout: 60_000,
+};
