@@ -1,0 +1,6 @@
+/** Holds the session token. */
+export interface SecureStorage {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  removeToken(): Promise<void>;
+}
