@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { usePane } from '@/contexts/PaneContext';
+import { useServices } from '@/contexts/ServicesContext';
+import type { Shortcut } from '@/services/KeyboardShortcuts';
+
+/** Calls `listener` for `shortcut` while `isEnabled` is true and no screen covers the caller. */
+export function useShortcut(shortcut: Shortcut, listener: () => void, isEnabled = true): void {
+  const { keyboardShortcuts } = useServices();
+  const { isActive } = usePane();
+  const handleShortcut = useEffectEvent(listener);
+
+  useEffect(() => {
+    if (!isActive || !isEnabled) {
+      return undefined;
+    }
+    return keyboardShortcuts?.subscribe(shortcut, () => {
+      handleShortcut();
+    });
+  }, [keyboardShortcuts, shortcut, isActive, isEnabled]);
+}
