@@ -1,0 +1,36 @@
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { DARK_PALETTE, LIGHT_PALETTE } from './colors';
+import { createPaperTheme } from './libraryThemes';
+import { PaperIcon } from './PaperIcon';
+import { ThemeContext, type Theme, type ThemeMode } from './ThemeContext';
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: props => <PaperIcon {...props} />,
+};
+
+interface ThemeProviderProps {
+  mode: ThemeMode;
+  fontFamily?: string;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ mode, fontFamily, children }: ThemeProviderProps): ReactNode {
+  const systemScheme = useColorScheme();
+  const isDark = mode === 'system' ? systemScheme !== 'light' : mode === 'dark';
+  const theme = useMemo<Theme>(
+    () => ({ ...(isDark ? DARK_PALETTE : LIGHT_PALETTE), isDark, fontFamily }),
+    [isDark, fontFamily],
+  );
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        {children}
+      </PaperProvider>
+    </ThemeContext>
+  );
+}

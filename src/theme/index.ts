@@ -1,0 +1,7 @@
+export { createTint, type TextColor, type Tone } from './colors';
+export { createThemedStyles } from './createThemedStyles';
+export { createNavigationTheme } from './libraryThemes';
+export { useTheme, type Theme, type ThemeMode } from './ThemeContext';
+export { ThemeProvider } from './ThemeProvider';
+export * from './tokens';
+export { useIsWideLayout } from './useIsWideLayout';
