@@ -1,0 +1,34 @@
+import type { Notifications, StockNotification } from '@/services/Notifications';
+import type { Unsubscribe } from '@/services/Subscription';
+
+import type { FakePermissionService } from './FakePermissionService';
+import { ListenerSet } from './ListenerSet';
+
+export class FakeNotifications implements Notifications {
+  readonly shownNotifications: StockNotification[] = [];
+  /** The user's answer to the permission prompt. */
+  promptAnswer: 'granted' | 'denied' = 'granted';
+  private readonly pressListeners = new ListenerSet<string>();
+
+  constructor(private readonly permissions: FakePermissionService) {}
+
+  async requestPermission(): Promise<boolean> {
+    const { statuses } = this.permissions;
+    if (statuses.notifications === 'undetermined') {
+      statuses.notifications = this.promptAnswer;
+    }
+    return statuses.notifications === 'granted';
+  }
+
+  async showNotification(notification: StockNotification): Promise<void> {
+    this.shownNotifications.push(notification);
+  }
+
+  subscribeToPress(listener: (spoolId: string) => void): Unsubscribe {
+    return this.pressListeners.add(listener);
+  }
+
+  pressNotification(spoolId: string): void {
+    this.pressListeners.emit(spoolId);
+  }
+}

@@ -1,0 +1,17 @@
+import type { Unsubscribe } from '@/services/Subscription';
+
+/** The subscribers of one event of a fake. */
+export class ListenerSet<Value> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  add(listener: (value: Value) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emit(value: Value): void {
+    [...this.listeners].forEach(listener => listener(value));
+  }
+}
