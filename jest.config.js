@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@bam.tech',
   'lucide-react-native',
   'react-error-boundary',
+  'uuid',
 ];
 
 module.exports = {

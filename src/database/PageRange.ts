@@ -1,0 +1,4 @@
+export interface PageRange {
+  offset: number;
+  limit: number;
+}

@@ -1,0 +1,58 @@
+import { CompiledQuery } from 'kysely';
+import type { SqlRow } from '@/services/SqlDriver';
+import { splitIntoChunks } from '@/utils/collections';
+import type { DatabaseReader } from './Database';
+import type { Tables } from './tables';
+
+/** SQLite's limit before 3.32. */
+export const MAX_PARAMETER_COUNT = 999;
+
+/** Leaves room for a statement's other parameters beside an `in (…)` list. */
+export const ID_CHUNK_SIZE = 900;
+
+/** Returns `(?,?),(?,?)` for 2 rows of 2 columns. */
+export function buildValuePlaceholders(rowCount: number, columnCount: number): string {
+  const rowPlaceholder = `(${Array(columnCount).fill('?').join(',')})`;
+  return Array(rowCount).fill(rowPlaceholder).join(',');
+}
+
+/**
+ * Inserts `rows`, which all have the same keys, in as few statements as the parameter limit
+ * allows. A row whose `keyColumns` exist already is updated. The SQL is built as text because
+ * Kysely's builder allocates a node for every value, which dominates a restore on Hermes.
+ */
+export async function upsertRows<TableName extends keyof Tables>(
+  { sql }: DatabaseReader,
+  tableName: TableName,
+  keyColumns: readonly (keyof Tables[TableName] & string)[],
+  rows: readonly Partial<Tables[TableName]>[],
+): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) {
+    return;
+  }
+  const columns = Object.keys(firstRow);
+  const assignments = columns
+    .filter(column => !keyColumns.some(keyColumn => keyColumn === column))
+    .map(column => `${column} = excluded.${column}`);
+  const prefix = `insert into ${tableName} (${columns.join(',')}) values`;
+  const suffix = `on conflict (${keyColumns.join(',')}) do update set ${assignments.join(',')}`;
+
+  for (const chunk of splitIntoChunks(rows, Math.floor(MAX_PARAMETER_COUNT / columns.length))) {
+    const placeholders = buildValuePlaceholders(chunk.length, columns.length);
+    const parameters = chunk.flatMap(row => columns.map(column => (row as SqlRow)[column]));
+    await sql.executeQuery(CompiledQuery.raw(`${prefix} ${placeholders} ${suffix}`, parameters));
+  }
+}
+
+/** Runs `query` for each chunk of `ids` and concatenates the rows. No ids, no statement. */
+export async function queryInChunks<Row>(
+  ids: readonly string[],
+  query: (chunk: string[]) => Promise<Row[]>,
+): Promise<Row[]> {
+  const pages: Row[][] = [];
+  for (const chunk of splitIntoChunks(ids, ID_CHUNK_SIZE)) {
+    pages.push(await query(chunk));
+  }
+  return pages.flat();
+}

@@ -1,0 +1,72 @@
+import { Kysely } from 'kysely';
+import type { Clock } from '@/services/Clock';
+import type { SqlDriver } from '@/services/SqlDriver';
+import { upsertRows } from './batchStatements';
+import type { CommitEvent, Database, WriteTransaction } from './Database';
+import { migrateDatabase } from './migrations/migrateDatabase';
+import { createSqlDialect } from './sqlDialect';
+import { refreshStaleStock } from './stock/refreshStaleStock';
+import type { OutboxRow, Tables } from './tables';
+
+export interface DatabaseOptions {
+  sqlDriver: SqlDriver;
+  clock: Clock;
+  /** Read at each write, to decide whether the free caps apply. */
+  getIsPro: () => boolean;
+}
+
+/** Opens and migrates the device database. A failure rejects and leaves the file as it was. */
+export async function openDatabase(options: DatabaseOptions): Promise<Database> {
+  const sql = new Kysely<Tables>({ dialect: createSqlDialect(await options.sqlDriver.open()) });
+  try {
+    await migrateDatabase(sql);
+    const syncState = await sql.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
+    return createDatabase(sql, options, syncState.clockOffsetMs);
+  } catch (error) {
+    await sql.destroy();
+    throw error;
+  }
+}
+
+function createDatabase(
+  sql: Kysely<Tables>,
+  { clock, getIsPro }: DatabaseOptions,
+  storedClockOffsetMs: number,
+): Database {
+  const listeners = new Set<(event: CommitEvent) => void>();
+  let clockOffsetMs = storedClockOffsetMs;
+
+  return {
+    sql,
+
+    async write(work) {
+      const outboxRows: OutboxRow[] = [];
+      const result = await sql.transaction().execute(async transactionSql => {
+        const transaction: WriteTransaction = {
+          sql: transactionSql,
+          now: new Date(clock.getTime() + clockOffsetMs).toISOString(),
+          isPro: getIsPro(),
+          outboxRows,
+        };
+        const workResult = await work(transaction);
+        await upsertRows(transaction, 'outbox', ['type', 'id'], outboxRows);
+        await refreshStaleStock(transaction);
+        return workResult;
+      });
+      listeners.forEach(listener => listener({ hasLocalChanges: outboxRows.length > 0 }));
+      return result;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    async setClockOffset(offsetMs) {
+      clockOffsetMs = Math.round(offsetMs);
+      await sql.updateTable('syncState').set({ clockOffsetMs }).execute();
+    },
+
+    close: () => sql.destroy(),
+  };
+}

@@ -1,0 +1,50 @@
+import type { Photo } from '@/domain/records/photo';
+import { indexById } from '@/utils/collections';
+import { upsertRows } from '../batchStatements';
+import type { WriteTransaction } from '../Database';
+import { getRecords } from '../records/readRecords';
+import { storeLocalRecords } from '../records/storeRecords';
+import { buildNewRecord, buildRevisedRecord } from '../records/writeRecords';
+
+/** A photo in the editor. A new one has its file in `PhotoStorage` and no record yet. */
+export type DraftPhoto = Pick<Photo, 'id' | 'width' | 'height'>;
+
+export interface PhotoChanges {
+  /** In display order, the cover first. */
+  photos: readonly DraftPhoto[];
+  /** Explicit, so that a photo that a pull added during the edit is kept. */
+  removedPhotoIds: readonly string[];
+}
+
+export async function writePrintPhotos(
+  transaction: WriteTransaction,
+  printJobId: string,
+  { photos, removedPhotoIds }: PhotoChanges = { photos: [], removedPhotoIds: [] },
+): Promise<void> {
+  const photoIds = [...photos.map(photo => photo.id), ...removedPhotoIds];
+  const storedPhotos = indexById(await getRecords(transaction, 'photo', photoIds));
+  const added: Photo[] = [];
+  const revised: Photo[] = [];
+
+  photos.forEach(({ id, width, height }, sortIndex) => {
+    const stored = storedPhotos.get(id);
+    if (!stored) {
+      const fields = { printJobId, remoteId: null, width, height, sortIndex };
+      added.push(buildNewRecord(transaction, 'photo', fields, id));
+    } else if (stored.deletedAt === null && stored.sortIndex !== sortIndex) {
+      revised.push(buildRevisedRecord(transaction, 'photo', stored, { sortIndex }));
+    }
+  });
+  for (const id of removedPhotoIds) {
+    const stored = storedPhotos.get(id);
+    if (stored) {
+      revised.push(
+        buildRevisedRecord(transaction, 'photo', stored, { deletedAt: transaction.now }),
+      );
+    }
+  }
+
+  await storeLocalRecords(transaction, 'photo', [...added, ...revised]);
+  const fileRows = added.map(({ id }) => ({ photoId: id, uploadState: 'local' as const }));
+  await upsertRows(transaction, 'photoFiles', ['photoId'], fileRows);
+}

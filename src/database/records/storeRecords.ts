@@ -1,0 +1,51 @@
+import type { PrintJob } from '@/domain/records/printJob';
+import type { RecordOf, RecordType } from '@/domain/records/recordTypes';
+import { upsertRows } from '../batchStatements';
+import type { WriteTransaction } from '../Database';
+import type { SpoolUsageRow, Tables } from '../tables';
+import { convertRecordToRow, TABLE_NAMES } from './recordTables';
+
+type RecordTableName = (typeof TABLE_NAMES)[RecordType];
+
+/** Writes `records`, whose ids are distinct, with the versions they have and no outbox rows. */
+export async function storeRecords<Type extends RecordType>(
+  transaction: WriteTransaction,
+  type: Type,
+  records: readonly RecordOf<Type>[],
+): Promise<void> {
+  const rows = records.map(record => convertRecordToRow(type, record)) as Tables[RecordTableName][];
+  await upsertRows<RecordTableName>(transaction, TABLE_NAMES[type], ['id'], rows);
+
+  if (type === 'printJob') {
+    // The printJobUpdated trigger has removed the previous usages.
+    const usageRows = (records as unknown as PrintJob[]).flatMap(buildUsageRows);
+    await upsertRows(transaction, 'spoolUsages', ['printJobId', 'id'], usageRows);
+  }
+}
+
+/** Like `storeRecords`, and also queues the records for the next push. */
+export async function storeLocalRecords<Type extends RecordType>(
+  transaction: WriteTransaction,
+  type: Type,
+  records: readonly RecordOf<Type>[],
+): Promise<void> {
+  await storeRecords(transaction, type, records);
+  for (const { id, writeId } of records) {
+    transaction.outboxRows.push({ type, id, writeId, errorCode: null });
+  }
+}
+
+function buildUsageRows(printJob: PrintJob): SpoolUsageRow[] {
+  if (printJob.deletedAt !== null) {
+    return [];
+  }
+  return printJob.usages.map(({ id, spoolId, grams, recordedAt, spool }) => ({
+    printJobId: printJob.id,
+    id,
+    spoolId,
+    grams,
+    recordedAt,
+    startedAt: printJob.startedAt,
+    material: spool.material,
+  }));
+}

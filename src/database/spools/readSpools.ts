@@ -1,0 +1,70 @@
+import type { SpoolWithStock } from '@/domain/records/spool';
+import { queryInChunks } from '../batchStatements';
+import type { DatabaseReader } from '../Database';
+import { convertRowToRecord } from '../records/recordTables';
+import type { Tables } from '../tables';
+
+export function convertSpoolRow(row: Tables['spools']): SpoolWithStock {
+  const { remainingG, lastUsedAt } = row;
+  return { ...convertRowToRecord('spool', row), remainingG, lastUsedAt };
+}
+
+/** Returns the live spools among `ids`, archived ones included, in no particular order. */
+export async function getSpools(
+  { sql }: DatabaseReader,
+  ids: readonly string[],
+): Promise<SpoolWithStock[]> {
+  const rows = await queryInChunks(ids, chunk =>
+    sql
+      .selectFrom('spools')
+      .selectAll()
+      .where('id', 'in', chunk)
+      .where('deletedAt', 'is', null)
+      .execute(),
+  );
+  return rows.map(convertSpoolRow);
+}
+
+export async function getSpool(reader: DatabaseReader, id: string): Promise<SpoolWithStock | null> {
+  const [spool] = await getSpools(reader, [id]);
+  return spool ?? null;
+}
+
+/** Returns every live spool in the order of its number. */
+export async function listAllSpools({ sql }: DatabaseReader): Promise<SpoolWithStock[]> {
+  const rows = await sql
+    .selectFrom('spools')
+    .selectAll()
+    .where('deletedAt', 'is', null)
+    .orderBy('spoolNumber')
+    .execute();
+  return rows.map(convertSpoolRow);
+}
+
+export async function getNextSpoolNumber({ sql }: DatabaseReader): Promise<number> {
+  const highest = await sql
+    .selectFrom('spools')
+    .select('spoolNumber')
+    .where('deletedAt', 'is', null)
+    .orderBy('spoolNumber', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return (highest?.spoolNumber ?? 0) + 1;
+}
+
+/** Returns the instant of each spool's latest weigh-in. A spool without one has no entry. */
+export async function getLatestWeighIns(
+  { sql }: DatabaseReader,
+  spoolIds: readonly string[],
+): Promise<Map<string, string>> {
+  const rows = await queryInChunks(spoolIds, chunk =>
+    sql
+      .selectFrom('spoolAdjustments')
+      .select(({ fn }) => ['spoolId', fn.max('at').as('at')])
+      .where('spoolId', 'in', chunk)
+      .where('deletedAt', 'is', null)
+      .groupBy('spoolId')
+      .execute(),
+  );
+  return new Map(rows.map(row => [row.spoolId, row.at]));
+}

@@ -1,0 +1,35 @@
+import type { AdjustmentReason } from '@/domain/records/spoolAdjustment';
+import { buildAdjustment, calculateRemainingWeight } from '@/domain/stock';
+import type { WriteTransaction } from '../Database';
+import { buildNewRecord, insertRecords } from '../records/writeRecords';
+import { getStockLedgers } from './stockLedgers';
+
+/** Records one adjustment for each entry of `weightsBySpoolId`, which states the new stock. */
+export async function insertAdjustments(
+  transaction: WriteTransaction,
+  weightsBySpoolId: ReadonlyMap<string, number>,
+  reason: AdjustmentReason,
+): Promise<void> {
+  const ledgers = await getStockLedgers(transaction, [...weightsBySpoolId.keys()]);
+  const adjustments = ledgers.map(ledger => {
+    const { spoolId } = ledger;
+    const stock = buildAdjustment(ledger, weightsBySpoolId.get(spoolId) ?? 0, transaction.now);
+    return buildNewRecord(transaction, 'spoolAdjustment', { spoolId, reason, ...stock });
+  });
+  await insertRecords(transaction, 'spoolAdjustment', adjustments);
+}
+
+/** Runs `work`, then returns each of `spoolIds` to the stock it had before, by an adjustment. */
+export async function preserveStock<Result>(
+  transaction: WriteTransaction,
+  spoolIds: readonly string[],
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const ledgers = await getStockLedgers(transaction, spoolIds);
+  const weights = new Map(
+    ledgers.map(ledger => [ledger.spoolId, calculateRemainingWeight(ledger)]),
+  );
+  const result = await work();
+  await insertAdjustments(transaction, weights, 'manual');
+  return result;
+}
