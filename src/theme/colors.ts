@@ -67,3 +67,10 @@ export function createTint(colorHex: string, opacity = TINT_OPACITY): string {
   const alpha = Math.round(opacity * 255);
   return `${colorHex}${alpha.toString(16).padStart(2, '0')}`;
 }
+
+/** True for near-black on the dark theme and near-white on the light one. */
+export function isLowContrast(colorHex: string, isDark: boolean): boolean {
+  const readChannel = (offset: number): number => parseInt(colorHex.slice(offset, offset + 2), 16);
+  const luma = (0.299 * readChannel(1) + 0.587 * readChannel(3) + 0.114 * readChannel(5)) / 255;
+  return isDark ? luma < 0.26 : luma > 0.82;
+}

@@ -1,0 +1,37 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, TYPOGRAPHY, useTheme } from '@/theme';
+
+export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** An unframed input in the app's type and colours. Its container shows the focus. */
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.accent}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, fontFamily }) => ({
+  input: {
+    flexGrow: 1,
+    flexShrink: 1,
+    width: 0,
+    padding: 0,
+    color: colors.text,
+    fontFamily,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePane } from '@/contexts/PaneContext';
+import { SPACING } from '@/theme';
+import { CardListCell } from './CardListCell';
+import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
+
+export interface CardListSection<Item> extends Partial<SectionHeaderProps> {
+  key: string;
+  items: readonly Item[];
+}
+
+type Entry<Item> =
+  | { type: 'header'; key: string; header: SectionHeaderProps }
+  | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+function flattenSection<Item extends { id: string }>({
+  key,
+  items,
+  title,
+  ...header
+}: CardListSection<Item>): Entry<Item>[] {
+  const rows = items.map<Entry<Item>>((item, index) => ({
+    type: 'row',
+    key: item.id,
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+  return title === undefined || rows.length === 0
+    ? rows
+    : [{ type: 'header', key, header: { title, ...header } }, ...rows];
+}
+
+interface CardListProps<Item> {
+  /** Each section is one card, under a header if it has a title. */
+  sections: readonly CardListSection<Item>[];
+  renderItem: (item: Item) => ReactNode;
+  /** Scrolls with the rows, for example a search field and filter chips. */
+  header?: ReactNode;
+  /** Shown under the header when there are no rows. */
+  empty?: ReactElement;
+  footer?: ReactElement;
+  onEndReached?: () => void;
+}
+
+/** A virtualised list of cards. It highlights the row whose record is open beside it. */
+export function CardList<Item extends { id: string }>({
+  sections,
+  renderItem,
+  header,
+  empty,
+  footer,
+  onEndReached,
+}: CardListProps<Item>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { selectedRecordId } = usePane();
+  const entries = useMemo(() => sections.flatMap(flattenSection), [sections]);
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={entry => entry.key}
+      getItemType={entry => entry.type}
+      renderItem={({ item: entry }) =>
+        entry.type === 'header' ? (
+          <SectionHeader {...entry.header} />
+        ) : (
+          <CardListCell
+            isFirst={entry.isFirst}
+            isLast={entry.isLast}
+            isSelected={entry.key === selectedRecordId}
+          >
+            {renderItem(entry.item)}
+          </CardListCell>
+        )
+      }
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      // The default anchors the first visible row, which hides a row added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ padding: SPACING.lg, paddingBottom: SPACING.md + insets.bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, createTint, RADIUS, SPACING } from '@/theme';
+import { RowDivider } from './RowDivider';
+
+interface CardListCellProps {
+  isFirst: boolean;
+  isLast: boolean;
+  isSelected: boolean;
+  children: ReactNode;
+}
+
+/** One row's slice of a card's border, so that recycled rows together look like one card. */
+export function CardListCell({ isFirst, isLast, isSelected, children }: CardListCellProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <RowDivider />}
+      <View style={isSelected && styles.selected}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cell: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: {
+    marginBottom: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  selected: { backgroundColor: createTint(colors.accent, 0.1) },
+}));

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '@/theme';
+import { AppText } from './AppText';
+
+const MIN_CELL_WIDTH = 84;
+
+export interface KeyValueEntry {
+  label: string;
+  /** An entry with a null value is left out. */
+  value: string | null;
+}
+
+interface KeyValueGridProps {
+  entries: readonly KeyValueEntry[];
+  columnCount?: number;
+}
+
+export function KeyValueGrid({ entries, columnCount = 3 }: KeyValueGridProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const cellSize = { width: `${99.9 / columnCount}%`, minWidth: MIN_CELL_WIDTH * fontScale } as const;
+  return (
+    <View style={styles.grid}>
+      {entries
+        .filter(entry => entry.value !== null)
+        .map(({ label, value }) => (
+          <View key={label} accessible style={[styles.cell, cellSize]}>
+            <AppText variant="caption" color="textSecondary">
+              {label}
+            </AppText>
+            <AppText variant="bodyStrong">{value}</AppText>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  cell: { paddingRight: SPACING.xs },
+});

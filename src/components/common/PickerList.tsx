@@ -1,0 +1,130 @@
+import { FlashList } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, useIsWideLayout } from '@/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { SearchField } from './SearchField';
+import { Skeleton } from './Skeleton';
+
+export const MAX_UNSEARCHED_OPTION_COUNT = 6;
+
+export interface PickerOption<Value extends string = string> {
+  value: Value;
+  label: string;
+  description?: string;
+  /** Shown at the trailing edge, for example a spool's stock. */
+  detail?: string;
+  /** Searched, but not shown. */
+  keywords?: string;
+  renderLeading?: () => ReactNode;
+}
+
+export interface PickerListProps<Value extends string> {
+  /** Undefined while loading. */
+  options: readonly PickerOption<Value>[] | undefined;
+  selectedValue?: Value | null;
+  onSelect: (value: Value) => void;
+  /** A first row that clears the choice. */
+  noneOption?: { label: string; onPress: () => void };
+  /** A first row that creates a record. */
+  addOption?: { label: string; onPress: () => void };
+}
+
+function filterOptions<Value extends string>(
+  options: readonly PickerOption<Value>[],
+  searchText: string,
+): readonly PickerOption<Value>[] {
+  const terms = searchText.toLowerCase().split(/\s+/);
+  return options.filter(({ label, description = '', keywords = '' }) => {
+    const optionText = `${label} ${description} ${keywords}`.toLowerCase();
+    return terms.every(term => optionText.includes(term));
+  });
+}
+
+export function PickerList<Value extends string>({
+  options,
+  selectedValue = null,
+  onSelect,
+  noneOption,
+  addOption,
+}: PickerListProps<Value>): ReactNode {
+  const isWide = useIsWideLayout();
+  const [searchText, setSearchText] = useState('');
+  const matches = useMemo(() => filterOptions(options ?? [], searchText), [options, searchText]);
+  const checkMark = <Icon icon={Check} color="accent" />;
+
+  if (options === undefined) {
+    return <Skeleton />;
+  }
+
+  const fixedRows = (
+    <>
+      {addOption && <ListRow icon={Plus} tone="accent" title={addOption.label} onPress={addOption.onPress} />}
+      {noneOption && searchText === '' && (
+        <ListRow
+          title={noneOption.label}
+          trailing={selectedValue === null && checkMark}
+          onPress={noneOption.onPress}
+        />
+      )}
+    </>
+  );
+  const emptyMessage = (
+    <AppText color="textSecondary" align="center" style={styles.empty}>
+      {searchText === '' ? 'Nothing to choose from yet' : `Nothing matches “${searchText}”`}
+    </AppText>
+  );
+  const renderOption = (option: PickerOption<Value>): ReactElement => (
+    <ListRow
+      title={option.label}
+      subtitle={option.description}
+      value={option.detail}
+      leading={option.renderLeading?.()}
+      trailing={option.value === selectedValue && checkMark}
+      accessibilityState={{ selected: option.value === selectedValue }}
+      onPress={() => onSelect(option.value)}
+    />
+  );
+
+  if (options.length <= MAX_UNSEARCHED_OPTION_COUNT) {
+    return (
+      <View style={styles.shortList}>
+        {fixedRows}
+        {options.length === 0 && emptyMessage}
+{options.map(option => <View key={option.value}>{renderOption(option)}</View>)}
+      </View>
+    );
+  }
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          placeholder="Search"
+          autoFocus={isWide}
+          value={searchText}
+          onChangeText={setSearchText}
+          onSubmitEditing={() => isWide && matches[0] && onSelect(matches[0].value)}
+        />
+      </View>
+      <FlashList
+        data={matches}
+        keyExtractor={option => option.value}
+        renderItem={({ item }) => renderOption(item)}
+        ListHeaderComponent={fixedRows}
+        ListEmptyComponent={emptyMessage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  shortList: { marginHorizontal: -SPACING.lg },
+  empty: { padding: SPACING.xl },
+});

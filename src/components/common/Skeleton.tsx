@@ -1,0 +1,48 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, RADIUS, SPACING } from '@/theme';
+import { ListCard } from './ListCard';
+import { RowContainer } from './RowContainer';
+
+/** A load that finishes within this time shows no placeholder, and so no flash. */
+const REVEAL_DELAY_MS = 200;
+
+interface SkeletonProps {
+  rowCount?: number;
+}
+
+export function Skeleton({ rowCount = 4 }: SkeletonProps): ReactNode {
+  const styles = useStyles();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), REVEAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View role="progressbar" aria-label="Loading" style={styles.container}>
+      {isVisible && (
+        <ListCard>
+          {Array.from({ length: rowCount }, (_, index) => (
+            <RowContainer key={index}>
+              <View style={styles.thumbnail} />
+              <View style={styles.lines}>
+                <View style={[styles.line, styles.longLine]} />
+                <View style={styles.line} />
+              </View>
+            </RowContainer>
+          ))}
+        </ListCard>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flexGrow: 1 },
+  thumbnail: { width: 48, height: 48, borderRadius: RADIUS.control, backgroundColor: colors.elevated },
+  lines: { flex: 1, gap: SPACING.sm },
+  line: { width: '40%', height: 12, borderRadius: RADIUS.pill, backgroundColor: colors.elevated },
+  longLine: { width: '70%' },
+}));

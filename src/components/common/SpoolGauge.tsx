@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import Svg, { Circle } from 'react-native-svg';
+import type { SpoolLabel } from '@/domain/records/spool';
+import { createTint, isLowContrast, useTheme } from '@/theme';
+
+/** Radii in a view box of 100 units, centred on the origin. */
+const FLANGE_RADIUS = 49;
+const FULL_RADIUS = 44;
+const CORE_RADIUS = 20;
+const HOLE_RADIUS = 11;
+/** Keeps the colour of a nearly empty or empty spool recognisable. */
+const MIN_WINDING_WIDTH = 3;
+const WINDING_LINE_RADII = [26, 32, 38];
+
+interface SpoolGaugeProps {
+  spool: Pick<SpoolLabel, 'colorHex' | 'extraColorHexes'>;
+  /** The stock divided by the net weight. */
+  remainingRatio?: number;
+  size?: number;
+}
+
+/** A spool from the side. The area of its winding is proportional to the stock. */
+export function SpoolGauge({ spool, remainingRatio = 1, size = 48 }: SpoolGaugeProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  const colorHexes = [spool.colorHex, ...spool.extraColorHexes];
+  const ratio = Math.min(1, Math.max(0, remainingRatio));
+  const outerRadius = Math.max(
+    CORE_RADIUS + MIN_WINDING_WIDTH,
+    Math.sqrt(CORE_RADIUS ** 2 + ratio * (FULL_RADIUS ** 2 - CORE_RADIUS ** 2)),
+  );
+  const middleRadius = (CORE_RADIUS + outerRadius) / 2;
+  const circumference = 2 * Math.PI * middleRadius;
+  const needsOutline = colorHexes.some(colorHex => isLowContrast(colorHex, isDark));
+
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100" fill="none">
+      <Circle r={FLANGE_RADIUS} fill={colors.elevated} stroke={colors.border} strokeWidth={2} />
+      {colorHexes.map((colorHex, index) => (
+        <Circle
+          key={index}
+          r={middleRadius}
+          stroke={colorHex}
+          strokeWidth={outerRadius - CORE_RADIUS}
+          // Each colour covers the ones before it, except for one more segment.
+          strokeDasharray={index === 0 ? undefined : [circumference * (1 - index / colorHexes.length), circumference]}
+        />
+      ))}
+      {WINDING_LINE_RADII.filter(radius => radius < outerRadius - 2).map(radius => (
+        <Circle key={radius} r={radius} stroke="#00000026" strokeWidth={1} />
+      ))}
+      {needsOutline && <Circle r={outerRadius} stroke={createTint(colors.text, 0.3)} strokeWidth={1.5} />}
+      <Circle r={HOLE_RADIUS} fill={colors.surface} />
+    </Svg>
+  );
+}

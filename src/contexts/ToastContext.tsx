@@ -1,0 +1,33 @@
+import { createContext, useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
+import { Toast, type ToastOptions } from '@/components/common/Toast';
+
+interface Toasts {
+  /** Shows a toast in place of the current one. */
+  showToast: (options: ToastOptions) => void;
+}
+
+const ToastContext = createContext<Toasts | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<(ToastOptions & { id: number }) | null>(null);
+  const dismissToast = useCallback(() => setToast(null), []);
+  const toasts = useMemo<Toasts>(
+    () => ({ showToast: options => setToast(previous => ({ ...options, id: (previous?.id ?? 0) + 1 })) }),
+    [],
+  );
+
+  return (
+    <ToastContext value={toasts}>
+      {children}
+      {toast && <Toast key={toast.id} {...toast} onDismiss={dismissToast} />}
+    </ToastContext>
+  );
+}
+
+export function useToast(): Toasts {
+  const toasts = useContext(ToastContext);
+  if (toasts === null) {
+    throw new Error('useToast must be called inside a ToastProvider.');
+  }
+  return toasts;
+}
