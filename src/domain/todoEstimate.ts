@@ -1,0 +1,58 @@
+import { buildPrintRates, calculatePricePerGram, calculatePrintCost } from './cost';
+import type { CostSettingsFields } from './records/costSettings';
+import type { PrinterFields } from './records/printer';
+import type { PrintCost } from './records/printJob';
+import type { SpoolFields } from './records/spool';
+import type { TodoFields } from './records/todo';
+
+export type EstimateInputName = 'weight' | 'spool' | 'duration' | 'printer';
+
+export interface TodoEstimateInput {
+  todo: Pick<TodoFields, 'quantity' | 'estimatedWeightG' | 'estimatedDurationMin'>;
+  spool: Pick<SpoolFields, 'price' | 'netWeightG'> | null;
+  printer: Pick<PrinterFields, 'powerW' | 'purchasePrice' | 'lifeHours'> | null;
+  costSettings: CostSettingsFields;
+}
+
+export interface TodoEstimate {
+  onePiece: PrintCost;
+  allPieces: PrintCost;
+  /** The inputs that are absent. Each contributes 0, so the estimate is then too low. */
+  missingInputs: EstimateInputName[];
+}
+
+const NO_PRINTER = { powerW: 0, purchasePrice: null, lifeHours: null };
+
+function calculateCostOfPieces(input: TodoEstimateInput, pieceCount: number): PrintCost {
+  const { todo, spool, printer, costSettings } = input;
+  const grams = (todo.estimatedWeightG ?? 0) * pieceCount;
+  return calculatePrintCost({
+    durationMin: (todo.estimatedDurationMin ?? 0) * pieceCount,
+    labourDurationMin: null,
+    usages: spool ? [{ grams, pricePerGram: calculatePricePerGram(spool) }] : [],
+    rates: buildPrintRates(printer ?? NO_PRINTER, costSettings),
+  });
+}
+
+function listMissingInputs({ todo, spool, printer }: TodoEstimateInput): EstimateInputName[] {
+  const inputs: [EstimateInputName, unknown][] = [
+    ['weight', todo.estimatedWeightG],
+    ['duration', todo.estimatedDurationMin],
+    ['spool', spool],
+    ['printer', printer],
+  ];
+  return inputs.filter(([, value]) => value === null).map(([name]) => name);
+}
+
+/** Returns null for a to-do with neither an estimated weight nor an estimated duration. */
+export function calculateTodoEstimate(input: TodoEstimateInput): TodoEstimate | null {
+  const { quantity, estimatedWeightG, estimatedDurationMin } = input.todo;
+  if (estimatedWeightG === null && estimatedDurationMin === null) {
+    return null;
+  }
+  return {
+    onePiece: calculateCostOfPieces(input, 1),
+    allPieces: calculateCostOfPieces(input, quantity),
+    missingInputs: listMissingInputs(input),
+  };
+}
