@@ -8,8 +8,8 @@ const CANVAS_SIZE = 108;
 const MARK_COLOR = '#2DD4BF';
 const BACKGROUND_COLOR = '#12332F';
 /** From top to bottom, as fractions of the stack's height. */
-const LAYER_WIDTHS = [0.88, 0.96, 0.9, 0.74, 0.56, 0.44, 0.5];
-/** At 24 dp the gaps between seven layers would be under a pixel wide. */
+const LAYER_WIDTHS = [0.87, 0.92, 0.87, 0.73, 0.58, 0.47, 0.42, 0.47];
+/** At 24 dp the gaps between eight layers would be under a pixel wide. */
 const SMALL_LAYER_WIDTHS = [0.9, 1, 0.72, 0.48];
 const LAYER_GAP_RATIO = 0.22;
 
