@@ -1,7 +1,13 @@
 import type { Database } from './Database';
 import { TABLE_NAMES } from './records/recordTables';
 
-const LOCAL_TABLE_NAMES = ['printerTotals', 'photoFiles', 'outbox', 'purgedRecords'] as const;
+const LOCAL_TABLE_NAMES = [
+  'printerTotals',
+  'photoFiles',
+  'outbox',
+  'purgedRecords',
+  'unreadableRecords',
+] as const;
 
 /** Erases every row without writing tombstones, so a synced copy is not affected. */
 export function eraseLogbook(database: Database): Promise<void> {
@@ -11,7 +17,7 @@ export function eraseLogbook(database: Database): Promise<void> {
     }
     await sql
       .updateTable('syncState')
-      .set({ accountId: null, datasetId: null, cursor: 0, lastPulledAt: null })
+      .set({ accountId: null, accountEmail: null, datasetId: null, cursor: 0, lastPulledAt: null })
       .execute();
   });
 }

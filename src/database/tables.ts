@@ -65,9 +65,19 @@ interface PurgedRecordRow {
   deletedAt: string;
 }
 
+/** A pulled record that this version of the app cannot validate, kept as it arrived. */
+interface UnreadableRecordRow {
+  type: string;
+  id: string;
+  json: string;
+}
+
 /** This table has exactly one row. */
-interface SyncStateRow {
+export interface SyncStateRow {
+  /** The account that this logbook last synced with. Signing out keeps it. */
   accountId: string | null;
+  /** Null while signed out. */
+  accountEmail: string | null;
   datasetId: string | null;
   cursor: number;
   lastPulledAt: string | null;
@@ -89,5 +99,6 @@ export interface Tables {
   photoFiles: PhotoFileRow;
   outbox: OutboxRow;
   purgedRecords: PurgedRecordRow;
+  unreadableRecords: UnreadableRecordRow;
   syncState: SyncStateRow;
 }

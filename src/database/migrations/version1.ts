@@ -64,9 +64,11 @@ const LOCAL_TABLES = [
   `create table purgedRecords (
     type text not null, id text not null, createdAt text not null, updatedAt text not null,
     writeId text not null, deletedAt text not null, primary key (type, id)) without rowid`,
+  `create table unreadableRecords (
+    type text not null, id text not null, json text not null, primary key (type, id))`,
   `create table syncState (
-    accountId text, datasetId text, cursor integer not null, lastPulledAt text,
-    clockOffsetMs integer not null)`,
+    accountId text, accountEmail text, datasetId text, cursor integer not null,
+    lastPulledAt text, clockOffsetMs integer not null)`,
   'insert into syncState (cursor, clockOffsetMs) values (0, 0)',
 ];
 
@@ -130,4 +132,29 @@ const TRIGGERS = [
     when old.initialWeightG <> new.initialWeightG begin ${buildStaleMark('new.id')} end`,
 ];
 
-export const VERSION_1 = [...RECORD_TABLES, ...LOCAL_TABLES, ...INDEXES, ...TRIGGERS];
+const TABLE_NAMES_BY_TYPE = {
+  costSettings: 'costSettings',
+  printer: 'printers',
+  spool: 'spools',
+  spoolAdjustment: 'spoolAdjustments',
+  printJob: 'printJobs',
+  photo: 'photos',
+  maintenance: 'maintenances',
+  project: 'projects',
+  todo: 'todos',
+};
+
+// The trigger keeps a record in its own table or in `purgedRecords`, never in both.
+const PURGE_SUPPORT = Object.entries(TABLE_NAMES_BY_TYPE).flatMap(([type, tableName]) => [
+  `create index ${type}Tombstones on ${tableName} (deletedAt) where deletedAt is not null`,
+  `create trigger ${type}Reinserted after insert on ${tableName}
+    begin delete from purgedRecords where type = '${type}' and id = new.id; end`,
+]);
+
+export const VERSION_1 = [
+  ...RECORD_TABLES,
+  ...LOCAL_TABLES,
+  ...INDEXES,
+  ...TRIGGERS,
+  ...PURGE_SUPPORT,
+];
