@@ -3,7 +3,7 @@ import type { Todo } from '@/domain/records/todo';
 
 export type SpoolListTab = 'active' | 'low' | 'empty' | 'archived';
 /** `open` is planned or printing. */
-export type TodoListFilter = 'open' | 'all' | Todo['status'];
+export type TodoListFilter = 'open' | 'all' | 'unpaid' | Todo['status'];
 
 export interface PrintListParams {
   outcome?: PrintJob['outcome'];

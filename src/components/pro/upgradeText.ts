@@ -1,0 +1,27 @@
+import { FREE_LIMITS, type LimitedType } from '@/domain/limits';
+
+export interface BlockedAddition {
+  type: LimitedType;
+  addCount: number;
+}
+
+export const LIMIT_LABELS: Record<LimitedType, string> = {
+  printJob: 'Prints',
+  spool: 'Spools',
+  printer: 'Printers',
+  project: 'Projects',
+  todo: 'To-dos',
+};
+
+const LIMIT_DESCRIPTIONS: Record<LimitedType, string> = {
+  printJob: `${FREE_LIMITS.printJob} prints`,
+  spool: `${FREE_LIMITS.spool} spools`,
+  printer: `${FREE_LIMITS.printer} printer`,
+  project: `${FREE_LIMITS.project} projects`,
+  todo: `${FREE_LIMITS.todo} to-dos`,
+};
+
+export function describeBlockedAddition({ type, addCount }: BlockedAddition): string {
+  const addition = addCount === 1 ? 'another' : `${addCount} more`;
+  return `The free logbook holds ${LIMIT_DESCRIPTIONS[type]}. Get Pro to add ${addition}.`;
+}

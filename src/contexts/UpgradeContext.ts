@@ -1,0 +1,25 @@
+import { createContext, useContext } from 'react';
+
+import type { LimitedType } from '@/domain/limits';
+
+export interface Upgrade {
+  /** Opens the Upgrade sheet. Resolves when it closes, with whether the user now has Pro. */
+  showUpgrade: () => Promise<boolean>;
+  /** Resolves true if `addCount` more records fit. If they do not, offers Pro first. */
+  checkLimit: (type: LimitedType, addCount?: number) => Promise<boolean>;
+  /**
+   * Runs `write`. If it throws `LimitError`, offers Pro and runs it again after a purchase.
+   * Resolves null if the user declines.
+   */
+  runWithinLimit: <Result>(write: () => Promise<Result>) => Promise<Result | null>;
+}
+
+export const UpgradeContext = createContext<Upgrade | null>(null);
+
+export function useUpgrade(): Upgrade {
+  const upgrade = useContext(UpgradeContext);
+  if (upgrade === null) {
+    throw new Error('useUpgrade must be called inside an UpgradeProvider.');
+  }
+  return upgrade;
+}

@@ -1,0 +1,51 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type DocumentTitleOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { UpgradeProvider } from '@/components/pro/UpgradeProvider';
+import { DialogProvider } from '@/contexts/DialogContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { createNavigationTheme, useTheme } from '@/theme';
+
+import { createAppNavigation } from './createAppNavigation';
+import { LINKING } from './linking';
+import { RootNavigator } from './RootNavigator';
+import { AppNavigationContext } from './useAppNavigation';
+
+const DOCUMENT_TITLE: DocumentTitleOptions = {
+  formatter: options => (options?.title ? `${options.title} · Nozzlebook` : 'Nozzlebook'),
+};
+
+/** The screens, inside the providers that may navigate or draw over them. */
+export function AppNavigator(): ReactNode {
+  const theme = useTheme();
+  const root = useNavigationContainerRef<ParamListBase>();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const appNavigation = useMemo(() => createAppNavigation(root), [root]);
+
+  return (
+    <NavigationContainer
+      ref={root}
+      theme={navigationTheme}
+      linking={LINKING}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <AppNavigationContext value={appNavigation}>
+        <ToastProvider>
+          <Portal.Host>
+            <UpgradeProvider>
+              <DialogProvider>
+                <RootNavigator />
+              </DialogProvider>
+            </UpgradeProvider>
+          </Portal.Host>
+        </ToastProvider>
+      </AppNavigationContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, DIALOG_WIDTH, RADIUS, SPACING } from '@/theme';
+import { useEntranceProgress } from '@/theme/useEntranceProgress';
+
+import { getRouteDefinition } from './routeDefinitions';
+import type { StackRoute } from './routeStack';
+import { useAppNavigation } from './useAppNavigation';
+
+const DEFAULT_DIALOG_HEIGHT = 820;
+
+interface DialogPaneProps {
+  topRoute: StackRoute;
+  isWide: boolean;
+  children: ReactNode;
+}
+
+/** Covers the window on a phone, and is a centred card in the wide layout. */
+export function DialogPane({ topRoute, isWide, children }: DialogPaneProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { goBack } = useAppNavigation();
+  const progress = useEntranceProgress();
+  const { title, dialogHeight = DEFAULT_DIALOG_HEIGHT } = getRouteDefinition(topRoute.name);
+  const isCard = isWide && dialogHeight !== 'window';
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isWide ? 12 : 96, 0],
+  });
+  const margins = {
+    paddingTop: insets.top + SPACING.xl,
+    paddingBottom: insets.bottom + SPACING.xl,
+  };
+
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, isCard && [styles.centered, margins], { opacity: progress }]}
+    >
+      {isCard && (
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={goBack}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      )}
+      <Animated.View
+        role={isWide ? 'dialog' : 'main'}
+        aria-label={title}
+        style={[
+          styles.panel,
+          isCard && [styles.card, { maxHeight: dialogHeight }],
+          { transform: [{ translateY }] },
+        ]}
+      >
+        {children}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  backdrop: { backgroundColor: colors.backdrop },
+  panel: { flex: 1, backgroundColor: colors.background },
+  card: {
+    width: DIALOG_WIDTH,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    boxShadow: '0 24px 64px rgba(0, 0, 0, 0.35)',
+  },
+}));

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { createThemedStyles } from '@/theme';
+
+import { DetailPlaceholder } from './DetailPlaceholder';
+import { DialogPane } from './DialogPane';
+import type { PaneLayout } from './paneLayout';
+import type { StackRoute } from './routeStack';
+import { Sidebar } from './Sidebar';
+
+const FULL_SIDEBAR_MIN_WINDOW_WIDTH = 1100;
+const LIST_WIDTH = { min: 340, windowFraction: 0.33, max: 480 };
+
+interface PaneLayoutViewProps {
+  layout: PaneLayout;
+  renderStack: (routes: StackRoute[]) => ReactNode;
+}
+
+/** The main and dialog stacks keep their position in this tree at every width, so never remount. */
+export function PaneLayoutView({ layout, renderStack }: PaneLayoutViewProps): ReactNode {
+  const { isWide, sectionName, hasDetailPane, mainRoutes, detailRoutes, dialogRoutes } = layout;
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const topDialogRoute = dialogRoutes[dialogRoutes.length - 1];
+  const hasDialog = topDialogRoute !== undefined;
+  const listWidth = Math.min(
+    LIST_WIDTH.max,
+    Math.max(LIST_WIDTH.min, Math.round(width * LIST_WIDTH.windowFraction)),
+  );
+
+  return (
+    <View style={styles.window}>
+      <View aria-hidden={hasDialog} inert={hasDialog} style={styles.row}>
+        {isWide && (
+          <Sidebar sectionName={sectionName} isCompact={width < FULL_SIDEBAR_MIN_WINDOW_WIDTH} />
+        )}
+        <View role="main" style={styles.row}>
+          <View style={hasDetailPane ? [styles.list, { width: listWidth }] : styles.fill}>
+            {renderStack(mainRoutes)}
+          </View>
+          {hasDetailPane && (
+            <View style={styles.fill}>
+              {detailRoutes.length > 0 ? (
+                renderStack(detailRoutes)
+              ) : (
+                <DetailPlaceholder listName={sectionName} />
+              )}
+            </View>
+          )}
+        </View>
+      </View>
+      {hasDialog && (
+        <DialogPane topRoute={topDialogRoute} isWide={isWide}>
+          {renderStack(dialogRoutes)}
+        </DialogPane>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  window: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  row: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  list: { borderRightWidth: 1, borderRightColor: colors.border },
+}));

@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { createThemedStyles, createTint, RADIUS, SPACING } from '@/theme';
+
+interface SidebarItemProps {
+  label: string;
+  icon: LucideIcon;
+  isSelected: boolean;
+  isCompact: boolean;
+  onPress: () => void;
+}
+
+export function SidebarItem({
+  label,
+  icon,
+  isSelected,
+  isCompact,
+  onPress,
+}: SidebarItemProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[isCompact ? styles.compactItem : styles.item, isSelected && styles.selected]}
+    >
+      <Icon icon={icon} color={color} size={20} />
+      <AppText
+        variant={isCompact ? 'smallStrong' : 'bodyStrong'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+  compactItem: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  selected: { backgroundColor: createTint(colors.accent) },
+}));

@@ -1,0 +1,112 @@
+import {
+  CommonActions,
+  TabActions,
+  type NavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { v4 as createUuid } from 'uuid';
+
+import { RECORD_ROUTES } from './recordRoutes';
+import { getRouteDefinition, isTabName } from './routeDefinitions';
+import { openRoute, replaceRoute, type StackRoute } from './routeStack';
+import type { AppNavigation } from './types';
+
+export type NavigationRoot = NavigationContainerRef<ParamListBase>;
+
+export interface CallerScreen {
+  key: string;
+  name: string;
+  isTab: boolean;
+  replaceParams: (params: object) => void;
+}
+
+/** The latest `createRecord` call for each editor. `routeKey` identifies the editor it opened. */
+const creationRequests = new Map<
+  string,
+  { routeKey: string; onCreated: (recordId: string) => void }
+>();
+
+function createRoute(name: string, params?: object): StackRoute {
+  return { key: `${name}-${createUuid()}`, name, params };
+}
+
+/** Without `caller`, as for the sidebar or a notification, the top screen counts as the caller. */
+export function createAppNavigation(root: NavigationRoot, caller?: CallerScreen): AppNavigation {
+  function getRoutes(): StackRoute[] {
+    return root.getRootState()?.routes ?? [];
+  }
+
+  /** Returns -1 once the caller has closed. */
+  function getCallerIndex(): number {
+    if (caller === undefined) {
+      return getRoutes().length - 1;
+    }
+    return caller.isTab ? 0 : getRoutes().findIndex(route => route.key === caller.key);
+  }
+
+  function setRoutes(routes: StackRoute[]): void {
+    const state = root.getRootState();
+    if (state !== undefined) {
+      root.dispatch({
+        ...CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
+        target: state.key,
+      });
+    }
+  }
+
+  /** Returns the route on top afterwards. */
+  function open(route: StackRoute): StackRoute {
+    const callerIndex = getCallerIndex();
+    const routes = openRoute(
+      getRoutes(),
+      callerIndex < 0 ? getRoutes().length - 1 : callerIndex,
+      route,
+    );
+    setRoutes(routes);
+    return routes[routes.length - 1] ?? route;
+  }
+
+  function navigate(name: string, params?: object): void {
+    if (name === caller?.name && getRouteDefinition(name).role === 'section') {
+      caller.replaceParams(params ?? {});
+    } else if (isTabName(name) && getRoutes().length === 1) {
+      root.dispatch(TabActions.jumpTo(name, params));
+    } else {
+      open(createRoute(name, params));
+    }
+  }
+
+  function goBack(): void {
+    if (getCallerIndex() > 0) {
+      setRoutes(getRoutes().slice(0, getCallerIndex()));
+    }
+  }
+
+  function replace(name: string, params?: object): void {
+    const callerIndex = getCallerIndex();
+    if (callerIndex === 1 && isTabName(name)) {
+      goBack();
+      navigate(name, params);
+    } else if (callerIndex > 0) {
+      setRoutes(replaceRoute(getRoutes(), callerIndex, createRoute(name, params)));
+    }
+  }
+
+  function createRecord(editorName: string, onCreated: (recordId: string) => void): void {
+    creationRequests.set(editorName, { routeKey: open(createRoute(editorName)).key, onCreated });
+  }
+
+  function completeEditor(recordId: string): void {
+    const request = caller && creationRequests.get(caller.name);
+    const onCreated = request?.routeKey === caller?.key ? request?.onCreated : undefined;
+    const recordRoutes = RECORD_ROUTES.find(({ editorName }) => editorName === caller?.name);
+    if (onCreated === undefined && recordRoutes !== undefined) {
+      replace(recordRoutes.detailName, { [recordRoutes.idParam]: recordId });
+    } else {
+      goBack();
+      onCreated?.(recordId);
+    }
+  }
+
+  return { navigate, replace, goBack, createRecord, completeEditor };
+}

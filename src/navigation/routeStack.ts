@@ -1,0 +1,50 @@
+import type { NavigationRoute, ParamListBase } from '@react-navigation/native';
+
+import { getRouteDefinition } from './routeDefinitions';
+
+export type StackRoute = NavigationRoute<ParamListBase, string>;
+
+export function hasRole(route: StackRoute, role: 'section' | 'detail' | 'dialog'): boolean {
+  return getRouteDefinition(route.name).role === role;
+}
+
+function isSameScreen(first: StackRoute | undefined, second: StackRoute): first is StackRoute {
+  return (
+    first?.name === second.name && JSON.stringify(first.params) === JSON.stringify(second.params)
+  );
+}
+
+/**
+ * Returns the stack after the screen at `callerIndex` opens `route`. The route replaces whatever
+ * the caller opened before, so a list swaps its detail and a double tap opens one screen. A detail
+ * stays open under a dialog or a new section.
+ */
+export function openRoute(
+  routes: StackRoute[],
+  callerIndex: number,
+  route: StackRoute,
+): StackRoute[] {
+  const keptRoutes = routes.filter(
+    (other, index) =>
+      index <= callerIndex || (hasRole(other, 'detail') && !hasRole(route, 'detail')),
+  );
+  const previousRoute = routes[keptRoutes.length];
+  return [...keptRoutes, isSameScreen(previousRoute, route) ? previousRoute : route];
+}
+
+/**
+ * Returns the stack after `route` replaces the screen at `callerIndex`. A screen of the same name
+ * directly below is replaced too, so that saving never stacks one print's detail on another's.
+ */
+export function replaceRoute(
+  routes: StackRoute[],
+  callerIndex: number,
+  route: StackRoute,
+): StackRoute[] {
+  const routeBelow = routes[callerIndex - 1];
+  if (isSameScreen(routeBelow, route)) {
+    return routes.slice(0, callerIndex);
+  }
+  const keptCount = routes[callerIndex - 1]?.name === route.name ? callerIndex - 1 : callerIndex;
+  return [...routes.slice(0, keptCount), route];
+}
