@@ -78,3 +78,8 @@ export function getStockState(spool: { remainingG: number; lowThresholdG: number
 export function sumGrams(usages: readonly { grams: number }[]): number {
   return sumBy(usages, usage => usage.grams);
 }
+
+/** Returns the stock as a share of a full spool, from 0 to 1. */
+export function getRemainingRatio(spool: { remainingG: number; netWeightG: number }): number {
+  return Math.min(1, spool.remainingG / spool.netWeightG);
+}

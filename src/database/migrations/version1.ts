@@ -84,10 +84,13 @@ const INDEXES = [
   'create index spoolUsagesBySpool on spoolUsages (spoolId, startedAt, grams, recordedAt)',
   'create index spoolUsagesByDate on spoolUsages (startedAt, spoolId, material, grams)',
   'create index spoolAdjustmentsBySpool on spoolAdjustments (spoolId, at, id)',
-  `create index spoolsByStock on spools (archived, remainingG, lowThresholdG, deletedAt)
-    where deletedAt is null`,
-  'create index spoolsByFilament on spools (filamentKey) where deletedAt is null',
-  'create index spoolsByNumber on spools (spoolNumber)',
+  `create index spoolsByStock on spools
+    (remainingG, spoolNumber, id, archived, lowThresholdG, deletedAt) where deletedAt is null`,
+  `create index spoolsByRecentUse on spools
+    (coalesce(lastUsedAt, createdAt) desc, spoolNumber, id) where deletedAt is null`,
+  'create index spoolsByColor on spools (searchText, id) where deletedAt is null',
+  'create index spoolsByFilament on spools (filamentKey, spoolNumber, id) where deletedAt is null',
+  'create index spoolsByNumber on spools (spoolNumber, id) where deletedAt is null',
   'create index staleSpools on spools (isStockStale) where isStockStale = 1',
   'create index photosByPrintJob on photos (printJobId, sortIndex)',
   'create index maintenancesByPrinter on maintenances (printerId, date)',

@@ -1,0 +1,48 @@
+import { useMemo, type ReactNode } from 'react';
+import { PickerSheet, type PickerOption } from './PickerSheet';
+import type { RecordPickerProps } from './RecordPickerProps';
+
+interface RecordPickerSheetProps<Item> extends RecordPickerProps<Item> {
+  /** Lower case, for example `spool`. */
+  recordName: string;
+  /** Undefined while loading. */
+  items: readonly Item[] | undefined;
+  /** Define it outside the component, so that the options are built once for each result. */
+  buildOption: (item: Item) => PickerOption;
+}
+
+export function RecordPickerSheet<Item extends { id: string }>({
+  recordName,
+  items,
+  buildOption,
+  selectedId,
+  excludedIds = [],
+  onSelect,
+  onAdd,
+  onClear,
+  clearLabel = `No ${recordName}`,
+  isOpen,
+  onClose,
+}: RecordPickerSheetProps<Item>): ReactNode {
+  const options = useMemo(() => items?.map(buildOption), [items, buildOption]);
+
+  function selectItem(id: string): void {
+    const item = items?.find(candidate => candidate.id === id);
+    if (item) {
+      onSelect(item);
+    }
+  }
+
+  return (
+    <PickerSheet
+      isOpen={isOpen}
+      title={`Choose a ${recordName}`}
+      options={options?.filter(option => !excludedIds.includes(option.value))}
+      selectedValue={selectedId}
+      addOption={onAdd && { label: `New ${recordName}`, onPress: onAdd }}
+      noneOption={onClear && { label: clearLabel, onPress: onClear }}
+      onSelect={selectItem}
+      onClose={onClose}
+    />
+  );
+}

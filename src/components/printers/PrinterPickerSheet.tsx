@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import type { PickerOption } from '@/components/common/PickerSheet';
+import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
+import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
+import type { Printer } from '@/domain/records/printer';
+import { usePrinters } from '@/hooks/usePrinters';
+import { describePrinter } from './describePrinter';
+
+function buildPrinterOption(printer: Printer): PickerOption {
+  return {
+    value: printer.id,
+    label: printer.name,
+    description: describePrinter(printer),
+    detail: printer.archived ? 'Archived' : undefined,
+  };
+}
+
+export function PrinterPickerSheet(props: RecordPickerProps<Printer>): ReactNode {
+  const printers = usePrinters().data?.filter(
+    printer => props.includesArchived || !printer.archived,
+  );
+  return (
+    <RecordPickerSheet<Printer>
+      {...props}
+      recordName="printer"
+      items={printers}
+      buildOption={buildPrinterOption}
+    />
+  );
+}

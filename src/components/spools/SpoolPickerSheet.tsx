@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import type { PickerOption } from '@/components/common/PickerSheet';
+import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
+import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
+import type { SpoolWithStock } from '@/domain/records/spool';
+import { describeSpool } from '@/domain/spoolLabel';
+import { useSelectableSpools } from '@/hooks/useSpools';
+import { formatGrams } from '@/utils/formatNumber';
+import { joinDetails } from '@/utils/formatText';
+import { SpoolStockGauge } from './SpoolStockGauge';
+
+function buildSpoolOption(spool: SpoolWithStock): PickerOption {
+  return {
+    value: spool.id,
+    label: spool.colorName,
+    description: joinDetails([describeSpool(spool), spool.location]),
+    detail: spool.archived ? 'Archived' : formatGrams(spool.remainingG),
+    keywords: spool.material,
+    renderLeading: () => <SpoolStockGauge spool={spool} size={40} />,
+  };
+}
+
+export function SpoolPickerSheet(props: RecordPickerProps<SpoolWithStock>): ReactNode {
+  const { isOpen, includesArchived = false } = props;
+  const { data: spools } = useSelectableSpools({ isEnabled: isOpen, includesArchived });
+  return (
+    <RecordPickerSheet
+      {...props}
+      recordName="spool"
+      items={spools}
+      buildOption={buildSpoolOption}
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { SpoolWithStock } from '@/domain/records/spool';
+import type { SpoolSort, SpoolTab } from '@/domain/spoolList';
+import type { DatabaseReader } from '../Database';
+import type { PageRange } from '../PageRange';
+import { buildSearchCondition } from '../searchCondition';
+import { convertSpoolRow } from './readSpools';
+
+export type SpoolListItem = SpoolWithStock & {
+  /** The number of other full, unarchived spools of the same filament. 0 unless stock is low. */
+  spareCount: number;
+};
+
+export interface SpoolFilter {
+  tab: SpoolTab;
+  searchText: string;
+  sort: SpoolSort;
+}
+
+export type SpoolTabTotals = Record<SpoolTab, number> & { stockG: number; lowStockG: number };
+
+const TAB_CONDITIONS: Record<SpoolTab, RawBuilder<SqlBool>> = {
+  active: sql`archived = 0 and remainingG > 0`,
+  low: sql`archived = 0 and remainingG > 0 and remainingG <= lowThresholdG`,
+  empty: sql`archived = 0 and remainingG = 0`,
+  archived: sql`archived = 1`,
+};
+
+// Each order matches an index, so that a page costs the same whatever the number of spools.
+const SORT_ORDERS: Record<SpoolSort, RawBuilder<unknown>> = {
+  recent: sql`coalesce(lastUsedAt, createdAt) desc, spoolNumber, id`,
+  lightest: sql`remainingG, spoolNumber, id`,
+  color: sql`searchText, id`,
+  brand: sql`filamentKey, spoolNumber, id`,
+  number: sql`spoolNumber, id`,
+};
+
+/** Counts the spares of the `spools` row in the enclosing query. */
+export const SPARE_COUNT = sql<number>`(
+  select count(*) from spools as spare
+  where spare.filamentKey = spools.filamentKey and spare.id <> spools.id and spare.archived = 0
+    and spare.deletedAt is null and spare.remainingG >= spare.netWeightG)`;
+
+async function querySpools(
+  reader: DatabaseReader,
+  condition: RawBuilder<SqlBool>,
+  order: RawBuilder<unknown>,
+  { offset, limit }: PageRange,
+): Promise<SpoolListItem[]> {
+  const rows = await reader.sql
+    .selectFrom(builder =>
+      builder
+        .selectFrom('spools')
+        .selectAll()
+        .where('deletedAt', 'is', null)
+        .where(condition)
+        .orderBy(order)
+        .limit(limit)
+        .offset(offset)
+        .as('spools'),
+    )
+    .selectAll()
+    .select(
+      sql<number>`case when remainingG <= lowThresholdG then ${SPARE_COUNT} else 0 end`.as(
+        'spareCount',
+      ),
+    )
+    .orderBy(order)
+    .execute();
+  return rows.map(row => ({ ...convertSpoolRow(row), spareCount: row.spareCount }));
+}
+
+export function listSpools(
+  reader: DatabaseReader,
+  { tab, searchText, sort }: SpoolFilter,
+  range: PageRange,
+): Promise<SpoolListItem[]> {
+  const searchCondition = buildSearchCondition('spools', searchText);
+  const condition = sql<SqlBool>`${TAB_CONDITIONS[tab]} and ${searchCondition}`;
+  return querySpools(reader, condition, SORT_ORDERS[sort], range);
+}
+
+/** Returns unarchived spools that are low or empty, the most recently used first. */
+export function listLowStockSpools(
+  reader: DatabaseReader,
+  limit: number,
+): Promise<SpoolListItem[]> {
+  const condition = sql<SqlBool>`archived = 0 and remainingG <= lowThresholdG`;
+  return querySpools(reader, condition, SORT_ORDERS.recent, { offset: 0, limit });
+}
+
+export async function getSpoolListItem(
+  reader: DatabaseReader,
+  id: string,
+): Promise<SpoolListItem | null> {
+  const range = { offset: 0, limit: 1 };
+  const [spool] = await querySpools(reader, sql`id = ${id}`, SORT_ORDERS.number, range);
+  return spool ?? null;
+}
+
+/** Returns the spools that a print can use: those with stock first, then by recent use. */
+export async function listSelectableSpools(
+  reader: DatabaseReader,
+  includesArchived: boolean,
+): Promise<SpoolWithStock[]> {
+  const rows = await reader.sql
+    .selectFrom('spools')
+    .selectAll()
+    .where('deletedAt', 'is', null)
+    .where('archived', 'in', includesArchived ? [0, 1] : [0])
+    .orderBy(sql`archived, remainingG = 0, ${SORT_ORDERS.recent}`)
+    .execute();
+  return rows.map(convertSpoolRow);
+}
+
+/** Returns the number of spools in each tab that match `searchText`, and their stock. */
+export function getSpoolTabTotals(
+  reader: DatabaseReader,
+  searchText: string,
+): Promise<SpoolTabTotals> {
+  const { active, low, empty, archived } = TAB_CONDITIONS;
+  return reader.sql
+    .selectFrom('spools')
+    .select([
+      sql<number>`total(${active})`.as('active'),
+      sql<number>`total(${low})`.as('low'),
+      sql<number>`total(${empty})`.as('empty'),
+      sql<number>`total(${archived})`.as('archived'),
+      sql<number>`total(remainingG * (${active}))`.as('stockG'),
+      sql<number>`total(remainingG * (${low}))`.as('lowStockG'),
+    ])
+    .where('deletedAt', 'is', null)
+    .where(buildSearchCondition('spools', searchText))
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,49 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { getSpoolDetail, type SpoolDetail } from '@/database/spools/getSpoolDetail';
+import {
+  getSpoolTabTotals,
+  listLowStockSpools,
+  listSelectableSpools,
+  listSpools,
+  type SpoolFilter,
+  type SpoolListItem,
+  type SpoolTabTotals,
+} from '@/database/spools/listSpools';
+import type { SpoolWithStock } from '@/domain/records/spool';
+import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+
+export function useSpoolList(filter: SpoolFilter): UseInfiniteQueryResult<SpoolListItem[]> {
+  return usePagedDatabaseQuery(['spoolList', filter], (database, range) =>
+    listSpools(database, filter, range),
+  );
+}
+
+export function useSpoolTabTotals(searchText: string): UseQueryResult<SpoolTabTotals> {
+  return useDatabaseQuery(
+    ['spoolTabTotals', searchText],
+    database => getSpoolTabTotals(database, searchText),
+    { keepsPreviousData: true },
+  );
+}
+
+export function useLowStockSpools(limit: number): UseQueryResult<SpoolListItem[]> {
+  return useDatabaseQuery(['lowStockSpools', limit], database =>
+    listLowStockSpools(database, limit),
+  );
+}
+
+export function useSelectableSpools(options: {
+  isEnabled: boolean;
+  includesArchived: boolean;
+}): UseQueryResult<SpoolWithStock[]> {
+  const { isEnabled, includesArchived } = options;
+  return useDatabaseQuery(
+    ['selectableSpools', includesArchived],
+    database => listSelectableSpools(database, includesArchived),
+    { isEnabled },
+  );
+}
+
+export function useSpoolDetail(spoolId: string): UseQueryResult<SpoolDetail | null> {
+  return useDatabaseQuery(['spoolDetail', spoolId], database => getSpoolDetail(database, spoolId));
+}
