@@ -1,0 +1,69 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '@/components/common/Screen';
+import { usePane } from '@/contexts/PaneContext';
+import { SPACING } from '@/theme';
+import { EditorFooter } from './EditorFooter';
+import { EditorHeader } from './EditorHeader';
+import { FieldLabelContext } from './FieldLabelContext';
+import type { EditorForm } from './useEditorForm';
+import { useEditorSave, type SaveHandler } from './useEditorSave';
+
+interface EditorScreenProps<Input extends FieldValues, Output> {
+  title: string;
+  form: EditorForm<Input, Output>;
+  onSave: SaveHandler<Output>;
+  saveLabel?: string;
+  /** Shown beside Save, for example a live total. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every editor: Cancel, the scrolling fields, and Save above the keyboard. */
+export function EditorScreen<Input extends FieldValues, Output extends FieldValues>({
+  title,
+  form,
+  onSave,
+  saveLabel = 'Save',
+  footer,
+  children,
+}: EditorScreenProps<Input, Output>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const bottomInset = usePane().kind === 'dialog' ? 0 : insets.bottom;
+  const { status, submitForm } = useEditorSave(form, onSave);
+  const [fieldLabels, setFieldLabels] = useState<Record<string, string>>({});
+  const registerLabel = useCallback((name: string, label: string) => {
+    setFieldLabels(labels => ({ ...labels, [name]: label }));
+  }, []);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <Screen header={<EditorHeader title={title} />}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FieldLabelContext value={registerLabel}>{children}</FieldLabelContext>
+        </ScrollView>
+        <EditorFooter
+          form={form}
+          fieldLabels={fieldLabels}
+          saveLabel={saveLabel}
+          status={status}
+          bottomInset={bottomInset}
+          onSubmit={submitForm}
+        >
+          {footer}
+        </EditorFooter>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xl },
+});

@@ -1,0 +1,67 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { SPACING } from '@/theme';
+import { FieldMessage } from './FieldMessage';
+import { useFieldStyles } from './useFieldStyles';
+
+interface PickerButtonProps {
+  label: string;
+  /** The text of the current choice, or null for none. */
+  valueText: string | null;
+  placeholder?: string;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  error?: string;
+  hint?: string;
+  onPress: () => void;
+}
+
+/** A field that opens a picker. Its accessible name is "`label`: `valueText`". */
+export function PickerButton({
+  label,
+  valueText,
+  placeholder = 'None',
+  icon = ChevronDown,
+  leading,
+  error,
+  hint,
+  onPress,
+}: PickerButtonProps): ReactNode {
+  const fieldStyles = useFieldStyles();
+  return (
+    <View>
+      <Touchable
+        aria-label={`${label}: ${valueText ?? placeholder}`}
+        onPress={onPress}
+        style={[fieldStyles.box, styles.button, error !== undefined && fieldStyles.invalid]}
+      >
+        {leading}
+        <View style={styles.text}>
+          <AppText variant="small" color="textSecondary">
+            {label}
+          </AppText>
+          <AppText
+            color={valueText === null ? 'textSecondary' : 'text'}
+            numberOfLines={2}
+            style={styles.value}
+          >
+            {valueText ?? placeholder}
+          </AppText>
+        </View>
+        <Icon icon={icon} size={16} />
+      </Touchable>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1 },
+  value: { paddingVertical: 1 },
+});

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { PickerSheet, type PickerOption } from '@/components/common/PickerSheet';
+import { PickerButton } from './PickerButton';
+import { useField, type FieldProps } from './useField';
+
+interface SelectFieldProps<Input extends FieldValues, Output> extends FieldProps<
+  Input,
+  Output,
+  string | null
+> {
+  /** Undefined while loading. */
+  options: readonly PickerOption[] | undefined;
+  /** Adds a row with this label that sets the field to null. */
+  noneLabel?: string;
+}
+
+export function SelectField<Input extends FieldValues, Output>(
+  props: SelectFieldProps<Input, Output>,
+): ReactNode {
+  const { label, hint, options, noneLabel } = props;
+  const field = useField<Input, Output, string | null>(props);
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options?.find(option => option.value === field.value);
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        valueText={selectedOption?.label ?? null}
+        placeholder={noneLabel ?? 'Choose'}
+        leading={selectedOption?.renderLeading?.()}
+        error={field.error}
+        hint={hint}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerSheet
+        isOpen={isOpen}
+        title={label}
+        options={options}
+        selectedValue={field.value}
+        noneOption={
+          noneLabel === undefined
+            ? undefined
+            : { label: noneLabel, onPress: () => field.commitValue(null) }
+        }
+        onSelect={field.commitValue}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

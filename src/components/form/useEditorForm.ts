@@ -1,0 +1,25 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+export type EditorForm<Input extends FieldValues, Output> = UseFormReturn<
+  Input,
+  unknown,
+  Output
+> & {
+  schema: z.ZodType<Output, Input>;
+};
+
+/** Returns a form whose fields show their errors once touched. `initialInput` is read once. */
+export function useEditorForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  initialInput: NoInfer<Input>,
+): EditorForm<Input, Output> {
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: initialInput as DefaultValues<Input>,
+    mode: 'onTouched',
+  });
+  return useMemo(() => ({ ...form, schema }), [form, schema]);
+}
