@@ -10,6 +10,7 @@ import {
 import { z } from 'zod';
 
 import { OUTCOMES } from '@/domain/records/printJob';
+import { MATERIALS } from '@/domain/records/spool';
 import { TODO_STATUSES } from '@/domain/records/todo';
 
 import {
@@ -45,6 +46,7 @@ const linkParamsSchema = z.object({
   fromDate: dateSchema,
   toDate: dateSchema,
   outcome: z.enum(OUTCOMES).optional().catch(undefined),
+  material: z.enum(MATERIALS).optional().catch(undefined),
   tab: z.enum(['active', 'low', 'empty', 'archived']).optional().catch(undefined),
   status: z
     .enum(['open', 'all', 'unpaid', ...TODO_STATUSES])

@@ -1,4 +1,5 @@
 import type { PrintJob } from '@/domain/records/printJob';
+import type { Material } from '@/domain/records/spool';
 import type { Todo } from '@/domain/records/todo';
 
 export type SpoolListTab = 'active' | 'low' | 'empty' | 'archived';
@@ -10,6 +11,7 @@ export interface PrintListParams {
   printerId?: string;
   spoolId?: string;
   projectId?: string;
+  material?: Material;
   /** Inclusive local calendar dates, `YYYY-MM-DD`. */
   fromDate?: string;
   toDate?: string;
