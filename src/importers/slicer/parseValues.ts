@@ -2,6 +2,7 @@ import { roundHalfUp } from '@/utils/rounding';
 
 /** Above any printer's slot count, including the several entries that Bambu Studio keeps a slot. */
 const MAX_LIST_LENGTH = 256;
+const MAX_LIST_CHARACTERS = 4096;
 const MM_PER_METRE = 1000;
 const SECONDS_BY_UNIT: Record<string, number> = { d: 86_400, h: 3600, m: 60, s: 1 };
 
@@ -23,7 +24,7 @@ export function parseMetresAsMm(text: string | undefined): number | null {
 
 /** Splits on commas and semicolons, and removes the quotes around each item. */
 export function parseList(text: string | undefined): string[] {
-  const items = text?.split(/[,;]/, MAX_LIST_LENGTH) ?? [];
+  const items = text?.slice(0, MAX_LIST_CHARACTERS).split(/[,;]/, MAX_LIST_LENGTH) ?? [];
   return items.map(item => item.replaceAll('"', '').trim());
 }
 
