@@ -1,0 +1,43 @@
+import errno
+import os
+from contextlib import suppress
+
+import flask_migrate
+import psycopg
+from sqlalchemy import make_url
+
+from dev.app import create_dev_app
+from dev.databases import create_database_if_missing
+
+HOST = "127.0.0.1"
+DEFAULT_PORT = "5050"
+DEFAULT_DATABASE_URL = "postgresql://localhost/nozzlebook_dev"
+
+
+def prepare_database(database_url: str) -> None:
+    try:
+        create_database_if_missing(database_url)
+    except psycopg.Error as error:
+        reason = str(error).splitlines()[0].rpartition("failed: ")[2]
+        raise SystemExit(
+            f"Cannot use PostgreSQL at {make_url(database_url)} ({reason}). "
+            "Start it, or set DATABASE_URL. The app runs without sync until then."
+        ) from None
+
+
+def run_server() -> None:
+    port = int(os.environ.get("PORT") or DEFAULT_PORT)
+    database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    prepare_database(database_url)
+    app = create_dev_app(database_url)
+    with app.app_context():
+        flask_migrate.upgrade()
+
+    print(f"Sync server: http://{HOST}:{port}", flush=True)
+    try:
+        with suppress(KeyboardInterrupt):
+            app.extensions["socketio"].run(app, host=HOST, port=port)
+    except OSError as error:
+        if error.errno != errno.EADDRINUSE:
+            raise
+        raise SystemExit(f"Port {port} is in use. Stop its process, or set PORT.") from None

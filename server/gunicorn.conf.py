@@ -1,0 +1,11 @@
+"""gunicorn loads this file from the working directory. Command-line options override it."""
+
+wsgi_app = "nozzlebook.wsgi:app"
+worker_class = "gevent"
+workers = 2
+# Each connected device holds one WebSocket and, while it syncs, one HTTP connection.
+worker_connections = 4000
+# Longer than a proxy's usual 60 s, so that the proxy never reuses a closed connection.
+keepalive = 75
+# psycopg selects its wait function on import, which must follow gevent's monkey-patching.
+preload_app = False

@@ -1,0 +1,10 @@
+"""Alembic's entry point. Flask-Migrate runs it inside the app context."""
+
+from alembic import context
+
+from nozzlebook.database import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
