@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { BACKUP_FORMAT_NAME, BACKUP_FORMAT_VERSION, BACKUP_KEYS } from '@/domain/backupFormat';
+import { instantSchema } from '@/domain/records/fields';
+import { recordMetadataSchema } from '@/domain/records/metadata';
+import {
+  FIELDS_SCHEMAS,
+  RECORD_TYPES,
+  type RecordOf,
+  type RecordType,
+} from '@/domain/records/recordTypes';
+import { splitIntoChunks, sumBy } from '@/utils/collections';
+import { createProgressCounter, yieldToEventLoop, type ProgressListener } from '@/utils/progress';
+import { ImportError } from '../ImportError';
+import type { Backup, BackupRecords } from './Backup';
+import { BACKUP_MESSAGES } from './backupErrors';
+
+const VALIDATION_BATCH_SIZE = 500;
+
+const headerSchema = z.looseObject({
+  format: z.literal(BACKUP_FORMAT_NAME),
+  formatVersion: z.int().min(1),
+});
+const liveMetadataSchema = recordMetadataSchema.extend({ deletedAt: z.null() });
+
+/** Returns the records of a parsed export, or throws `ImportError` at the first invalid one. */
+export async function validateLogbook(
+  json: unknown,
+  onProgress: ProgressListener,
+): Promise<Omit<Backup, 'photoReaders'>> {
+  const logbook = headerSchema.safeParse(json).data;
+  if (!logbook) {
+    throw new ImportError(BACKUP_MESSAGES.foreign);
+  }
+  if (logbook.formatVersion > BACKUP_FORMAT_VERSION) {
+    throw new ImportError(BACKUP_MESSAGES.newer);
+  }
+  const exportedAt = instantSchema.safeParse(logbook.exportedAt).data;
+  if (!exportedAt) {
+    throw createDamageError('it has no export date');
+  }
+
+  const totalCount = sumBy(RECORD_TYPES, type => getList(logbook, type).length);
+  const addProgress = createProgressCounter(totalCount, onProgress);
+  const records: Partial<Record<RecordType, unknown>> = {};
+  for (const type of RECORD_TYPES) {
+    records[type] = await validateRecords(type, getList(logbook, type), addProgress);
+  }
+  return { exportedAt, records: records as BackupRecords };
+}
+
+function getList(logbook: Record<string, unknown>, type: RecordType): unknown[] {
+  const list = logbook[BACKUP_KEYS[type]];
+  if (!Array.isArray(list)) {
+    throw createDamageError(`“${BACKUP_KEYS[type]}” is missing`);
+  }
+  return list;
+}
+
+async function validateRecords<Type extends RecordType>(
+  type: Type,
+  values: unknown[],
+  addProgress: (recordCount: number) => void,
+): Promise<RecordOf<Type>[]> {
+  const records: RecordOf<Type>[] = [];
+  for (const batch of splitIntoChunks(values, VALIDATION_BATCH_SIZE)) {
+    for (const value of batch) {
+      records.push(validateRecord(type, value, records.length));
+    }
+    addProgress(batch.length);
+    await yieldToEventLoop();
+  }
+  if (new Set(records.map(record => record.id)).size < records.length) {
+    throw createDamageError(`“${BACKUP_KEYS[type]}” lists an entry twice`);
+  }
+  return records;
+}
+
+function validateRecord<Type extends RecordType>(
+  type: Type,
+  value: unknown,
+  index: number,
+): RecordOf<Type> {
+  const metadata = liveMetadataSchema.safeParse(value);
+  const fields = FIELDS_SCHEMAS[type].safeParse(value);
+  if (!metadata.success || !fields.success) {
+    const fieldPath = (metadata.error ?? fields.error)?.issues[0]?.path.join('.') || 'value';
+    throw createDamageError(
+      `entry ${index + 1} of “${BACKUP_KEYS[type]}” has an invalid ${fieldPath}`,
+    );
+  }
+  return Object.assign(metadata.data, fields.data) as RecordOf<Type>;
+}
+
+function createDamageError(reason: string): ImportError {
+  return new ImportError(`This backup is damaged: ${reason}.`);
+}

@@ -1,0 +1,104 @@
+import { ImportError } from '@/importers/ImportError';
+import {
+  parseNumber,
+  splitMoneyCell,
+  splitWeightCell,
+  type DecimalSeparator,
+  type NumberCell,
+  type WeightUnit,
+} from '../cells/numberCell';
+import type { ColumnReader, ImportContext } from '../ImportContext';
+import {
+  IMPORT_FIELD_LABELS,
+  NUMBER_FIELDS,
+  WEIGHT_FIELDS,
+  type NumberField,
+} from '../importFields';
+import { getCell, listColumnCells } from '../table/InventoryTable';
+import { findProvenReading } from './findProvenReading';
+
+const DECIMAL_SEPARATORS: DecimalSeparator[] = ['.', ','];
+
+export interface Quantity {
+  value: number;
+  unit: WeightUnit | null;
+}
+
+/** Reads `1,234` as the file's other numbers require, and asks if none of them decides it. */
+export function createNumberReader(
+  context: ImportContext,
+  field: NumberField,
+): ColumnReader<Quantity> {
+  const label = IMPORT_FIELD_LABELS[field];
+  let provenSeparator: DecimalSeparator | null | undefined;
+
+  function chooseSeparator(cell: string, pointValue: number, commaValue: number): DecimalSeparator {
+    if (provenSeparator === undefined) {
+      provenSeparator = findProvenSeparator(context, field);
+    }
+    return (
+      provenSeparator ??
+      context.questionLog.requireAnswer({
+        id: `${field}.decimalSeparator`,
+        text: `${label}: how much is “${cell}”?`,
+        options: [
+          { value: '.', label: describeValue(pointValue) },
+          { value: ',', label: describeValue(commaValue) },
+        ],
+      })
+    );
+  }
+
+  return row => {
+    const cell = getCell(row, context.mapping[field]);
+    if (cell === '') {
+      return null;
+    }
+    const { numberText, unit } = splitCell(cell, field);
+    const pointValue = parseNumber(numberText, '.');
+    const commaValue = parseNumber(numberText, ',');
+    const isAmbiguous = pointValue !== null && commaValue !== null && pointValue !== commaValue;
+    const value =
+      isAmbiguous && chooseSeparator(cell, pointValue, commaValue) === ','
+        ? commaValue
+        : (pointValue ?? commaValue);
+    if (value === null) {
+      throw new ImportError(`${label}: “${cell}” isn’t a number.`);
+    }
+    if (value < 0) {
+      throw new ImportError(`${label}: “${cell}” is below 0.`);
+    }
+    return { value, unit };
+  };
+}
+
+/** Returns the column's numbers without their units and currency symbols. */
+export function listNumberCells(
+  { table, mapping }: ImportContext,
+  field: NumberField,
+): NumberCell[] {
+  return listColumnCells(table, mapping[field]).map(cell => splitCell(cell, field));
+}
+
+function splitCell(cell: string, field: NumberField): NumberCell {
+  return field === 'price' || field === 'pricePerKg' ? splitMoneyCell(cell) : splitWeightCell(cell);
+}
+
+function findProvenSeparator(context: ImportContext, field: NumberField): DecimalSeparator | null {
+  const findInColumns = (fields: readonly NumberField[]): DecimalSeparator | null =>
+    findProvenReading(
+      fields.flatMap(name => listNumberCells(context, name)).map(cell => cell.numberText),
+      DECIMAL_SEPARATORS,
+      parseNumber,
+    );
+  if (context.table.format === 'json' && context.table.source === 'spoolman') {
+    return '.';
+  }
+  // A currency format can differ from the sheet's other numbers, so prices count last.
+  return findInColumns([field]) ?? findInColumns(WEIGHT_FIELDS) ?? findInColumns(NUMBER_FIELDS);
+}
+
+/** The two readings differ by a factor of 1000, and a separator would be as unclear as the cell. */
+function describeValue(value: number): string {
+  return Number.isInteger(value) ? String(value) : `About ${Math.round(value)}`;
+}
