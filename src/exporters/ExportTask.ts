@@ -12,8 +12,3 @@ export interface ExportTask {
   append: (bytes: Uint8Array) => Promise<void>;
   onProgress: ProgressListener;
 }
-
-/** An export that cannot be made. The message names the cause, in the user's words. */
-export class ExportError extends Error {
-  override name = 'ExportError';
-}

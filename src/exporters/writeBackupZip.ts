@@ -1,12 +1,9 @@
 import { Zip, ZipPassThrough } from 'fflate';
 import { getPhotoEntryName, LOGBOOK_ENTRY_NAME } from '@/domain/backupFormat';
 import { createProgressCounter, scaleProgress } from '@/utils/progress';
-import { ExportError, type ExportTask } from './ExportTask';
+import type { ExportTask } from './ExportTask';
 import { writeLogbookJson } from './writeLogbookJson';
 
-/** Without ZIP64, which fflate does not write, offsets have 32 bits and the entry count 16. */
-const MAX_ARCHIVE_BYTES = 0xffffffff;
-const MAX_PHOTO_COUNT = 0xffff - 1;
 const LOGBOOK_PROGRESS_SHARE = 0.2;
 
 /**
@@ -16,19 +13,15 @@ const LOGBOOK_PROGRESS_SHARE = 0.2;
 export async function writeBackupZip(task: ExportTask): Promise<void> {
   const { photoStorage, onProgress } = task;
   const pendingChunks: Uint8Array[] = [];
-  let archiveSizeBytes = 0;
+
   const zip = new Zip((error, chunk) => {
     if (error) {
       throw error;
     }
     pendingChunks.push(chunk);
-    archiveSizeBytes += chunk.length;
   });
 
   async function flushChunks(): Promise<void> {
-    if (archiveSizeBytes > MAX_ARCHIVE_BYTES) {
-      throw new ExportError('A backup holds 4 GB at most. Export the data without photos.');
-    }
     for (const chunk of pendingChunks.splice(0)) {
       await task.append(chunk);
     }
@@ -54,9 +47,6 @@ export async function writeBackupZip(task: ExportTask): Promise<void> {
   logbookEntry.push(new Uint8Array(), true);
 
   const photoIds = exportedPhotoIds.filter(photoId => storedPhotoIds.has(photoId));
-  if (photoIds.length > MAX_PHOTO_COUNT) {
-    throw new ExportError('A backup holds 65,534 photos at most. Export the data without photos.');
-  }
   const addProgress = createProgressCounter(
     photoIds.length,
     scaleProgress(onProgress, logbookShare, 1),

@@ -1,4 +1,4 @@
-import { queryInChunks, upsertRows } from '@/database/batchStatements';
+import { upsertRows } from '@/database/batchStatements';
 import type { Database, WriteTransaction } from '@/database/Database';
 import { storeLocalRecords } from '@/database/records/storeRecords';
 import { buildRevisedRecord } from '@/database/records/writeRecords';
@@ -72,14 +72,5 @@ async function writeChanges(
       await storeLocalRecords(transaction, type, batch);
       addProgress(batch.length);
     }
-    await queryInChunks(
-      deleted.map(record => record.id),
-      ids =>
-        transaction.sql
-          .deleteFrom('purgedRecords')
-          .where('type', '=', type)
-          .where('id', 'in', ids)
-          .execute(),
-    );
   }
 }

@@ -5,6 +5,7 @@ import { recordMetadataSchema } from '@/domain/records/metadata';
 import {
   FIELDS_SCHEMAS,
   RECORD_TYPES,
+  type FieldsOf,
   type RecordOf,
   type RecordType,
 } from '@/domain/records/recordTypes';
@@ -88,7 +89,7 @@ function validateRecord<Type extends RecordType>(
       `entry ${index + 1} of “${BACKUP_KEYS[type]}” has an invalid ${fieldPath}`,
     );
   }
-  return Object.assign(metadata.data, fields.data) as RecordOf<Type>;
+  return { ...metadata.data, ...(fields.data as FieldsOf<Type>) };
 }
 
 function createDamageError(reason: string): ImportError {

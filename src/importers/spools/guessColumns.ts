@@ -1,5 +1,5 @@
+import { findMaterial } from '@/domain/materialNames';
 import { parseHexCodes } from './cells/colorCell';
-import { findMaterial } from './cells/materialCell';
 import { GRAMS_PER_UNIT, splitWeightCell } from './cells/numberCell';
 import { assignColumn, type ColumnMapping, type ImportField } from './importFields';
 import { matchHeader } from './table/headerNames';

@@ -1,3 +1,4 @@
+import { findMaterial } from '@/domain/materialNames';
 import {
   DEFAULT_LOW_THRESHOLD_G,
   spoolFieldsSchema,
@@ -8,7 +9,7 @@ import { ImportError } from '@/importers/ImportError';
 import { roundHalfUp } from '@/utils/rounding';
 import { GRAMS_PER_KILOGRAM } from '@/utils/units';
 import { parseColor } from './cells/colorCell';
-import { findMaterial, parseMaterial } from './cells/materialCell';
+import { parseMaterial } from './cells/materialCell';
 import { createDateReader } from './columns/dateColumn';
 import { createNumberReader } from './columns/numberColumn';
 import { createStockReader } from './columns/stockColumns';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
+import { findMaterial } from '@/domain/materialNames';
 import { ImportError } from '@/importers/ImportError';
-import { findMaterial } from '../cells/materialCell';
 import { matchHeader } from './headerNames';
 import type { Table, TableRow } from './InventoryTable';
 
