@@ -41,7 +41,7 @@ export function calculateProfit(commission: Commission): number {
 /** Totals the to-dos among `todos` that have an agreed price. */
 export function calculateCommissionTotals(todos: readonly Commission[]): CommissionTotals {
   const commissions = todos.filter(todo => todo.agreedPrice !== null);
-  const sumIncome = (state: PaymentState) =>
+  const sumIncome = (state: PaymentState): number =>
     sumBy(commissions, todo => (getPaymentState(todo) === state ? calculateIncome(todo) : 0));
 
   return {

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#232528" />
+    <link rel="icon" href="/icons/favicon.svg" />
+    <title>Nozzlebook</title>
+  </head>
+  <body>
+    <noscript>Nozzlebook needs JavaScript. Turn it on for this site, then reload.</noscript>
+    <div id="root"></div>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>

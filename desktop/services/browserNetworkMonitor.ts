@@ -1,0 +1,12 @@
+import type { NetworkMonitor } from '@/services/NetworkMonitor';
+
+export const browserNetworkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const reportState = (): void => listener(navigator.onLine);
+    const controller = new AbortController();
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};
