@@ -1,0 +1,3 @@
+import { describeScreens } from '../support/describeScreens';
+
+describeScreens('todos', [{ name: 'list', path: '/to-dos', readyText: 'To-dos' }]);
