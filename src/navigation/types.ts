@@ -11,6 +11,7 @@ export interface PrintListParams {
   printerId?: string;
   spoolId?: string;
   projectId?: string;
+  todoId?: string;
   material?: Material;
   /** Inclusive local calendar dates, `YYYY-MM-DD`. */
   fromDate?: string;

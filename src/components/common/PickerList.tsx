@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, useIsWideLayout } from '@/theme';
+import { normalizeSearchText, splitSearchTerms } from '@/utils/searchText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -38,9 +39,12 @@ function filterOptions<Value extends string>(
   options: readonly PickerOption<Value>[],
   searchText: string,
 ): readonly PickerOption<Value>[] {
-  const terms = searchText.toLowerCase().split(/\s+/);
+  const terms = splitSearchTerms(searchText);
+  if (terms.length === 0) {
+    return options;
+  }
   return options.filter(({ label, description = '', keywords = '' }) => {
-    const optionText = `${label} ${description} ${keywords}`.toLowerCase();
+    const optionText = normalizeSearchText(`${label} ${description} ${keywords}`);
     return terms.every(term => optionText.includes(term));
   });
 }
@@ -63,7 +67,9 @@ export function PickerList<Value extends string>({
 
   const fixedRows = (
     <>
-      {addOption && <ListRow icon={Plus} tone="accent" title={addOption.label} onPress={addOption.onPress} />}
+      {addOption && (
+        <ListRow icon={Plus} tone="accent" title={addOption.label} onPress={addOption.onPress} />
+      )}
       {noneOption && searchText === '' && (
         <ListRow
           title={noneOption.label}
@@ -95,7 +101,9 @@ export function PickerList<Value extends string>({
       <View style={styles.shortList}>
         {fixedRows}
         {options.length === 0 && emptyMessage}
-{options.map(option => <View key={option.value}>{renderOption(option)}</View>)}
+        {options.map(option => (
+          <View key={option.value}>{renderOption(option)}</View>
+        ))}
       </View>
     );
   }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -13,6 +13,7 @@ export interface TouchableProps extends Omit<
   PressableProps,
   'children' | 'style' | 'onHoverIn' | 'onHoverOut'
 > {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

@@ -43,6 +43,7 @@ export function DateField<Input extends FieldValues, Output>(
   return (
     <>
       <PickerButton
+        ref={field.ref}
         label={label}
         valueText={field.value && formatFullDate(field.value)}
         icon={CalendarIcon}

@@ -24,6 +24,7 @@ export function DateTimeField<Input extends FieldValues, Output>(
   return (
     <>
       <PickerButton
+        ref={field.ref}
         label={props.label}
         valueText={formatDateTime(field.value, clock.getTime())}
         icon={CalendarIcon}

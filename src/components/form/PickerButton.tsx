@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -10,6 +10,7 @@ import { FieldMessage } from './FieldMessage';
 import { useFieldStyles } from './useFieldStyles';
 
 interface PickerButtonProps {
+  ref?: Ref<View>;
   label: string;
   /** The text of the current choice, or null for none. */
   valueText: string | null;
@@ -23,6 +24,7 @@ interface PickerButtonProps {
 
 /** A field that opens a picker. Its accessible name is "`label`: `valueText`". */
 export function PickerButton({
+  ref,
   label,
   valueText,
   placeholder = 'None',
@@ -36,6 +38,7 @@ export function PickerButton({
   return (
     <View>
       <Touchable
+        ref={ref}
         aria-label={`${label}: ${valueText ?? placeholder}`}
         onPress={onPress}
         style={[fieldStyles.box, styles.button, error !== undefined && fieldStyles.invalid]}

@@ -26,6 +26,7 @@ export function SelectField<Input extends FieldValues, Output>(
   return (
     <>
       <PickerButton
+        ref={field.ref}
         label={label}
         valueText={selectedOption?.label ?? null}
         placeholder={noneLabel ?? 'Choose'}

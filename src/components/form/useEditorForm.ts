@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -21,5 +20,6 @@ export function useEditorForm<Input extends FieldValues, Output extends FieldVal
     defaultValues: initialInput as DefaultValues<Input>,
     mode: 'onTouched',
   });
-  return useMemo(() => ({ ...form, schema }), [form, schema]);
+  // `form` keeps its identity and replaces its `formState`, so a copy of it would go stale.
+  return Object.assign(form, { schema });
 }

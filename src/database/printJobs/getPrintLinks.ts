@@ -1,0 +1,34 @@
+import type { Printer } from '@/domain/records/printer';
+import type { Project } from '@/domain/records/project';
+import type { SpoolWithStock } from '@/domain/records/spool';
+import type { Todo } from '@/domain/records/todo';
+import type { DatabaseReader } from '../Database';
+import { getLiveRecord } from '../records/readRecords';
+import { getSpools } from '../spools/readSpools';
+
+export interface PrintLinkIds {
+  printerId?: string | null;
+  projectId?: string | null;
+  todoId?: string | null;
+  spoolIds: readonly string[];
+}
+
+/** The live records that a print, a draft or a filter refers to. A deleted one is absent. */
+export interface PrintLinks {
+  printer: Printer | null;
+  project: Project | null;
+  todo: Todo | null;
+  spools: SpoolWithStock[];
+}
+
+export async function getPrintLinks(
+  reader: DatabaseReader,
+  { printerId, projectId, todoId, spoolIds }: PrintLinkIds,
+): Promise<PrintLinks> {
+  return {
+    printer: printerId ? await getLiveRecord(reader, 'printer', printerId) : null,
+    project: projectId ? await getLiveRecord(reader, 'project', projectId) : null,
+    todo: todoId ? await getLiveRecord(reader, 'todo', todoId) : null,
+    spools: await getSpools(reader, spoolIds),
+  };
+}

@@ -1,0 +1,19 @@
+import type { PrintJob } from '@/domain/records/printJob';
+import { calculateStockReturn, type StockReturn } from '@/domain/printStock';
+import type { DatabaseReader } from '../Database';
+import { queryStockLedgers } from '../stock/stockLedgers';
+
+/** Returns what removing `printJob` would do to each of its spools that still exists. */
+export async function listStockReturns(
+  reader: DatabaseReader,
+  printJob: PrintJob,
+): Promise<StockReturn[]> {
+  const spoolIds = printJob.usages.map(usage => usage.spoolId);
+  const ledgers = await queryStockLedgers(reader, builder =>
+    builder('spools.id', 'in', spoolIds).and('spools.deletedAt', 'is', null),
+  );
+  return printJob.usages.flatMap(usage => {
+    const ledger = ledgers.find(({ spoolId }) => spoolId === usage.spoolId);
+    return ledger ? [calculateStockReturn(ledger, printJob.id, usage)] : [];
+  });
+}

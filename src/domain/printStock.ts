@@ -1,0 +1,82 @@
+import { roundGrams } from '@/utils/rounding';
+import { MS_PER_MINUTE } from '@/utils/units';
+import type { PrintJobFields, SpoolUsage } from './records/printJob';
+import { calculateRemainingWeight, sumGrams, type StockLedger } from './stock';
+
+export type UsageAmount = Pick<SpoolUsage, 'spoolId' | 'grams'>;
+
+/** A spool's stock with and without one stored print. */
+export interface StockReturn {
+  usage: SpoolUsage;
+  remainingG: number;
+  restoredG: number;
+  /** True if the stock was stated after the print was logged, so it may be right as it is. */
+  isWeighedSince: boolean;
+}
+
+export interface StockShortage extends UsageAmount {
+  availableG: number;
+}
+
+export function calculateStockReturn(
+  ledger: StockLedger,
+  printJobId: string,
+  usage: SpoolUsage,
+): StockReturn {
+  const otherUsages = ledger.usages.filter(other => other.printJobId !== printJobId);
+  const remainingG = calculateRemainingWeight(ledger);
+  const restoredG = calculateRemainingWeight({ ...ledger, usages: otherUsages });
+  const isAdjustedSince =
+    ledger.latestAdjustment !== null && ledger.latestAdjustment.at > usage.recordedAt;
+  return {
+    usage,
+    remainingG,
+    restoredG,
+    isWeighedSince: isAdjustedSince && restoredG !== remainingG,
+  };
+}
+
+/** Returns the grams that a draft may take from `spool`, counting what its stored version took. */
+export function getAvailableGrams(
+  spool: { id: string; remainingG: number },
+  stockReturns: readonly StockReturn[],
+): number {
+  return (
+    stockReturns.find(({ usage }) => usage.spoolId === spool.id)?.restoredG ?? spool.remainingG
+  );
+}
+
+function sumSpoolGrams(usages: readonly UsageAmount[], spoolId: string): number {
+  return roundGrams(sumGrams(usages.filter(usage => usage.spoolId === spoolId)));
+}
+
+/** Returns the first usage that exceeds its spool's stock. One that an edit did not raise passes. */
+export function findStockShortage(
+  usages: readonly UsageAmount[],
+  spools: readonly { id: string; remainingG: number }[],
+  stockReturns: readonly StockReturn[],
+): StockShortage | null {
+  const storedUsages = stockReturns.map(({ usage }) => usage);
+  const shortages = spools.flatMap(spool => {
+    const grams = sumSpoolGrams(usages, spool.id);
+    const availableG = getAvailableGrams(spool, stockReturns);
+    const isShort = grams > Math.max(availableG, sumSpoolGrams(storedUsages, spool.id));
+    return isShort ? [{ spoolId: spool.id, grams, availableG }] : [];
+  });
+  return shortages[0] ?? null;
+}
+
+/** Returns the spools whose stock the draft would change although they were weighed after it ended. */
+export function listSpoolsWeighedAfter(
+  draft: Pick<PrintJobFields, 'startedAt' | 'durationMin'> & { usages: readonly UsageAmount[] },
+  storedUsages: readonly UsageAmount[],
+  weighInsBySpoolId: ReadonlyMap<string, string>,
+): string[] {
+  const endedAtMs = Date.parse(draft.startedAt) + draft.durationMin * MS_PER_MINUTE;
+  return [...weighInsBySpoolId]
+    .filter(([, weighedAt]) => Date.parse(weighedAt) > endedAtMs)
+    .map(([spoolId]) => spoolId)
+    .filter(
+      spoolId => sumSpoolGrams(draft.usages, spoolId) !== sumSpoolGrams(storedUsages, spoolId),
+    );
+}

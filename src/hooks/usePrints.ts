@@ -1,0 +1,49 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { getPrintDetail, type PrintDetail } from '@/database/printJobs/getPrintDetail';
+import {
+  getPrintLinks,
+  type PrintLinkIds,
+  type PrintLinks,
+} from '@/database/printJobs/getPrintLinks';
+import { listBestSettings, type BestSettings } from '@/database/printJobs/listBestSettings';
+import {
+  listPrintJobs,
+  listPrintJobsByMonth,
+  type MonthlyPrintListItem,
+  type PrintFilter,
+  type PrintListItem,
+} from '@/database/printJobs/listPrintJobs';
+import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+
+export function usePrintList(filter: PrintFilter): UseInfiniteQueryResult<MonthlyPrintListItem[]> {
+  return usePagedDatabaseQuery(['printList', filter], (database, range) =>
+    listPrintJobsByMonth(database, filter, range),
+  );
+}
+
+export function useRecentPrints(
+  filter: PrintFilter,
+  limit: number,
+): UseQueryResult<PrintListItem[]> {
+  return useDatabaseQuery(['recentPrints', filter, limit], database =>
+    listPrintJobs(database, filter, { offset: 0, limit }),
+  );
+}
+
+export function usePrintDetail(printJobId: string): UseQueryResult<PrintDetail | null> {
+  return useDatabaseQuery(['printDetail', printJobId], database =>
+    getPrintDetail(database, printJobId),
+  );
+}
+
+export function usePrintLinks(ids: PrintLinkIds): UseQueryResult<PrintLinks> {
+  return useDatabaseQuery(['printLinks', ids], database => getPrintLinks(database, ids), {
+    keepsPreviousData: true,
+  });
+}
+
+export function useBestSettings(spoolId: string): UseQueryResult<BestSettings[]> {
+  return useDatabaseQuery(['bestSettings', spoolId], database =>
+    listBestSettings(database, spoolId),
+  );
+}
