@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { IconBadge } from '@/components/common/IconBadge';
+import type { ProjectStatus } from '@/domain/records/project';
+import { PROJECT_STATUS_APPEARANCES } from './projectStatusOptions';
+
+export function ProjectBadge({ status }: { status: ProjectStatus }): ReactNode {
+  const { icon, tone } = PROJECT_STATUS_APPEARANCES[status];
+  return <IconBadge icon={icon} tone={tone} />;
+}

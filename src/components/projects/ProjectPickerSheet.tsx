@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import type { PickerOption } from '@/components/common/PickerSheet';
+import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
+import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
+import type { ProjectListItem } from '@/database/projects/listProjects';
+import { useSelectableProjects } from '@/hooks/useProjects';
+import { formatCount } from '@/utils/formatNumber';
+import { joinDetails } from '@/utils/formatText';
+import { ProjectBadge } from './ProjectBadge';
+import { PROJECT_STATUS_APPEARANCES } from './projectStatusOptions';
+
+function buildProjectOption({ id, name, status, printCount }: ProjectListItem): PickerOption {
+  return {
+    value: id,
+    label: name,
+    description: joinDetails([
+      PROJECT_STATUS_APPEARANCES[status].label,
+      formatCount(printCount, 'print'),
+    ]),
+    renderLeading: () => <ProjectBadge status={status} />,
+  };
+}
+
+export function ProjectPickerSheet(props: RecordPickerProps<ProjectListItem>): ReactNode {
+  const { isOpen, includesArchived = false } = props;
+  const { data: projects } = useSelectableProjects({ isEnabled: isOpen, includesArchived });
+  return (
+    <RecordPickerSheet
+      {...props}
+      recordName="project"
+      items={projects}
+      buildOption={buildProjectOption}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Archive from 'lucide-react-native/icons/archive';
+import FolderCheck from 'lucide-react-native/icons/folder-check';
+import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import { PROJECT_STATUSES, type ProjectStatus } from '@/domain/records/project';
+import type { Tone } from '@/theme';
+
+interface ProjectStatusAppearance {
+  label: string;
+  icon: LucideIcon;
+  tone: Tone;
+}
+
+export const PROJECT_STATUS_APPEARANCES: Record<ProjectStatus, ProjectStatusAppearance> = {
+  active: { label: 'Active', icon: FolderKanban, tone: 'accent' },
+  done: { label: 'Done', icon: FolderCheck, tone: 'success' },
+  archived: { label: 'Archived', icon: Archive, tone: 'neutral' },
+};
+
+export const PROJECT_STATUS_OPTIONS = PROJECT_STATUSES.map(status => ({
+  value: status,
+  label: PROJECT_STATUS_APPEARANCES[status].label,
+}));

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { StatusPill } from '@/components/common/StatusPill';
+import { useServices } from '@/contexts/ServicesContext';
+import { countDaysUntil } from '@/domain/todoGroup';
+import { formatDate, toCalendarDate } from '@/utils/formatDate';
+import { formatCount } from '@/utils/formatNumber';
+
+export function DuePill({ dueDate }: { dueDate: string }): ReactNode {
+  const nowMs = useServices().clock.getTime();
+  const dayCount = countDaysUntil(dueDate, toCalendarDate(nowMs));
+
+  if (dayCount < 0) {
+    return <StatusPill tone="error" label={`${formatCount(-dayCount, 'day')} late`} />;
+  }
+  if (dayCount === 0) {
+    return <StatusPill tone="error" label="Due today" />;
+  }
+  return (
+    <StatusPill tone={dayCount === 1 ? 'warning' : 'neutral'} label={formatDate(dueDate, nowMs)} />
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import type { PickerOption } from '@/components/common/PickerSheet';
+import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
+import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
+import type { TodoListItem } from '@/database/todos/listTodos';
+import { formatRecipient, formatTodoTitle } from '@/domain/todoLabel';
+import { useSelectableTodos } from '@/hooks/useTodos';
+import { joinDetails } from '@/utils/formatText';
+import { TodoStatusIcon } from './TodoStatusIcon';
+import { TODO_STATUS_APPEARANCES } from './todoStatusOptions';
+
+function buildTodoOption(todo: TodoListItem): PickerOption {
+  const { label: statusLabel } = TODO_STATUS_APPEARANCES[todo.status];
+  return {
+    value: todo.id,
+    label: formatTodoTitle(todo),
+    description: joinDetails([statusLabel, formatRecipient(todo), todo.projectName]),
+    renderLeading: () => <TodoStatusIcon status={todo.status} />,
+  };
+}
+
+/** Lists finished to-dos too, after the open ones, since a print can be logged after delivery. */
+export function TodoPickerSheet(props: RecordPickerProps<TodoListItem>): ReactNode {
+  const { data: todos } = useSelectableTodos(props.isOpen);
+  return (
+    <RecordPickerSheet {...props} recordName="to-do" items={todos} buildOption={buildTodoOption} />
+  );
+}

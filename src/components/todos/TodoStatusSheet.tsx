@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { PickerSheet } from '@/components/common/PickerSheet';
+import type { TodoStatus } from '@/domain/records/todo';
+import { TodoStatusIcon } from './TodoStatusIcon';
+import { TODO_STATUS_OPTIONS } from './todoStatusOptions';
+
+const OPTIONS = TODO_STATUS_OPTIONS.map(({ value, label }) => ({
+  value,
+  label,
+  renderLeading: () => <TodoStatusIcon status={value} />,
+}));
+
+interface TodoStatusSheetProps {
+  isOpen: boolean;
+  title: string;
+  status: TodoStatus | null;
+  /** Not called when the user picks `status` again. */
+  onChange: (status: TodoStatus) => void;
+  onClose: () => void;
+}
+
+export function TodoStatusSheet({
+  status,
+  onChange,
+  ...sheetProps
+}: TodoStatusSheetProps): ReactNode {
+  return (
+    <PickerSheet
+      {...sheetProps}
+      options={OPTIONS}
+      selectedValue={status}
+      onSelect={selectedStatus => selectedStatus !== status && onChange(selectedStatus)}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { ALL_ROWS } from '@/database/PageRange';
+import { getTodoDetail, type TodoDetail } from '@/database/todos/getTodoDetail';
+import { listRecipients } from '@/database/todos/listRecipients';
+import {
+  getTodoCounts,
+  listTodos,
+  type TodoCounts,
+  type TodoFilter,
+  type TodoListItem,
+} from '@/database/todos/listTodos';
+import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+
+export function useTodoList(filter: TodoFilter): UseInfiniteQueryResult<TodoListItem[]> {
+  return usePagedDatabaseQuery(['todoList', filter], (database, range) =>
+    listTodos(database, filter, range),
+  );
+}
+
+export function useTodoCounts(): UseQueryResult<TodoCounts> {
+  return useDatabaseQuery(['todoCounts'], getTodoCounts);
+}
+
+/** Returns the first `limit` open to-dos by due date. */
+export function useNextTodos(limit: number): UseQueryResult<TodoListItem[]> {
+  return useDatabaseQuery(['nextTodos', limit], database =>
+    listTodos(database, { status: 'open' }, { offset: 0, limit }),
+  );
+}
+
+export function useSelectableTodos(isEnabled: boolean): UseQueryResult<TodoListItem[]> {
+  return useDatabaseQuery(
+    ['selectableTodos'],
+    database => listTodos(database, { status: 'all' }, ALL_ROWS),
+    { isEnabled },
+  );
+}
+
+export function useTodoDetail(todoId: string): UseQueryResult<TodoDetail | null> {
+  return useDatabaseQuery(['todoDetail', todoId], database => getTodoDetail(database, todoId));
+}
+
+export function useRecipients(): UseQueryResult<string[]> {
+  return useDatabaseQuery(['recipients'], listRecipients);
+}
