@@ -36,7 +36,10 @@ interface SlicerImport {
 }
 
 /** Reads a picked or dropped slicer file, and passes the values of one plate to `onFill`. */
-export function useSlicerImport({ onFill, getSelectedSpoolIds }: SlicerImportOptions): SlicerImport {
+export function useSlicerImport({
+  onFill,
+  getSelectedSpoolIds,
+}: SlicerImportOptions): SlicerImport {
   const database = useDatabase();
   const { filePicker } = useServices();
   const { isActive } = usePane();

@@ -8,6 +8,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { UpgradeProvider } from '@/components/pro/UpgradeProvider';
+import { SlicerFileDropTarget } from '@/components/slicer/SlicerFileDropTarget';
 import { DialogProvider } from '@/contexts/DialogContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { createNavigationTheme, useTheme } from '@/theme';
@@ -41,6 +42,7 @@ export function AppNavigator(): ReactNode {
             <UpgradeProvider>
               <DialogProvider>
                 <RootNavigator />
+                <SlicerFileDropTarget />
               </DialogProvider>
             </UpgradeProvider>
           </Portal.Host>

@@ -22,7 +22,9 @@ export function PlateThumbnail({ fill, size }: PlateThumbnailProps): ReactNode {
   );
 
   if (uri !== null) {
-    return <Image aria-hidden source={{ uri }} style={[styles.image, { width: size, height: size }]} />;
+    return (
+      <Image aria-hidden source={{ uri }} style={[styles.image, { width: size, height: size }]} />
+    );
   }
   const colorHexes = matches.flatMap(
     ({ spool, filament }) => spool?.colorHex ?? filament.colorHex ?? [],

@@ -57,14 +57,16 @@ export function SlicerFileDropTarget(): ReactNode {
   const handleDrop = useEffectEvent((files: DroppedFile[]) => {
     const action = getDropAction(root.getCurrentRoute()?.name);
     // In an editor, images belong to the photo field.
-    const file = files.find(({ mimeType }) => action === 'logPrint' || !mimeType.startsWith('image/'));
+    const file = files.find(
+      ({ mimeType }) => action === 'logPrint' || !mimeType.startsWith('image/'),
+    );
     if (file === undefined) return;
     if (action === 'fillEditor') useDroppedFileStore.setState({ file });
     if (action === 'logPrint') runAction(() => logPrint(file));
   });
 
-  useEffect(() => fileDrop.subscribeToDrag(isDragging => handleDrag(isDragging)), [fileDrop]);
-  useEffect(() => fileDrop.subscribeToDrop(files => handleDrop(files)), [fileDrop]);
+  useEffect(() => fileDrop?.subscribeToDrag(isDragging => handleDrag(isDragging)), [fileDrop]);
+  useEffect(() => fileDrop?.subscribeToDrop(files => handleDrop(files)), [fileDrop]);
 
   return dragAction && <DropOverlay title={OVERLAY_TITLES[dragAction]} />;
 }
