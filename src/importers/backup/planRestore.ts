@@ -2,7 +2,7 @@ import type { DatabaseReader } from '@/database/Database';
 import { listRecordVersions, type StoredVersion } from '@/database/records/listRecordVersions';
 import { isNewerVersion } from '@/domain/records/metadata';
 import { RECORD_TYPES, type RecordOf, type RecordType } from '@/domain/records/recordTypes';
-import { indexById } from '@/utils/collections';
+import { indexById, sumBy } from '@/utils/collections';
 import type { Backup } from './Backup';
 
 /** What a restore does with the backup's records of one type. */
@@ -43,6 +43,10 @@ export async function planRestore(reader: DatabaseReader, backup: Backup): Promi
     photoFileIds: [...backup.photoReaders.keys()].filter(id => !storedPhotoIds.has(id)),
     unavailablePhotoCount: backup.records.photo.length - photos.length,
   };
+}
+
+export function hasChanges({ changes, photoFileIds }: RestorePlan): boolean {
+  return photoFileIds.length + sumBy(changes, countChangedRecords) > 0;
 }
 
 export function countChangedRecords({ missing, deleted, newer }: RecordChanges): number {

@@ -53,3 +53,18 @@ export function assignColumn(
     columnIndex === null ? otherEntries : [...otherEntries, [field, columnIndex]],
   );
 }
+
+/** Returns the main fields that `mapping` has no column for, directly or through a substitute. */
+export function listMissingFields(mapping: ColumnMapping): ImportField[] {
+  const fieldGroups: [ImportField, ...ImportField[]][] = [
+    ['brand'],
+    ['material'],
+    ['colorName', 'colorHex'],
+    ['netWeightG'],
+    ['remainingG', 'usedG'],
+    ['price', 'pricePerKg'],
+  ];
+  return fieldGroups
+    .filter(fields => fields.every(field => mapping[field] === undefined))
+    .map(([field]) => field);
+}
