@@ -23,5 +23,11 @@ void startApp(namespace, async () => {
   }
   applySwitches(standIns, options);
 
-  return { services };
+  const { createDeveloperScreen } = await import('../shared/developer/createDeveloperScreen');
+  const extraScreen = createDeveloperScreen({
+    standIns,
+    currentScenario: options.scenario,
+    openScenario: scenario => location.assign(`/?scenario=${scenario}&device=${options.device}`),
+  });
+  return { services, extraScreen };
 });

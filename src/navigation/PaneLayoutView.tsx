@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { UpdatePrompt } from '@/components/app/UpdatePrompt';
 import { createThemedStyles } from '@/theme';
 
 import { DetailPlaceholder } from './DetailPlaceholder';
@@ -31,6 +32,7 @@ export function PaneLayoutView({ layout, renderStack }: PaneLayoutViewProps): Re
 
   return (
     <View style={styles.window}>
+      <UpdatePrompt isDeferred={hasDialog} />
       <View aria-hidden={hasDialog} inert={hasDialog} style={styles.row}>
         {isWide && (
           <Sidebar sectionName={sectionName} isCompact={width < FULL_SIDEBAR_MIN_WINDOW_WIDTH} />

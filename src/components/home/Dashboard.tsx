@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { Columns } from '@/components/common/Columns';
+import { Section } from '@/components/common/Section';
+import { MaintenanceBanners } from '@/components/printers/MaintenanceBanners';
+import type { HomeSummary } from '@/hooks/useHomeSummary';
+import { useIsWideLayout } from '@/theme';
+
+import { FirstSteps } from './FirstSteps';
+import { LatestPrintsSection } from './LatestPrintsSection';
+import { LowStockSection } from './LowStockSection';
+import { MonthSection } from './MonthSection';
+import { SuccessRateCard } from './SuccessRateCard';
+
+export function Dashboard({ summary }: { summary: HomeSummary }): ReactNode {
+  const { recordCounts, outcomeCounts, month } = summary;
+  const isWide = useIsWideLayout();
+  const hasPrints = recordCounts.printJob > 0;
+  const successRateCard = <SuccessRateCard outcomeCounts={outcomeCounts} />;
+
+  return (
+    <>
+      {!hasPrints && <FirstSteps recordCounts={recordCounts} />}
+      <MaintenanceBanners />
+      <Columns
+        first={
+          <>
+            {isWide ? <Section title="All time">{successRateCard}</Section> : successRateCard}
+            <MonthSection month={month} />
+            {isWide && hasPrints && <LatestPrintsSection />}
+          </>
+        }
+        second={<>{recordCounts.spool > 0 && <LowStockSection />}</>}
+      />
+    </>
+  );
+}

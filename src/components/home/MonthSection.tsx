@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { Section } from '@/components/common/Section';
+import { StatTile } from '@/components/common/StatTile';
+import { TileRow } from '@/components/common/TileRow';
+import type { MonthSummary } from '@/hooks/useHomeSummary';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { formatNumber, formatWeightParts } from '@/utils/formatNumber';
+import { MINUTES_PER_HOUR } from '@/utils/units';
+
+export function MonthSection({ month }: { month: MonthSummary }): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { printCount, durationMin, grams, fromDate, toDate } = month;
+  const openPrints = (): void => navigate('PrintList', { fromDate, toDate });
+
+  return (
+    <Section title="This month">
+      <TileRow>
+        <StatTile label="Prints" value={formatNumber(printCount)} onPress={openPrints} />
+        <StatTile
+          label="Print time"
+          value={formatNumber(durationMin / MINUTES_PER_HOUR, 1)}
+          unit="h"
+          onPress={openPrints}
+        />
+        <StatTile label="Filament" {...formatWeightParts(grams)} onPress={openPrints} />
+      </TileRow>
+    </Section>
+  );
+}

@@ -1,0 +1,29 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import type { ReactNode } from 'react';
+
+import { useUpgrade } from '@/contexts/UpgradeContext';
+import { useIsPro } from '@/hooks/useEntitlement';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { MenuRow } from './MenuRow';
+
+export function SyncRow(): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { showUpgrade } = useUpgrade();
+  const isPro = useIsPro();
+
+  async function turnOnSync(): Promise<void> {
+    if (isPro || (await showUpgrade())) {
+      navigate('SignIn');
+    }
+  }
+
+  return (
+    <MenuRow
+      icon={Cloud}
+      title="Sync"
+      subtitle={isPro ? 'Off. Sign in to turn it on' : 'Included with Pro'}
+      onPress={() => void turnOnSync()}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { getLimitUsage } from '@/database/limits';
+import { getOutcomeCounts } from '@/database/printers/readPrinters';
+import { getPrintTotals, type PrintTotals } from '@/database/printJobs/getPrintTotals';
+import type { LimitUsage } from '@/domain/limits';
+import type { OutcomeCounts } from '@/domain/successRate';
+import { toCalendarDate } from '@/utils/formatDate';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export interface MonthSummary extends PrintTotals {
+  fromDate: string;
+  toDate: string;
+}
+
+export interface HomeSummary {
+  recordCounts: LimitUsage;
+  outcomeCounts: OutcomeCounts;
+  /** The current month in the device's time zone. */
+  month: MonthSummary;
+}
+
+export function useHomeSummary(): UseQueryResult<HomeSummary> {
+  const monthStart = startOfMonth(useServices().clock.getTime());
+  const fromDate = toCalendarDate(monthStart);
+
+  return useDatabaseQuery(['homeSummary', fromDate], async database => {
+    const [recordCounts, outcomeCounts, totals] = await Promise.all([
+      getLimitUsage(database),
+      getOutcomeCounts(database),
+      getPrintTotals(database, monthStart.toISOString(), addMonths(monthStart, 1).toISOString()),
+    ]);
+    const toDate = toCalendarDate(endOfMonth(monthStart));
+    return { recordCounts, outcomeCounts, month: { ...totals, fromDate, toDate } };
+  });
+}
