@@ -1,0 +1,107 @@
+import { calculateCommissionTotals, type CommissionTotals } from '@/domain/commission';
+import {
+  getPeriodRange,
+  splitIntoBuckets,
+  type Bucket,
+  type DateRange,
+  type Period,
+} from '@/domain/statistics/periods';
+import {
+  calculatePrinterFigures,
+  type OutcomeTotals,
+  type PrinterFigures,
+} from '@/domain/statistics/printTotals';
+import { groupBy } from '@/utils/collections';
+import type { DatabaseReader } from '../Database';
+import { selectCommissions } from '../todos/selectCommissions';
+import {
+  getPrintDateRange,
+  listBucketTotals,
+  listMaterialTotals,
+  listPrinterTotals,
+  type MaterialTotal,
+} from './queryPrintTotals';
+
+export interface BucketStatistics extends Bucket {
+  outcomeTotals: OutcomeTotals[];
+}
+
+export interface PrinterStatistics extends PrinterFigures {
+  printerId: string;
+  printerName: string;
+}
+
+export interface IncomeStatistics {
+  /** The commissions that were paid in the period, with all their prints. */
+  paid: CommissionTotals;
+  /** What is owed now, whatever the period. */
+  unpaidAmount: number;
+}
+
+export interface Statistics {
+  /** False if the logbook has no print in any period. */
+  hasAnyPrint: boolean;
+  /** Null for all time. */
+  range: DateRange | null;
+  outcomeTotals: OutcomeTotals[];
+  buckets: BucketStatistics[];
+  materials: MaterialTotal[];
+  /** The printers used in the period, with the most hours first. */
+  printers: PrinterStatistics[];
+  income: IncomeStatistics;
+}
+
+/** Returns the figures of `period` as of the local date `today`, in six statements. */
+export async function getStatistics(
+  reader: DatabaseReader,
+  period: Period,
+  today: string,
+): Promise<Statistics> {
+  const range = getPeriodRange(period, today);
+  const printDateRange = await getPrintDateRange(reader);
+  const chartRange = range ?? printDateRange ?? { fromDate: today, toDate: today };
+  const buckets = splitIntoBuckets(chartRange);
+  const [bucketTotals, printerTotals, materials, income] = await Promise.all([
+    listBucketTotals(reader, buckets),
+    listPrinterTotals(reader, chartRange),
+    listMaterialTotals(reader, chartRange),
+    getIncome(reader, range),
+  ]);
+
+  return {
+    hasAnyPrint: printDateRange !== null,
+    range,
+    outcomeTotals: printerTotals,
+    buckets: buckets.map((bucket, index) => ({
+      ...bucket,
+      outcomeTotals: bucketTotals.filter(row => row.bucketIndex === index),
+    })),
+    materials,
+    printers: [...groupBy(printerTotals, row => row.printerId)]
+      .map(([printerId, rows]) => ({
+        printerId,
+        printerName: rows[0]?.printerName ?? '',
+        ...calculatePrinterFigures(rows),
+      }))
+      .sort((a, b) => b.hours - a.hours),
+    income,
+  };
+}
+
+async function getIncome(
+  reader: DatabaseReader,
+  range: DateRange | null,
+): Promise<IncomeStatistics> {
+  const paidQuery = selectCommissions(reader).where('paidOn', 'is not', null);
+  const [paid, unpaid] = await Promise.all([
+    (range === null
+      ? paidQuery
+      : paidQuery.where('paidOn', '>=', range.fromDate).where('paidOn', '<=', range.toDate)
+    ).execute(),
+    selectCommissions(reader).where('paidOn', 'is', null).execute(),
+  ]);
+  return {
+    paid: calculateCommissionTotals(paid),
+    unpaidAmount: calculateCommissionTotals(unpaid).unpaidAmount,
+  };
+}

@@ -1,0 +1,86 @@
+import { addDays } from 'date-fns/addDays';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Material } from '@/domain/records/spool';
+import type { Bucket, DateRange } from '@/domain/statistics/periods';
+import type { OutcomeTotals } from '@/domain/statistics/printTotals';
+import { toCalendarDate, toLocalDate } from '@/utils/formatDate';
+import type { DatabaseReader } from '../Database';
+
+export interface MaterialTotal {
+  material: Material;
+  grams: number;
+}
+
+// The printJobsByDate index holds every column here, so no print's row is read.
+const TOTAL_COLUMNS = sql`outcome, count(*) as printCount, total(durationMin) as durationMin,
+  total(totalGrams) as grams, total(costTotal) as cost`;
+
+/** Returns the UTC instants of the local midnights that begin and end `range`. */
+function getInstantBounds({ fromDate, toDate }: DateRange): [start: string, end: string] {
+  return [toLocalDate(fromDate).toISOString(), addDays(toLocalDate(toDate), 1).toISOString()];
+}
+
+function buildRangeCondition(range: DateRange): RawBuilder<SqlBool> {
+  const [start, end] = getInstantBounds(range);
+  return sql`startedAt >= ${start} and startedAt < ${end}`;
+}
+
+/** Returns the dates of the earliest and the latest print, or null if there is no print. */
+export async function getPrintDateRange(reader: DatabaseReader): Promise<DateRange | null> {
+  const { rows } = await sql<{ earliest: string | null; latest: string | null }>`select
+    (select min(startedAt) from printJobs where deletedAt is null) as earliest,
+    (select max(startedAt) from printJobs where deletedAt is null) as latest`.execute(reader.sql);
+  const { earliest, latest } = rows[0] ?? {};
+  return earliest && latest
+    ? { fromDate: toCalendarDate(earliest), toDate: toCalendarDate(latest) }
+    : null;
+}
+
+/** The bounds are calculated in JavaScript, so they follow the same time zone as the screens. */
+export async function listBucketTotals(
+  reader: DatabaseReader,
+  buckets: readonly Bucket[],
+): Promise<(OutcomeTotals & { bucketIndex: number })[]> {
+  const bucketRows = buckets.map(
+    (bucket, index) => sql`(${sql.lit(index)}, ${sql.join(getInstantBounds(bucket))})`,
+  );
+  const { rows } = await sql<OutcomeTotals & { bucketIndex: number }>`
+    select buckets.column1 as bucketIndex, ${TOTAL_COLUMNS}
+    from (values ${sql.join(bucketRows)}) as buckets
+    cross join printJobs indexed by printJobsByDate
+    where startedAt >= buckets.column2 and startedAt < buckets.column3 and deletedAt is null
+    group by bucketIndex, outcome`.execute(reader.sql);
+  return rows;
+}
+
+/** A printer that another device deleted is named from the snapshot in one of its prints. */
+export async function listPrinterTotals(
+  reader: DatabaseReader,
+  range: DateRange,
+): Promise<(OutcomeTotals & { printerId: string; printerName: string })[]> {
+  const { rows } = await sql<OutcomeTotals & { printerId: string; printerName: string }>`
+    select totals.*, coalesce(
+      (select name from printers where id = totals.printerId),
+      (select printerName from printJobs where printerId = totals.printerId and deletedAt is null)
+    ) as printerName
+    from (
+      select printerId, ${TOTAL_COLUMNS} from printJobs indexed by printJobsByDate
+      where ${buildRangeCondition(range)} and deletedAt is null
+      group by printerId, outcome
+    ) as totals`.execute(reader.sql);
+  return rows;
+}
+
+/** Returns the grams used of each material, heaviest first. */
+export function listMaterialTotals(
+  reader: DatabaseReader,
+  range: DateRange,
+): Promise<MaterialTotal[]> {
+  return reader.sql
+    .selectFrom('spoolUsages')
+    .select(['material', sql<number>`total(grams)`.as('grams')])
+    .where(buildRangeCondition(range))
+    .groupBy('material')
+    .orderBy('grams', 'desc')
+    .execute();
+}

@@ -1,0 +1,18 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Commission } from '@/domain/commission';
+import type { DatabaseReader } from '../Database';
+import type { Tables } from '../tables';
+
+/** Selects the live to-dos that have an agreed price, each with the cost of its prints. */
+export function selectCommissions(
+  reader: DatabaseReader,
+): SelectQueryBuilder<Tables, 'todos', Commission> {
+  const printCost = sql<number>`(select total(costTotal) from printJobs
+    where printJobs.todoId = todos.id and printJobs.deletedAt is null)`;
+
+  return reader.sql
+    .selectFrom('todos')
+    .select(['agreedPrice', 'paidOn', 'status', printCost.as('printCost')])
+    .where('agreedPrice', 'is not', null)
+    .where('deletedAt', 'is', null);
+}
