@@ -6,6 +6,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useId } from 'react';
 import { DATABASE_QUERY_KEY, useDatabase } from '@/contexts/DatabaseContext';
 import { usePane } from '@/contexts/PaneContext';
 import type { Database } from '@/database/Database';
@@ -42,6 +43,24 @@ export function useDatabaseQuery<Data>(
     queryFn: () => read(database),
     enabled: query => isEnabled && (isActive || query.state.data === undefined),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+/**
+ * Reads an editor's starting data once. Later commits leave it alone, so that a record that a pull
+ * deletes during the edit does not take the form and its input with it.
+ */
+export function useEditorQuery<Data>(
+  key: readonly unknown[],
+  read: (database: Database) => Promise<Data>,
+): UseQueryResult<Data> {
+  const database = useDatabase();
+  const editorId = useId();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: ['editor', editorId, ...key],
+    queryFn: () => read(database),
+    gcTime: 0,
   });
 }
 

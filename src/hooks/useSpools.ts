@@ -9,8 +9,9 @@ import {
   type SpoolListItem,
   type SpoolTabTotals,
 } from '@/database/spools/listSpools';
+import { getSpool } from '@/database/spools/readSpools';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+import { useDatabaseQuery, useEditorQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
 
 export function useSpoolList(filter: SpoolFilter): UseInfiniteQueryResult<SpoolListItem[]> {
   return usePagedDatabaseQuery(['spoolList', filter], (database, range) =>
@@ -46,4 +47,8 @@ export function useSelectableSpools(options: {
 
 export function useSpoolDetail(spoolId: string): UseQueryResult<SpoolDetail | null> {
   return useDatabaseQuery(['spoolDetail', spoolId], database => getSpoolDetail(database, spoolId));
+}
+
+export function useSpoolToAdjust(spoolId: string): UseQueryResult<SpoolWithStock | null> {
+  return useEditorQuery(['spoolToAdjust', spoolId], database => getSpool(database, spoolId));
 }

@@ -2,7 +2,6 @@ import { spoolWeightSchema } from '@/domain/records/fields';
 import type { Spool, SpoolFields } from '@/domain/records/spool';
 import type { AdjustmentReason } from '@/domain/records/spoolAdjustment';
 import type { Database } from '../Database';
-import { getRecordOrThrow } from '../records/readRecords';
 import { applyChanges, buildNewRecord, insertRecords } from '../records/writeRecords';
 import { insertAdjustments } from '../stock/adjustStock';
 
@@ -12,7 +11,7 @@ export interface WeightAdjustmentInput {
   remainingG: number;
   reason: AdjustmentReason;
   /** When given, it is saved on the spool for the next weigh-in. */
-  tareWeightG?: number | null;
+  tareWeightG?: number;
 }
 
 /** Creates `quantity` identical spools, numbered upwards from `fields.spoolNumber`. */
@@ -50,8 +49,7 @@ export function adjustSpoolWeight(
   { remainingG, reason, tareWeightG }: WeightAdjustmentInput,
 ): Promise<void> {
   return database.write(async transaction => {
-    const spool = await getRecordOrThrow(transaction, 'spool', id);
-    if (tareWeightG !== undefined && tareWeightG !== spool.tareWeightG) {
+    if (tareWeightG !== undefined) {
       await applyChanges(transaction, 'spool', id, { tareWeightG });
     }
     const weights = new Map([[id, spoolWeightSchema.parse(remainingG)]]);

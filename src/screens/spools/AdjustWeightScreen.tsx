@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { EditorHeader } from '@/components/form/EditorHeader';
+import { AdjustWeightForm } from '@/components/spools/AdjustWeightForm';
+import { useSpoolToAdjust } from '@/hooks/useSpools';
+import type { ScreenProps } from '@/navigation/types';
 
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+const TITLE = 'Adjust weight';
 
-export function AdjustWeightScreen(): ReactNode {
-  return <ScreenHeader title="AdjustWeight" />;
+export function AdjustWeightScreen({ route }: ScreenProps<'AdjustWeight'>): ReactNode {
+  const spoolQuery = useSpoolToAdjust(route.params.spoolId);
+
+  return (
+    <QueryBoundary query={spoolQuery} recordName="spool" header={<EditorHeader title={TITLE} />}>
+      {spool => <AdjustWeightForm title={TITLE} spool={spool} />}
+    </QueryBoundary>
+  );
 }

@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { EditorHeader } from '@/components/form/EditorHeader';
+import { SpoolForm } from '@/components/spools/SpoolForm';
+import { useSpoolEditorData } from '@/hooks/useSpoolEditorData';
+import type { ScreenProps } from '@/navigation/types';
 
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+export function SpoolEditorScreen({ route }: ScreenProps<'SpoolEditor'>): ReactNode {
+  const { spoolId, duplicateOfId } = route.params ?? {};
+  const title = spoolId ? 'Edit spool' : 'Add spool';
+  const dataQuery = useSpoolEditorData(spoolId ?? duplicateOfId);
 
-export function SpoolEditorScreen(): ReactNode {
-  return <ScreenHeader title="SpoolEditor" />;
+  return (
+    <QueryBoundary query={dataQuery} recordName="spool" header={<EditorHeader title={title} />}>
+      {data => <SpoolForm {...data} title={title} spoolId={spoolId} />}
+    </QueryBoundary>
+  );
 }

@@ -1,0 +1,34 @@
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactNode } from 'react';
+import { ListRow } from '@/components/common/ListRow';
+import { useServices } from '@/contexts/ServicesContext';
+import type { SpoolHistoryEntry } from '@/domain/spoolHistory';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { formatDate } from '@/utils/formatDate';
+import { formatGramsChange } from '@/utils/formatNumber';
+import { ADJUSTMENT_STYLES } from './spoolLabels';
+
+interface SpoolHistoryRowProps {
+  entry: SpoolHistoryEntry;
+}
+
+export function SpoolHistoryRow({ entry }: SpoolHistoryRowProps): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { clock } = useServices();
+  const subtitle = formatDate(entry.at, clock.getTime());
+  const value = formatGramsChange(entry.deltaG);
+
+  if (entry.kind === 'adjustment') {
+    const { label, icon } = ADJUSTMENT_STYLES[entry.adjustment.reason];
+    return <ListRow icon={icon} title={label} subtitle={subtitle} value={value} />;
+  }
+  return (
+    <ListRow
+      icon={Layers}
+      title={entry.printName}
+      subtitle={subtitle}
+      value={value}
+      onPress={() => navigate('PrintDetail', { printJobId: entry.id })}
+    />
+  );
+}
