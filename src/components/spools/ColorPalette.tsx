@@ -35,7 +35,13 @@ export const ColorPalette = memo(function ColorPalette({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  palette: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginHorizontal: -8, columnGap: 1 },
+  palette: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -8,
+    columnGap: 1,
+  },
   target: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

@@ -31,7 +31,11 @@ function buildStepVertices(
   const endMs = Math.max(nowMs, ...times) + 1;
   const firstMs = times[0] ?? nowMs;
   const startMs = firstMs - (endMs - firstMs) * LEAD_IN_RATIO;
-  const levels = [spool.initialWeightG, ...points.slice(0, -1).map(point => point.remainingG), spool.remainingG];
+  const levels = [
+    spool.initialWeightG,
+    ...points.slice(0, -1).map(point => point.remainingG),
+    spool.remainingG,
+  ];
   return levels.flatMap((grams, index) => [
     { timeMs: times[index - 1] ?? startMs, grams },
     { timeMs: times[index] ?? endMs, grams },
@@ -65,7 +69,9 @@ export function RemainingWeightChart({ spool, points }: RemainingWeightChartProp
             yDomain={[0, maxGrams]}
             yAxisLabelWidth={Y_LABEL_WIDTH}
             formatYLabel={formatWeight}
-            referenceLines={[{ y: spool.lowThresholdG, color: fills.warning, strokeDasharray: [4, 4] }]}
+            referenceLines={[
+              { y: spool.lowThresholdG, color: fills.warning, strokeDasharray: [4, 4] },
+            ]}
             accessibilityLabel={summary}
             theme={{
               background: colors.surface,

@@ -29,12 +29,15 @@ export function SpoolColorFields({ form }: SpoolColorFieldsProps): ReactNode {
   const hexes = useWatch({ control, name: 'colors' }).map(
     ({ hex }) => colorHexInputSchema.safeParse(hex).data,
   );
-  const [colorHex = theme.colors.border, ...extraColorHexes] = hexes.filter(hex => hex !== undefined);
+  const [colorHex = theme.colors.border, ...extraColorHexes] = hexes.filter(
+    hex => hex !== undefined,
+  );
 
   function selectColor({ name, hex }: FilamentColor): void {
     form.setValue(`colors.${activeIndex}.hex`, hex, SET_OPTIONS);
     const currentName = form.getValues('colorName');
-    const isTypedName = currentName !== '' && FILAMENT_COLORS.every(color => color.name !== currentName);
+    const isTypedName =
+      currentName !== '' && FILAMENT_COLORS.every(color => color.name !== currentName);
     if (activeIndex === 0 && !isTypedName) {
       form.setValue('colorName', name, SET_OPTIONS);
     }
@@ -52,7 +55,10 @@ export function SpoolColorFields({ form }: SpoolColorFieldsProps): ReactNode {
 
   const canAddColor = fields.length <= MAX_EXTRA_COLOR_COUNT;
   return (
-    <Section title="Colour" action={canAddColor ? { label: 'Add colour', onPress: addColor } : undefined}>
+    <Section
+      title="Colour"
+      action={canAddColor ? { label: 'Add colour', onPress: addColor } : undefined}
+    >
       <Card>
         <ColorPalette
           label={activeIndex === 0 ? 'Palette' : `Palette for colour ${activeIndex + 1}`}

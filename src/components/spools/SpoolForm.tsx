@@ -41,16 +41,40 @@ export function SpoolForm(props: SpoolFormProps): ReactNode {
   return (
     <EditorScreen title={title} form={form} onSave={saveSpool}>
       <Card>
-        <TextField control={control} name="brand" label="Brand" autoCapitalize="words" suggestions={suggestions.brand} />
-        <ChoiceField control={control} name="material" label="Material" options={MATERIAL_OPTIONS} />
-        <TextField control={control} name="materialVariant" label="Variant" placeholder="Optional, such as PETG-CF" autoCorrect={false} suggestions={suggestions.materialVariant} />
+        <TextField
+          control={control}
+          name="brand"
+          label="Brand"
+          autoCapitalize="words"
+          suggestions={suggestions.brand}
+        />
+        <ChoiceField
+          control={control}
+          name="material"
+          label="Material"
+          options={MATERIAL_OPTIONS}
+        />
+        <TextField
+          control={control}
+          name="materialVariant"
+          label="Variant"
+          placeholder="Optional, such as PETG-CF"
+          autoCorrect={false}
+          suggestions={suggestions.materialVariant}
+        />
       </Card>
       <SpoolColorFields form={form} />
       <Section title="Weight and price">
         <Card>
           <FormRow minFieldWidth={120}>
             <NumberField control={control} name="netWeightG" label="Net weight" unit="g" />
-            <NumberField control={control} name="remainingG" label="Remaining" unit="g" placeholder={isNew ? 'Full' : undefined} />
+            <NumberField
+              control={control}
+              name="remainingG"
+              label="Remaining"
+              unit="g"
+              placeholder={isNew ? 'Full' : undefined}
+            />
           </FormRow>
           <FormRow minFieldWidth={120}>
             <MoneyField control={control} name="price" label="Spool price" currency={currency} />
@@ -58,18 +82,42 @@ export function SpoolForm(props: SpoolFormProps): ReactNode {
           </FormRow>
           <FormRow minFieldWidth={120}>
             <NumberField control={control} name="lowThresholdG" label="Low at" unit="g" />
-            <NumberField control={control} name="tareWeightG" label="Empty spool" unit="g" placeholder="Optional" />
+            <NumberField
+              control={control}
+              name="tareWeightG"
+              label="Empty spool"
+              unit="g"
+              placeholder="Optional"
+            />
           </FormRow>
         </Card>
       </Section>
       <Section title="Details">
         <Card>
           <FormRow>
-            <NumberField control={control} name="spoolNumber" label="Spool number" prefix="#" isInteger />
+            <NumberField
+              control={control}
+              name="spoolNumber"
+              label="Spool number"
+              prefix="#"
+              isInteger
+            />
             <DateField control={control} name="purchasedOn" label="Bought on" isClearable />
           </FormRow>
-          <TextField control={control} name="location" label="Location" placeholder="Optional" suggestions={suggestions.location} />
-          <TextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
+          <TextField
+            control={control}
+            name="location"
+            label="Location"
+            placeholder="Optional"
+            suggestions={suggestions.location}
+          />
+          <TextField
+            control={control}
+            name="notes"
+            label="Notes"
+            placeholder="Optional"
+            multiline
+          />
         </Card>
       </Section>
     </EditorScreen>

@@ -11,9 +11,15 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const EMPTY_TEXTS: Record<SpoolTab, { title: string; message: string }> = {
   active: { title: 'No spools in stock', message: 'Add a spool and it counts down as you print.' },
-  low: { title: 'Nothing is running low', message: 'A spool shows here once it reaches its low mark.' },
+  low: {
+    title: 'Nothing is running low',
+    message: 'A spool shows here once it reaches its low mark.',
+  },
   empty: { title: 'No empty spools', message: 'A spool shows here once it is used up.' },
-  archived: { title: 'No archived spools', message: 'Archive a spool to put it away and keep its history.' },
+  archived: {
+    title: 'No archived spools',
+    message: 'Archive a spool to put it away and keep its history.',
+  },
 };
 
 interface SpoolListEmptyStateProps {
@@ -29,7 +35,12 @@ export function SpoolListEmptyState(props: SpoolListEmptyStateProps): ReactNode 
 
   if (isSearching) {
     return (
-      <EmptyState icon={SearchX} tone="neutral" title="No spools match" message="Try other words, or another tab.">
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="No spools match"
+        message="Try other words, or another tab."
+      >
         <Button label="Clear search" variant="secondary" onPress={onClearSearch} />
       </EmptyState>
     );
@@ -37,14 +48,23 @@ export function SpoolListEmptyState(props: SpoolListEmptyStateProps): ReactNode 
   if (tab !== 'active') {
     return (
       <EmptyState icon={Disc3} tone="neutral" {...EMPTY_TEXTS[tab]}>
-        <Button label="Show active spools" variant="secondary" onPress={() => navigate('SpoolList', { tab: 'active' })} />
+        <Button
+          label="Show active spools"
+          variant="secondary"
+          onPress={() => navigate('SpoolList', { tab: 'active' })}
+        />
       </EmptyState>
     );
   }
   return (
     <EmptyState icon={Disc3} {...EMPTY_TEXTS.active}>
       <Button label="Add a spool" icon={Plus} onPress={addSpool} />
-      <Button label="Import a spreadsheet" icon={FileUp} variant="secondary" onPress={() => navigate('SpoolImport')} />
+      <Button
+        label="Import a spreadsheet"
+        icon={FileUp}
+        variant="secondary"
+        onPress={() => navigate('SpoolImport')}
+      />
     </EmptyState>
   );
 }

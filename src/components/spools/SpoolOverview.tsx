@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
+import { BestSettingsSection } from '@/components/prints/BestSettingsSection';
 import { StatusPill } from '@/components/common/StatusPill';
 import { TileRow } from '@/components/common/TileRow';
 import type { SpoolDetail } from '@/database/spools/getSpoolDetail';
@@ -48,6 +49,7 @@ export function SpoolOverview({ spool, weightSeries }: Omit<SpoolDetail, 'histor
           <RemainingWeightChart spool={spool} points={weightSeries} />
         </Section>
       )}
+      <BestSettingsSection spoolId={spool.id} />
       <Section title="Details">
         <SpoolFacts spool={spool} />
       </Section>

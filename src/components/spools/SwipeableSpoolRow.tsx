@@ -23,8 +23,17 @@ export const SwipeableSpoolRow = memo(function SwipeableSpoolRow({
       recordId={spool.id}
       title={spool.colorName}
       actions={[
-        { label: 'Weigh', icon: Scale, onPress: () => navigate('AdjustWeight', { spoolId: spool.id }) },
-        { label: spool.archived ? 'Unarchive' : 'Archive', icon: Archive, tone: 'neutral', onPress: () => toggleArchived(spool) },
+        {
+          label: 'Weigh',
+          icon: Scale,
+          onPress: () => navigate('AdjustWeight', { spoolId: spool.id }),
+        },
+        {
+          label: spool.archived ? 'Unarchive' : 'Archive',
+          icon: Archive,
+          tone: 'neutral',
+          onPress: () => toggleArchived(spool),
+        },
         { label: 'Delete', icon: Trash, tone: 'error', onPress: () => deleteSpool(spool) },
       ]}
     >

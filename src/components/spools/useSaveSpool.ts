@@ -21,7 +21,8 @@ export function useSaveSpool(spoolId: string | undefined): SaveHandler<SpoolForm
       initialWeightG: remainingG ?? fields.netWeightG,
       archived: false,
     };
-    const [spool] = (await runWithinLimit(() => createSpools(database, spoolFields, quantity))) ?? [];
+    const [spool] =
+      (await runWithinLimit(() => createSpools(database, spoolFields, quantity))) ?? [];
     if (!spool) {
       return false;
     }

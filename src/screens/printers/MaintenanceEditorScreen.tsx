@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { EditorHeader } from '@/components/form/EditorHeader';
+import { MaintenanceForm } from '@/components/printers/MaintenanceForm';
+import { useMaintenanceEditorData } from '@/hooks/usePrinterEditorData';
+import type { ScreenProps } from '@/navigation/types';
 
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+export function MaintenanceEditorScreen({ route }: ScreenProps<'MaintenanceEditor'>): ReactNode {
+  const { printerId, maintenanceId } = route.params;
+  const title = maintenanceId ? 'Edit maintenance' : 'Log maintenance';
+  const dataQuery = useMaintenanceEditorData(printerId, maintenanceId);
 
-export function MaintenanceEditorScreen(): ReactNode {
-  return <ScreenHeader title="MaintenanceEditor" />;
+  return (
+    <QueryBoundary query={dataQuery} recordName="entry" header={<EditorHeader title={title} />}>
+      {data => <MaintenanceForm {...data} title={title} />}
+    </QueryBoundary>
+  );
 }

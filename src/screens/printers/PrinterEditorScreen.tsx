@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { EditorHeader } from '@/components/form/EditorHeader';
+import { PrinterForm } from '@/components/printers/PrinterForm';
+import { usePrinterEditorData } from '@/hooks/usePrinterEditorData';
+import type { ScreenProps } from '@/navigation/types';
 
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+export function PrinterEditorScreen({ route }: ScreenProps<'PrinterEditor'>): ReactNode {
+  const printerId = route.params?.printerId;
+  const title = printerId ? 'Edit printer' : 'Add printer';
+  const dataQuery = usePrinterEditorData(printerId);
 
-export function PrinterEditorScreen(): ReactNode {
-  return <ScreenHeader title="PrinterEditor" />;
+  return (
+    <QueryBoundary query={dataQuery} recordName="printer" header={<EditorHeader title={title} />}>
+      {data => <PrinterForm {...data} title={title} />}
+    </QueryBoundary>
+  );
 }

@@ -1,7 +1,48 @@
+import Plus from 'lucide-react-native/icons/plus';
+import PrinterIcon from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
-
+import { Button } from '@/components/common/Button';
+import { CardList } from '@/components/common/CardList';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { PrinterRow } from '@/components/printers/PrinterRow';
+import { usePrinterActions } from '@/hooks/usePrinterActions';
+import { usePrinters } from '@/hooks/usePrinters';
+import { useShortcut } from '@/hooks/useShortcut';
 
 export function PrinterListScreen(): ReactNode {
-  return <ScreenHeader title="PrinterList" />;
+  const printersQuery = usePrinters();
+  const printers = printersQuery.data ?? [];
+  const { addPrinter } = usePrinterActions();
+  useShortcut('new', addPrinter);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Printers" variant="large">
+          <IconButton icon={Plus} label="Add printer" variant="primary" onPress={addPrinter} />
+        </ScreenHeader>
+      }
+    >
+      <CardList
+        sections={[
+          { key: 'active', items: printers.filter(printer => !printer.archived) },
+          { key: 'archived', title: 'Archived', items: printers.filter(printer => printer.archived) },
+        ]}
+        renderItem={printer => <PrinterRow printer={printer} />}
+        empty={
+          <QueryBoundary query={printersQuery}>
+            {() => (
+              <EmptyState icon={PrinterIcon} title="No printers yet" message="Add one to track its hours, power and maintenance.">
+                <Button label="Add a printer" icon={Plus} onPress={addPrinter} />
+              </EmptyState>
+            )}
+          </QueryBoundary>
+        }
+      />
+    </Screen>
+  );
 }

@@ -31,13 +31,26 @@ export function SpoolDetailScreen({ route }: ScreenProps<'SpoolDetail'>): ReactN
         <Screen
           header={
             <ScreenHeader title="Spool">
-              <IconButton icon={Pencil} label="Edit spool" onPress={() => navigate('SpoolEditor', { spoolId })} />
+              <IconButton
+                icon={Pencil}
+                label="Edit spool"
+                onPress={() => navigate('SpoolEditor', { spoolId })}
+              />
               <ActionMenu
                 title={spool.colorName}
                 actions={[
                   { label: 'Duplicate', icon: Copy, onPress: () => duplicateSpool(spool) },
-                  { label: spool.archived ? 'Unarchive' : 'Archive', icon: Archive, onPress: () => toggleArchived(spool) },
-                  { label: 'Delete', icon: Trash, tone: 'error', onPress: () => deleteSpool(spool, goBack) },
+                  {
+                    label: spool.archived ? 'Unarchive' : 'Archive',
+                    icon: Archive,
+                    onPress: () => toggleArchived(spool),
+                  },
+                  {
+                    label: 'Delete',
+                    icon: Trash,
+                    tone: 'error',
+                    onPress: () => deleteSpool(spool, goBack),
+                  },
                 ]}
               />
             </ScreenHeader>

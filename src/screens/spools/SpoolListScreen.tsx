@@ -53,13 +53,21 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
         onEndReached={() => spoolsQuery.fetchNextPage({ cancelRefetch: false })}
         header={
           <>
-            <SearchField placeholder="Search brand, colour, material" value={searchText} onChangeText={setSearchText} />
+            <SearchField
+              placeholder="Search brand, colour, material"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
             <ChipBar>
               {SPOOL_TABS.map(chipTab => (
                 <FilterChip
                   key={chipTab}
                   role="radio"
-                  label={totals?.[chipTab] ? `${TAB_LABELS[chipTab]} ${totals[chipTab]}` : TAB_LABELS[chipTab]}
+                  label={
+                    totals?.[chipTab]
+                      ? `${TAB_LABELS[chipTab]} ${totals[chipTab]}`
+                      : TAB_LABELS[chipTab]
+                  }
                   isSelected={chipTab === tab}
                   onPress={() => navigate('SpoolList', { tab: chipTab })}
                 />
@@ -70,7 +78,11 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
         empty={
           <QueryBoundary query={spoolsQuery}>
             {() => (
-              <SpoolListEmptyState tab={tab} isSearching={searchText.trim() !== ''} onClearSearch={() => setSearchText('')} />
+              <SpoolListEmptyState
+                tab={tab}
+                isSearching={searchText.trim() !== ''}
+                onClearSearch={() => setSearchText('')}
+              />
             )}
           </QueryBoundary>
         }

@@ -1,0 +1,62 @@
+import { useDatabase } from '@/contexts/DatabaseContext';
+import { useDialog } from '@/contexts/DialogContext';
+import { useUpgrade } from '@/contexts/UpgradeContext';
+import { deletePrinter } from '@/database/printers/deletePrinter';
+import type { PrinterSummary } from '@/database/printers/readPrinters';
+import { countJobs } from '@/domain/successRate';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { formatCount } from '@/utils/formatNumber';
+import { useArchiveRecord } from './useArchiveRecord';
+import { useDeleteRecord } from './useDeleteRecord';
+import { useRunAction } from './useRunAction';
+
+interface PrinterActions {
+  addPrinter: () => void;
+  logPrint: (printer: PrinterSummary) => void;
+  toggleArchived: (printer: PrinterSummary) => void;
+  removePrinter: (printer: PrinterSummary, onDeleted?: () => void) => void;
+}
+
+export function usePrinterActions(): PrinterActions {
+  const database = useDatabase();
+  const { navigate } = useAppNavigation();
+  const { checkLimit } = useUpgrade();
+  const { choose } = useDialog();
+  const runAction = useRunAction();
+  const archiveRecord = useArchiveRecord();
+  const deleteRecord = useDeleteRecord();
+
+  /** Resolves to true if the printer was deleted. One with prints is offered the archive instead. */
+  async function confirmAndDelete(printer: PrinterSummary): Promise<boolean> {
+    const { id, name, archived } = printer;
+    const jobCount = countJobs(printer.outcomeCounts);
+    if (jobCount === 0) {
+      const message = 'Its maintenance log goes with it.';
+      const remove = (): Promise<void> => deletePrinter(database, id);
+      return deleteRecord({ type: 'printer', id, name, message, remove });
+    }
+    const choice = await choose({
+      title: `“${name}” can’t be deleted`,
+      message: `It has ${formatCount(jobCount, 'print')}. An archived printer keeps its history and stays out of the way.`,
+      choices: archived ? [] : [{ value: 'archive', label: 'Archive' }],
+      cancelLabel: archived ? 'OK' : undefined,
+    });
+    if (choice === 'archive') {
+      await archiveRecord({ type: 'printer', id, name, archived: true });
+    }
+    return false;
+  }
+
+  return {
+    addPrinter: () =>
+      runAction(async () => (await checkLimit('printer')) && navigate('PrinterEditor')),
+    logPrint: ({ id }) =>
+      runAction(
+        async () => (await checkLimit('printJob')) && navigate('PrintEditor', { printerId: id }),
+      ),
+    toggleArchived: ({ id, name, archived }) =>
+      runAction(() => archiveRecord({ type: 'printer', id, name, archived: !archived })),
+    removePrinter: (printer, onDeleted) =>
+      runAction(async () => (await confirmAndDelete(printer)) && onDeleted?.()),
+  };
+}
