@@ -71,7 +71,9 @@ export type RouteArguments = {
 }[RouteName];
 
 export interface ScreenProps<Name extends RouteName> {
-  route: { params: RouteParams[Name] };
+  route: undefined extends RouteParams[Name]
+    ? { params?: RouteParams[Name] }
+    : { params: RouteParams[Name] };
 }
 
 export type RecordEditorName =

@@ -56,9 +56,14 @@ export function formatDuration(durationMin: number): string {
   return minutes === 0 ? formatHours(hours) : `${formatHours(hours)} ${minutes} min`;
 }
 
+/** `2.5` or `1910`, for a tile that shows the unit apart. */
+export function formatHoursValue(hours: number): string {
+  return formatNumber(hours, hours < 100 ? 1 : 0);
+}
+
 /** `2.5 h` or `1910 h`: for a total. */
 export function formatHours(hours: number): string {
-  return `${formatNumber(hours, hours < 100 ? 1 : 0)} h`;
+  return `${formatHoursValue(hours)} h`;
 }
 
 /** Formats `ratio` (0 to 1) as `60%`, and null as a dash. */

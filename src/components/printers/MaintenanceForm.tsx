@@ -78,12 +78,23 @@ export function MaintenanceForm(props: MaintenanceFormProps): ReactNode {
             <DateField control={control} name="date" label="Date" />
             <NumberField control={control} name="atPrinterHours" label="Printer hours" unit="h" />
           </FormRow>
-          <MoneyField control={control} name="cost" label="Cost" currency={currency} placeholder="Optional" />
+          <MoneyField
+            control={control}
+            name="cost"
+            label="Cost"
+            currency={currency}
+            placeholder="Optional"
+          />
           <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
         </Card>
       </Section>
       {maintenance && (
-        <Button label="Delete entry" icon={Trash} variant="destructive" onPress={() => deleteMaintenance(maintenance, goBack)} />
+        <Button
+          label="Delete entry"
+          icon={Trash}
+          variant="destructive"
+          onPress={() => deleteMaintenance(maintenance, goBack)}
+        />
       )}
     </EditorScreen>
   );

@@ -39,13 +39,18 @@ export function MaintenanceLog({ printer }: MaintenanceLogProps): ReactNode {
   const totalCost = sumBy(entriesQuery.data ?? [], entry => entry.cost ?? 0);
 
   return (
-    <Section title="Maintenance" detail={totalCost > 0 ? `${formatMoney(totalCost, currency)} in all` : undefined}>
+    <Section
+      title="Maintenance"
+      detail={totalCost > 0 ? `${formatMoney(totalCost, currency)} in all` : undefined}
+    >
       {schedule && <MaintenanceProgress schedule={schedule} />}
       <QueryBoundary query={entriesQuery}>
         {entries =>
           entries.length === 0 ? (
             <Card>
-              <AppText color="textSecondary">Nozzle changes, cleaning and other upkeep show here.</AppText>
+              <AppText color="textSecondary">
+                Nozzle changes, cleaning and other upkeep show here.
+              </AppText>
             </Card>
           ) : (
             <ListCard>
@@ -57,7 +62,11 @@ export function MaintenanceLog({ printer }: MaintenanceLogProps): ReactNode {
         }
       </QueryBoundary>
       {hiddenCount > 0 && isPro && (
-        <Button label="Show older entries" variant="text" onPress={() => setPageCount(pageCount + 1)} />
+        <Button
+          label="Show older entries"
+          variant="text"
+          onPress={() => setPageCount(pageCount + 1)}
+        />
       )}
       {hiddenCount > 0 && !isPro && (
         <Banner

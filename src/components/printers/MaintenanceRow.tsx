@@ -28,14 +28,21 @@ export function MaintenanceRow({ entry, currency }: MaintenanceRowProps): ReactN
     <SwipeableRow
       recordId={entry.id}
       title={label}
-      actions={[{ label: 'Delete', icon: Trash, tone: 'error', onPress: () => deleteMaintenance(entry) }]}
+      actions={[
+        { label: 'Delete', icon: Trash, tone: 'error', onPress: () => deleteMaintenance(entry) },
+      ]}
     >
       <ListRow
         icon={icon}
         title={label}
-        subtitle={joinDetails([formatDate(entry.date, clock.getTime()), `at ${formatHours(entry.atPrinterHours)}`])}
+        subtitle={joinDetails([
+          formatDate(entry.date, clock.getTime()),
+          `at ${formatHours(entry.atPrinterHours)}`,
+        ])}
         value={entry.cost === null ? undefined : formatMoney(entry.cost, currency)}
-        onPress={() => navigate('MaintenanceEditor', { printerId: entry.printerId, maintenanceId: entry.id })}
+        onPress={() =>
+          navigate('MaintenanceEditor', { printerId: entry.printerId, maintenanceId: entry.id })
+        }
       >
         {entry.note !== null && (
           <AppText variant="caption" numberOfLines={2}>

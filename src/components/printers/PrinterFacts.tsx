@@ -31,7 +31,10 @@ export function PrinterFacts({ printer }: PrinterFactsProps): ReactNode {
         entries={[
           { label: 'Average power', value: `${formatNumber(printer.powerW)} W` },
           { label: 'Cost an hour', value: formatMoney(hourCost.costTotal, currency) },
-          { label: 'Purchase price', value: purchasePrice === null ? null : formatMoney(purchasePrice, currency) },
+          {
+            label: 'Purchase price',
+            value: purchasePrice === null ? null : formatMoney(purchasePrice, currency),
+          },
           { label: 'Expected life', value: lifeHours === null ? null : formatHours(lifeHours) },
         ]}
       />

@@ -29,10 +29,15 @@ export function PrinterForm({ title, printer, currency }: PrinterFormProps): Rea
   const form = useEditorForm(printerFormSchema, buildPrinterInput(printer));
   const { control } = form;
 
-  async function savePrinter(values: PrinterValues, changes: Partial<PrinterValues>): Promise<boolean> {
+  async function savePrinter(
+    values: PrinterValues,
+    changes: Partial<PrinterValues>,
+  ): Promise<boolean> {
     const saved = printer
       ? await updateRecord(database, 'printer', printer.id, changes)
-      : await runWithinLimit(() => createRecord(database, 'printer', { ...values, archived: false }));
+      : await runWithinLimit(() =>
+          createRecord(database, 'printer', { ...values, archived: false }),
+        );
     if (saved) {
       completeEditor(saved.id);
     }
@@ -50,18 +55,49 @@ export function PrinterForm({ title, printer, currency }: PrinterFormProps): Rea
       </Card>
       <Section title="Running costs">
         <Card>
-          <NumberField control={control} name="powerW" label="Average power while printing" unit="W" hint="Usually 80 to 150 W, far less than the label on the printer says." />
+          <NumberField
+            control={control}
+            name="powerW"
+            label="Average power while printing"
+            unit="W"
+            hint="Usually 80 to 150 W, far less than the label on the printer says."
+          />
           <FormRow minFieldWidth={120}>
-            <MoneyField control={control} name="purchasePrice" label="Purchase price" currency={currency} placeholder="Optional" />
-            <NumberField control={control} name="lifeHours" label="Expected life" unit="h" placeholder="Optional" />
+            <MoneyField
+              control={control}
+              name="purchasePrice"
+              label="Purchase price"
+              currency={currency}
+              placeholder="Optional"
+            />
+            <NumberField
+              control={control}
+              name="lifeHours"
+              label="Expected life"
+              unit="h"
+              placeholder="Optional"
+            />
           </FormRow>
           <FieldMessage hint="With both filled in, each print pays its share of wear." />
         </Card>
       </Section>
       <Section title="Maintenance">
         <Card>
-          <NumberField control={control} name="maintIntervalH" label="Maintenance interval" unit="h" placeholder="Optional" hint="Home reminds you after this many hours of printing." />
-          <NumberField control={control} name="initialHours" label="Hours already printed" unit="h" placeholder="Optional" />
+          <NumberField
+            control={control}
+            name="maintIntervalH"
+            label="Maintenance interval"
+            unit="h"
+            placeholder="Optional"
+            hint="Home reminds you after this many hours of printing."
+          />
+          <NumberField
+            control={control}
+            name="initialHours"
+            label="Hours already printed"
+            unit="h"
+            placeholder="Optional"
+          />
         </Card>
       </Section>
     </EditorScreen>

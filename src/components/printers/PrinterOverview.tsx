@@ -40,7 +40,11 @@ export function PrinterOverview({ printer }: PrinterOverviewProps): ReactNode {
         </View>
       </View>
       <TileRow>
-        <StatTile label="Prints" value={formatNumber(countJobs(outcomeCounts))} onPress={() => navigate('PrintList', { printerId })} />
+        <StatTile
+          label="Prints"
+          value={formatNumber(countJobs(outcomeCounts))}
+          onPress={() => navigate('PrintList', { printerId })}
+        />
         <StatTile label="Total time" value={formatHoursValue(printer.totalHours)} unit="h" />
         <StatTile label="Success" value={formatPercent(calculateSuccessRate(outcomeCounts))} />
       </TileRow>
@@ -51,7 +55,13 @@ export function PrinterOverview({ printer }: PrinterOverviewProps): ReactNode {
           onPress={() => (archived ? toggleArchived(printer) : logPrint(printer))}
           style={styles.button}
         />
-        <Button label="Log maintenance" icon={Wrench} variant="secondary" onPress={() => navigate('MaintenanceEditor', { printerId })} style={styles.button} />
+        <Button
+          label="Log maintenance"
+          icon={Wrench}
+          variant="secondary"
+          onPress={() => navigate('MaintenanceEditor', { printerId })}
+          style={styles.button}
+        />
       </TileRow>
     </>
   );

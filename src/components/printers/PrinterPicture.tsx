@@ -20,9 +20,20 @@ export function PrinterPicture({ size, isArchived = false }: PrinterPictureProps
       <G fill="none" stroke={colors.textSecondary} strokeWidth={2.2} strokeLinecap="round">
         <Path d="M13 44V14a3 3 0 0 1 3-3h24a3 3 0 0 1 3 3v30M10 44.5h36M13 20h30" />
       </G>
-      <Path d="M24 16h8a1.5 1.5 0 0 1 1.5 1.5v5l-5.5 5l-5.5-5v-5A1.5 1.5 0 0 1 24 16Z" fill={colors.text} />
+      <Path
+        d="M24 16h8a1.5 1.5 0 0 1 1.5 1.5v5l-5.5 5l-5.5-5v-5A1.5 1.5 0 0 1 24 16Z"
+        fill={colors.text}
+      />
       {LAYER_WIDTHS.map((width, index) => (
-        <Rect key={width} x={28 - width / 2} y={38.8 - index * 4} width={width} height={3.2} rx={1.6} fill={color} />
+        <Rect
+          key={width}
+          x={28 - width / 2}
+          y={38.8 - index * 4}
+          width={width}
+          height={3.2}
+          rx={1.6}
+          fill={color}
+        />
       ))}
     </Svg>
   );

@@ -28,7 +28,12 @@ export function PrinterRow({ printer }: PrinterRowProps): ReactNode {
       recordId={printer.id}
       title={printer.name}
       actions={[
-        { label: printer.archived ? 'Unarchive' : 'Archive', icon: Archive, tone: 'neutral', onPress: () => toggleArchived(printer) },
+        {
+          label: printer.archived ? 'Unarchive' : 'Archive',
+          icon: Archive,
+          tone: 'neutral',
+          onPress: () => toggleArchived(printer),
+        },
         { label: 'Delete', icon: Trash, tone: 'error', onPress: () => removePrinter(printer) },
       ]}
     >

@@ -12,5 +12,9 @@ export function PrinterStatusPill({ printer }: PrinterStatusPillProps): ReactNod
   if (printer.archived) {
     return <StatusPill label="Archived" tone="neutral" />;
   }
-  return getMaintenanceSchedule(printer)?.isDue && <StatusPill label="Due" tone="warning" icon={Wrench} />;
+  return (
+    getMaintenanceSchedule(printer)?.isDue && (
+      <StatusPill label="Due" tone="warning" icon={Wrench} />
+    )
+  );
 }

@@ -19,7 +19,9 @@ export const printerFormSchema = z.object({
   initialHours: acceptNumber(shape.initialHours),
 });
 
-export function buildPrinterInput(printer: PrinterFields | null): z.input<typeof printerFormSchema> {
+export function buildPrinterInput(
+  printer: PrinterFields | null,
+): z.input<typeof printerFormSchema> {
   return {
     name: printer?.name ?? '',
     model: printer?.model ?? '',

@@ -24,17 +24,34 @@ export function PrinterDetailScreen({ route }: ScreenProps<'PrinterDetail'>): Re
   const printerQuery = usePrinter(printerId);
 
   return (
-    <QueryBoundary query={printerQuery} recordName="printer" header={<ScreenHeader title="Printer" />}>
+    <QueryBoundary
+      query={printerQuery}
+      recordName="printer"
+      header={<ScreenHeader title="Printer" />}
+    >
       {printer => (
         <ScrollScreen
           header={
             <ScreenHeader title="Printer">
-              <IconButton icon={Pencil} label="Edit printer" onPress={() => navigate('PrinterEditor', { printerId })} />
+              <IconButton
+                icon={Pencil}
+                label="Edit printer"
+                onPress={() => navigate('PrinterEditor', { printerId })}
+              />
               <ActionMenu
                 title={printer.name}
                 actions={[
-                  { label: printer.archived ? 'Unarchive' : 'Archive', icon: Archive, onPress: () => toggleArchived(printer) },
-                  { label: 'Delete', icon: Trash, tone: 'error', onPress: () => removePrinter(printer, goBack) },
+                  {
+                    label: printer.archived ? 'Unarchive' : 'Archive',
+                    icon: Archive,
+                    onPress: () => toggleArchived(printer),
+                  },
+                  {
+                    label: 'Delete',
+                    icon: Trash,
+                    tone: 'error',
+                    onPress: () => removePrinter(printer, goBack),
+                  },
                 ]}
               />
             </ScreenHeader>

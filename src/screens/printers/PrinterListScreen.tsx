@@ -30,13 +30,21 @@ export function PrinterListScreen(): ReactNode {
       <CardList
         sections={[
           { key: 'active', items: printers.filter(printer => !printer.archived) },
-          { key: 'archived', title: 'Archived', items: printers.filter(printer => printer.archived) },
+          {
+            key: 'archived',
+            title: 'Archived',
+            items: printers.filter(printer => printer.archived),
+          },
         ]}
         renderItem={printer => <PrinterRow printer={printer} />}
         empty={
           <QueryBoundary query={printersQuery}>
             {() => (
-              <EmptyState icon={PrinterIcon} title="No printers yet" message="Add one to track its hours, power and maintenance.">
+              <EmptyState
+                icon={PrinterIcon}
+                title="No printers yet"
+                message="Add one to track its hours, power and maintenance."
+              >
                 <Button label="Add a printer" icon={Plus} onPress={addPrinter} />
               </EmptyState>
             )}
