@@ -17,7 +17,7 @@ const NOTICES = {
   purchase: {
     unlocked: 'Pro is unlocked. Thank you!',
     unchanged: 'Purchase cancelled. You haven’t been charged.',
-    failed: 'The store couldn’t complete the purchase. Try again in a moment.',
+    failed: 'The store couldn’t complete the purchase. Try again.',
   },
   restore: {
     unlocked: 'Pro is restored.',

@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRightColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md, paddingTop: 6 },
   compactContent: { paddingHorizontal: SPACING.xs },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.sm },
   compactBrand: { justifyContent: 'center' },

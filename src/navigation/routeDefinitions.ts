@@ -112,6 +112,7 @@ export const ROUTE_DEFINITIONS: Record<RouteName, RouteDefinition> = {
     title: 'Cost settings',
     path: 'settings/costs',
     parent: 'Settings',
+    dialogHeight: 740,
   },
   SignIn: {
     role: 'dialog',

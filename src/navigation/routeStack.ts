@@ -8,7 +8,7 @@ export function hasRole(route: StackRoute, role: 'section' | 'detail' | 'dialog'
   return getRouteDefinition(route.name).role === role;
 }
 
-function isSameScreen(first: StackRoute | undefined, second: StackRoute): first is StackRoute {
+function isSameScreen(first: StackRoute | undefined, second: StackRoute): boolean {
   return (
     first?.name === second.name && JSON.stringify(first.params) === JSON.stringify(second.params)
   );
@@ -24,12 +24,14 @@ export function openRoute(
   callerIndex: number,
   route: StackRoute,
 ): StackRoute[] {
+  if (isSameScreen(routes[routes.length - 1], route)) {
+    return routes;
+  }
   const keptRoutes = routes.filter(
     (other, index) =>
       index <= callerIndex || (hasRole(other, 'detail') && !hasRole(route, 'detail')),
   );
-  const previousRoute = routes[keptRoutes.length];
-  return [...keptRoutes, isSameScreen(previousRoute, route) ? previousRoute : route];
+  return [...keptRoutes, route];
 }
 
 /**
@@ -45,6 +47,6 @@ export function replaceRoute(
   if (isSameScreen(routeBelow, route)) {
     return routes.slice(0, callerIndex);
   }
-  const keptCount = routes[callerIndex - 1]?.name === route.name ? callerIndex - 1 : callerIndex;
+  const keptCount = routeBelow?.name === route.name ? callerIndex - 1 : callerIndex;
   return [...routes.slice(0, keptCount), route];
 }

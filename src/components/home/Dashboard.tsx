@@ -11,6 +11,7 @@ import { LatestPrintsSection } from './LatestPrintsSection';
 import { LowStockSection } from './LowStockSection';
 import { MonthSection } from './MonthSection';
 import { SuccessRateCard } from './SuccessRateCard';
+import { UpNextSection } from './UpNextSection';
 
 export function Dashboard({ summary }: { summary: HomeSummary }): ReactNode {
   const { recordCounts, outcomeCounts, month } = summary;
@@ -30,7 +31,12 @@ export function Dashboard({ summary }: { summary: HomeSummary }): ReactNode {
             {isWide && hasPrints && <LatestPrintsSection />}
           </>
         }
-        second={<>{recordCounts.spool > 0 && <LowStockSection />}</>}
+        second={
+          <>
+            {recordCounts.spool > 0 && <LowStockSection />}
+            <UpNextSection />
+          </>
+        }
       />
     </>
   );

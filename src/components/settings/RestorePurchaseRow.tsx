@@ -17,7 +17,7 @@ export function RestorePurchaseRow(): ReactNode {
     <ListRow
       leading={<IconBadge icon={RotateCcw} tone="neutral" />}
       title="Restore purchase"
-      subtitle="Bought Pro with this store account before?"
+      subtitle="Gets Pro back from your store account"
       trailing={isRestoring && <ActivityIndicator aria-label="Restoring" size={ICON_SIZE.md} />}
       disabled={isRestoring}
       onPress={() => void requestPro('restore').then(showToast)}
