@@ -1,4 +1,9 @@
-import { buildPrintRates, calculatePricePerGram, calculatePrintCost } from './cost';
+import {
+  buildPrintRates,
+  calculatePricePerGram,
+  calculatePrintCost,
+  type PrintCostInput,
+} from './cost';
 import type { CostSettingsFields } from './records/costSettings';
 import type { PrinterFields } from './records/printer';
 import type { PrintCost } from './records/printJob';
@@ -14,24 +19,27 @@ export interface TodoEstimateInput {
   costSettings: CostSettingsFields;
 }
 
+export type EstimatedPrint = PrintCostInput & PrintCost & { grams: number };
+
 export interface TodoEstimate {
-  onePiece: PrintCost;
-  allPieces: PrintCost;
+  onePiece: EstimatedPrint;
+  allPieces: EstimatedPrint;
   /** The inputs that are absent. Each contributes 0, so the estimate is then too low. */
   missingInputs: EstimateInputName[];
 }
 
 const NO_PRINTER = { powerW: 0, purchasePrice: null, lifeHours: null };
 
-function calculateCostOfPieces(input: TodoEstimateInput, pieceCount: number): PrintCost {
+function estimatePrint(input: TodoEstimateInput, pieceCount: number): EstimatedPrint {
   const { todo, spool, printer, costSettings } = input;
   const grams = (todo.estimatedWeightG ?? 0) * pieceCount;
-  return calculatePrintCost({
+  const costInput = {
     durationMin: (todo.estimatedDurationMin ?? 0) * pieceCount,
     labourDurationMin: null,
     usages: spool ? [{ grams, pricePerGram: calculatePricePerGram(spool) }] : [],
     rates: buildPrintRates(printer ?? NO_PRINTER, costSettings),
-  });
+  };
+  return { ...costInput, ...calculatePrintCost(costInput), grams };
 }
 
 function listMissingInputs({ todo, spool, printer }: TodoEstimateInput): EstimateInputName[] {
@@ -51,8 +59,17 @@ export function calculateTodoEstimate(input: TodoEstimateInput): TodoEstimate | 
     return null;
   }
   return {
-    onePiece: calculateCostOfPieces(input, 1),
-    allPieces: calculateCostOfPieces(input, quantity),
+    onePiece: estimatePrint(input, 1),
+    allPieces: estimatePrint(input, quantity),
     missingInputs: listMissingInputs(input),
   };
+}
+
+/** Returns the agreed price, or else the suggested one. An incomplete estimate gives no price. */
+export function getQuotePrice(
+  todo: Pick<TodoFields, 'agreedPrice'>,
+  estimate: TodoEstimate | null,
+): number | null {
+  const isComplete = estimate !== null && estimate.missingInputs.length === 0;
+  return todo.agreedPrice ?? (isComplete ? estimate.allPieces.suggestedPrice : null);
 }

@@ -1,12 +1,9 @@
-import { useDatabase } from '@/contexts/DatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useToast } from '@/contexts/ToastContext';
-import { updateRecord } from '@/database/records/writeRecords';
-import type { Todo, TodoFields, TodoStatus } from '@/domain/records/todo';
+import type { Todo, TodoStatus } from '@/domain/records/todo';
 import { toCalendarDate } from '@/utils/formatDate';
 import { useDeleteRecord } from './useDeleteRecord';
-import { useHaptics } from './useHaptics';
 import { useRunAction } from './useRunAction';
+import { useUndoableChange } from './useUndoableChange';
 
 interface TodoActions {
   setStatus: (status: TodoStatus) => void;
@@ -17,28 +14,10 @@ interface TodoActions {
 
 /** Returns the one-tap changes to `todo`. Each offers Undo. */
 export function useTodoActions(todo: Todo): TodoActions {
-  const database = useDatabase();
   const { clock } = useServices();
-  const { showToast } = useToast();
-  const { playFeedback } = useHaptics();
+  const changeField = useUndoableChange('todo', todo);
   const runAction = useRunAction();
   const deleteRecord = useDeleteRecord();
-
-  function changeField<Field extends keyof TodoFields>(
-    field: Field,
-    value: TodoFields[Field],
-    message: string,
-  ): void {
-    const writeValue = (fieldValue: TodoFields[Field]): Promise<Todo> =>
-      updateRecord(database, 'todo', todo.id, { [field]: fieldValue });
-
-    runAction(async () => {
-      await writeValue(value);
-      playFeedback('success');
-      const undoChange = (): void => runAction(() => writeValue(todo[field]));
-      showToast({ message, action: { label: 'Undo', onPress: undoChange } });
-    });
-  }
 
   return {
     setStatus: status => changeField('status', status, `Marked “${todo.title}” as ${status}`),

@@ -43,3 +43,11 @@ export function useTodoDetail(todoId: string): UseQueryResult<TodoDetail | null>
 export function useRecipients(): UseQueryResult<string[]> {
   return useDatabaseQuery(['recipients'], listRecipients);
 }
+
+export function useProjectTodos(projectId: string, limit: number): UseQueryResult<TodoListItem[]> {
+  return useDatabaseQuery(
+    ['projectTodos', projectId, limit],
+    database => listTodos(database, { status: 'all', projectId }, { offset: 0, limit }),
+    { keepsPreviousData: true },
+  );
+}

@@ -1,5 +1,5 @@
 import Banknote from 'lucide-react-native/icons/banknote';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MenuAction } from '@/components/common/ActionSheet';

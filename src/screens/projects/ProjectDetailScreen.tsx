@@ -1,7 +1,19 @@
 import type { ReactNode } from 'react';
-
+import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ProjectOverview } from '@/components/projects/ProjectOverview';
+import { useProjectDetail } from '@/hooks/useProjects';
+import type { ScreenProps } from '@/navigation/types';
 
-export function ProjectDetailScreen(): ReactNode {
-  return <ScreenHeader title="ProjectDetail" />;
+export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): ReactNode {
+  const detailQuery = useProjectDetail(route.params.projectId);
+  return (
+    <QueryBoundary
+      query={detailQuery}
+      recordName="project"
+      header={<ScreenHeader title="Project" />}
+    >
+      {detail => <ProjectOverview detail={detail} />}
+    </QueryBoundary>
+  );
 }

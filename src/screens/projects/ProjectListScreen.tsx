@@ -1,7 +1,66 @@
-import type { ReactNode } from 'react';
-
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+import { CardList } from '@/components/common/CardList';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SearchField } from '@/components/common/SearchField';
+import { ProjectListEmptyState } from '@/components/projects/ProjectListEmptyState';
+import { ProjectRow } from '@/components/projects/ProjectRow';
+import { PROJECT_STATUS_OPTIONS } from '@/components/projects/projectStatusOptions';
+import { useOpenEditor } from '@/hooks/useOpenEditor';
+import { useProjectList } from '@/hooks/useProjects';
+import { useShortcut } from '@/hooks/useShortcut';
 
 export function ProjectListScreen(): ReactNode {
-  return <ScreenHeader title="ProjectList" />;
+  const [search, setSearch] = useState('');
+  const openEditor = useOpenEditor();
+  const projectsQuery = useProjectList(search);
+  const { data: projects, isPlaceholderData } = projectsQuery;
+  const hasNoProjects = projects?.length === 0 && search === '' && !isPlaceholderData;
+  const sections = useMemo(
+    () =>
+      PROJECT_STATUS_OPTIONS.map(({ value, label }) => ({
+        key: value,
+        title: label,
+        items: projects?.filter(project => project.status === value) ?? [],
+      })),
+    [projects],
+  );
+
+  const addProject = (): void => openEditor('project', 'ProjectEditor');
+  useShortcut('new', addProject);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Projects" variant="large">
+          <IconButton icon={Plus} label="Add project" variant="primary" onPress={addProject} />
+        </ScreenHeader>
+      }
+    >
+      <CardList
+        sections={sections}
+        renderItem={project => <ProjectRow project={project} />}
+        onEndReached={() => projectsQuery.fetchNextPage({ cancelRefetch: false })}
+        header={
+          !hasNoProjects && (
+            <SearchField placeholder="Search projects" value={search} onChangeText={setSearch} />
+          )
+        }
+        empty={
+          <QueryBoundary query={projectsQuery}>
+            {() => (
+              <ProjectListEmptyState
+                isSearching={!hasNoProjects}
+                onAdd={addProject}
+                onClearSearch={() => setSearch('')}
+              />
+            )}
+          </QueryBoundary>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
-
+import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { TodoOverview } from '@/components/todos/TodoOverview';
+import { useTodoDetail } from '@/hooks/useTodos';
+import type { ScreenProps } from '@/navigation/types';
 
-export function TodoDetailScreen(): ReactNode {
-  return <ScreenHeader title="TodoDetail" />;
+export function TodoDetailScreen({ route }: ScreenProps<'TodoDetail'>): ReactNode {
+  const detailQuery = useTodoDetail(route.params.todoId);
+  return (
+    <QueryBoundary query={detailQuery} recordName="to-do" header={<ScreenHeader title="To-do" />}>
+      {detail => <TodoOverview detail={detail} />}
+    </QueryBoundary>
+  );
 }

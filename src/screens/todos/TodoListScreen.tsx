@@ -1,7 +1,86 @@
-import type { ReactNode } from 'react';
-
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+import { CardList } from '@/components/common/CardList';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SearchField } from '@/components/common/SearchField';
+import { TodoFilterBar } from '@/components/todos/TodoFilterBar';
+import { TodoListEmptyState } from '@/components/todos/TodoListEmptyState';
+import { TodoRow } from '@/components/todos/TodoRow';
+import { buildTodoSections } from '@/components/todos/todoSections';
+import { UnpaidBanner } from '@/components/todos/UnpaidBanner';
+import { useServices } from '@/contexts/ServicesContext';
+import { useOpenEditor } from '@/hooks/useOpenEditor';
+import { useShortcut } from '@/hooks/useShortcut';
+import { useTodoCounts, useTodoList } from '@/hooks/useTodos';
+import type { ScreenProps } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { toCalendarDate } from '@/utils/formatDate';
 
-export function TodoListScreen(): ReactNode {
-  return <ScreenHeader title="TodoList" />;
+export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
+  const filter = route.params?.status ?? 'open';
+  const [search, setSearch] = useState('');
+  const { navigate } = useAppNavigation();
+  const openEditor = useOpenEditor();
+  const today = toCalendarDate(useServices().clock.getTime());
+  const todosQuery = useTodoList({ status: filter, search });
+  const counts = useTodoCounts().data;
+  const sections = useMemo(
+    () => buildTodoSections(todosQuery.data ?? [], today),
+    [todosQuery.data, today],
+  );
+
+  const addTodo = (): void => openEditor('todo', 'TodoEditor');
+  useShortcut('new', addTodo);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="To-dos" variant="large">
+          <IconButton icon={Plus} label="Add to-do" variant="primary" onPress={addTodo} />
+        </ScreenHeader>
+      }
+    >
+      <CardList
+        sections={sections}
+        renderItem={todo => <TodoRow todo={todo} />}
+        onEndReached={() => todosQuery.fetchNextPage({ cancelRefetch: false })}
+        header={
+          counts?.totalCount !== 0 && (
+            <>
+              <SearchField
+                placeholder="Search title or recipient"
+                value={search}
+                onChangeText={setSearch}
+              />
+              <TodoFilterBar
+                filter={filter}
+                counts={counts}
+                onChange={status => navigate('TodoList', { status })}
+              />
+              {filter === 'unpaid' && counts && <UnpaidBanner counts={counts} />}
+            </>
+          )
+        }
+        empty={
+          <QueryBoundary query={todosQuery}>
+            {() =>
+              counts && (
+                <TodoListEmptyState
+                  hasTodos={counts.totalCount > 0}
+                  filter={filter}
+                  isSearching={search.trim() !== ''}
+                  onAdd={addTodo}
+                  onShowAll={() => navigate('TodoList', { status: 'all' })}
+                  onClearSearch={() => setSearch('')}
+                />
+              )
+            }
+          </QueryBoundary>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Card } from '@/components/common/Card';
+import { FigurePair } from '@/components/common/FigurePair';
+import { LegendRow } from '@/components/common/LegendRow';
+import { Section } from '@/components/common/Section';
+import { buildProfitFigure } from '@/components/todos/buildProfitFigure';
+import type { CommissionTotals } from '@/domain/commission';
+import { useCurrency } from '@/hooks/useCostSettings';
+import { formatMoney } from '@/utils/formatMoney';
+import { formatCount } from '@/utils/formatNumber';
+
+export function ProjectCommissions({ totals }: { totals: CommissionTotals }): ReactNode {
+  const { commissionCount, paidAmount, unpaidAmount, printCost, profit } = totals;
+  const currency = useCurrency();
+
+  return (
+    <Section title="Commissions" detail={formatCount(commissionCount, 'to-do')}>
+      <Card>
+        <FigurePair
+          leading={{ label: 'Agreed', value: formatMoney(paidAmount + unpaidAmount, currency) }}
+          trailing={buildProfitFigure('Profit so far', profit, currency)}
+        />
+        <LegendRow label="Paid" value={formatMoney(paidAmount, currency)} />
+        <LegendRow label="Unpaid" value={formatMoney(unpaidAmount, currency)} />
+        <LegendRow label="Cost of their prints" value={formatMoney(printCost, currency)} />
+      </Card>
+    </Section>
+  );
+}
