@@ -2,7 +2,9 @@ import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-que
 import { ALL_ROWS } from '@/database/PageRange';
 import { getProjectDetail, type ProjectDetail } from '@/database/projects/getProjectDetail';
 import { listProjects, type ProjectListItem } from '@/database/projects/listProjects';
-import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+import { getLiveRecord } from '@/database/records/readRecords';
+import type { ProjectFields } from '@/domain/records/project';
+import { useDatabaseQuery, useEditorQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
 
 export function useProjectList(search: string): UseInfiniteQueryResult<ProjectListItem[]> {
   return usePagedDatabaseQuery(['projectList', search], (database, range) =>
@@ -25,5 +27,14 @@ export function useSelectableProjects(options: {
 export function useProjectDetail(projectId: string): UseQueryResult<ProjectDetail | null> {
   return useDatabaseQuery(['projectDetail', projectId], database =>
     getProjectDetail(database, projectId),
+  );
+}
+
+/** The data is empty for a new project, and null if `projectId` no longer exists. */
+export function useProjectEditorData(
+  projectId?: string,
+): UseQueryResult<Partial<ProjectFields> | null> {
+  return useEditorQuery(['projectEditor', projectId], async database =>
+    projectId ? getLiveRecord(database, 'project', projectId) : {},
   );
 }

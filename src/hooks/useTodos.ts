@@ -1,7 +1,6 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { ALL_ROWS } from '@/database/PageRange';
 import { getTodoDetail, type TodoDetail } from '@/database/todos/getTodoDetail';
-import { listRecipients } from '@/database/todos/listRecipients';
 import {
   getTodoCounts,
   listTodos,
@@ -38,10 +37,6 @@ export function useSelectableTodos(isEnabled: boolean): UseQueryResult<TodoListI
 
 export function useTodoDetail(todoId: string): UseQueryResult<TodoDetail | null> {
   return useDatabaseQuery(['todoDetail', todoId], database => getTodoDetail(database, todoId));
-}
-
-export function useRecipients(): UseQueryResult<string[]> {
-  return useDatabaseQuery(['recipients'], listRecipients);
 }
 
 export function useProjectTodos(projectId: string, limit: number): UseQueryResult<TodoListItem[]> {

@@ -1,3 +1,4 @@
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import {
   acceptChoice,
@@ -37,6 +38,7 @@ export const todoFormSchema = z
   });
 
 export type TodoFormInput = z.input<typeof todoFormSchema>;
+export type TodoFormControl = Control<TodoFormInput, unknown, TodoFields>;
 
 export function buildTodoFormInput(todo: Partial<TodoFields>): TodoFormInput {
   return {

@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { EditorHeader } from '@/components/form/EditorHeader';
+import { ProjectForm } from '@/components/projects/ProjectForm';
+import { useProjectEditorData } from '@/hooks/useProjects';
+import type { ScreenProps } from '@/navigation/types';
 
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>): ReactNode {
+  const projectId = route.params?.projectId;
+  const title = projectId ? 'Edit project' : 'Add project';
+  const fieldsQuery = useProjectEditorData(projectId);
 
-export function ProjectEditorScreen(): ReactNode {
-  return <ScreenHeader title="ProjectEditor" />;
+  return (
+    <QueryBoundary query={fieldsQuery} recordName="project" header={<EditorHeader title={title} />}>
+      {fields => <ProjectForm title={title} projectId={projectId} initialFields={fields} />}
+    </QueryBoundary>
+  );
 }

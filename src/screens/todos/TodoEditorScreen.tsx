@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { EditorHeader } from '@/components/form/EditorHeader';
+import { TodoForm } from '@/components/todos/TodoForm';
+import { useTodoEditorData } from '@/hooks/useTodoEditorData';
+import type { ScreenProps } from '@/navigation/types';
 
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+export function TodoEditorScreen({ route }: ScreenProps<'TodoEditor'>): ReactNode {
+  const { todoId, projectId } = route.params ?? {};
+  const title = todoId ? 'Edit to-do' : 'Add to-do';
+  const dataQuery = useTodoEditorData(todoId);
 
-export function TodoEditorScreen(): ReactNode {
-  return <ScreenHeader title="TodoEditor" />;
+  return (
+    <QueryBoundary query={dataQuery} recordName="to-do" header={<EditorHeader title={title} />}>
+      {data => <TodoForm {...data} title={title} projectId={projectId} />}
+    </QueryBoundary>
+  );
 }

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { Card } from '@/components/common/Card';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField } from '@/components/form/DateField';
+import { EditorScreen } from '@/components/form/EditorScreen';
+import { FormRow } from '@/components/form/FormRow';
+import { MoneyField } from '@/components/form/MoneyField';
+import { TextField } from '@/components/form/TextField';
+import { useEditorForm } from '@/components/form/useEditorForm';
+import type { ProjectFields } from '@/domain/records/project';
+import { useCurrency } from '@/hooks/useCostSettings';
+import { useSaveRecord } from '@/hooks/useSaveRecord';
+import { buildProjectFormInput, projectFormSchema } from './projectFormSchema';
+import { PROJECT_STATUS_OPTIONS } from './projectStatusOptions';
+
+interface ProjectFormProps {
+  title: string;
+  projectId: string | undefined;
+  initialFields: Partial<ProjectFields>;
+}
+
+export function ProjectForm({ title, projectId, initialFields }: ProjectFormProps): ReactNode {
+  const form = useEditorForm(projectFormSchema, buildProjectFormInput(initialFields));
+  const saveProject = useSaveRecord('project', projectId);
+  const currency = useCurrency();
+  const { control } = form;
+
+  return (
+    <EditorScreen title={title} form={form} onSave={saveProject}>
+      <Card>
+        <TextField control={control} name="name" label="Name" autoFocus={projectId === undefined} />
+        <FormRow>
+          <DateField
+            control={control}
+            name="startDate"
+            label="Start date"
+            isClearable
+            deps={['endDate']}
+          />
+          <DateField control={control} name="endDate" label="End date" isClearable />
+        </FormRow>
+        <MoneyField
+          control={control}
+          name="budget"
+          label="Budget"
+          hint="Optional. Every print counts, failed ones too."
+          currency={currency}
+        />
+      </Card>
+      <Card>
+        <ChoiceField
+          control={control}
+          name="status"
+          label="Status"
+          options={PROJECT_STATUS_OPTIONS}
+        />
+      </Card>
+      <Card>
+        <TextField control={control} name="notes" label="Notes" multiline />
+      </Card>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import {
+  calculateTodoEstimate,
+  getQuotePrice,
+  type TodoEstimateInput,
+} from '@/domain/todoEstimate';
+import { useLiveRecord } from '@/hooks/useLiveRecord';
+import { formatMoney } from '@/utils/formatMoney';
+import { MISSING_VALUE } from '@/utils/formatNumber';
+import { todoEstimateSchema, type TodoFormControl } from './todoFormSchema';
+
+interface LiveEstimateProps extends Pick<TodoEstimateInput, 'printer' | 'costSettings'> {
+  control: TodoFormControl;
+}
+
+/** The cost and suggested price of all pieces, for the editor's footer. */
+export function LiveEstimate({ control, printer, costSettings }: LiveEstimateProps): ReactNode {
+  const input = useWatch({ control });
+  const spool = useLiveRecord('spool', input.spoolId ?? null);
+  const todo = todoEstimateSchema.safeParse(input).data;
+  const estimate = todo ? calculateTodoEstimate({ todo, spool, printer, costSettings }) : null;
+  const suggestedPrice = getQuotePrice({ agreedPrice: null }, estimate);
+  const { currency } = costSettings;
+
+  return (
+    <View accessible>
+      <AppText variant="caption" color="textSecondary">
+        {estimate?.missingInputs.length ? 'Costs at least' : 'Estimated cost'}
+      </AppText>
+      <AppText variant="subtitle" isTabular>
+        {estimate ? formatMoney(estimate.allPieces.costTotal, currency) : MISSING_VALUE}
+        {suggestedPrice !== null && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >{`  sell for ${formatMoney(suggestedPrice, currency)}`}</AppText>
+        )}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { Card } from '@/components/common/Card';
+import { Section } from '@/components/common/Section';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField } from '@/components/form/DateField';
+import { DurationField } from '@/components/form/DurationField';
+import { EditorScreen } from '@/components/form/EditorScreen';
+import { FormRow } from '@/components/form/FormRow';
+import { MoneyField } from '@/components/form/MoneyField';
+import { NumberField } from '@/components/form/NumberField';
+import { TextField } from '@/components/form/TextField';
+import { useEditorForm } from '@/components/form/useEditorForm';
+import { ProjectField } from '@/components/projects/ProjectField';
+import { useSaveRecord } from '@/hooks/useSaveRecord';
+import type { TodoEditorData } from '@/hooks/useTodoEditorData';
+import { LiveEstimate } from './LiveEstimate';
+import { buildTodoFormInput, todoFormSchema } from './todoFormSchema';
+import { TodoSlicerImport } from './TodoSlicerImport';
+import { TodoSpoolField } from './TodoSpoolField';
+import { TODO_STATUS_OPTIONS } from './todoStatusOptions';
+
+interface TodoFormProps extends TodoEditorData {
+  title: string;
+  /** The project of a new to-do. */
+  projectId?: string;
+}
+
+export function TodoForm({
+  title,
+  todo,
+  projectId,
+  printer,
+  costSettings,
+  recipients,
+}: TodoFormProps): ReactNode {
+  const form = useEditorForm(todoFormSchema, buildTodoFormInput(todo ?? { projectId }));
+  const saveTodo = useSaveRecord('todo', todo?.id);
+  const { control } = form;
+
+  return (
+    <EditorScreen
+      title={title}
+      form={form}
+      onSave={saveTodo}
+      footer={<LiveEstimate control={control} printer={printer} costSettings={costSettings} />}
+    >
+      <TodoSlicerImport form={form} />
+      <Card>
+        <TextField control={control} name="title" label="Title" autoFocus={todo === null} />
+        <TextField
+          control={control}
+          name="recipient"
+          label="Recipient"
+          autoCapitalize="words"
+          suggestions={recipients}
+        />
+        <FormRow minFieldWidth={120}>
+          <DateField control={control} name="dueDate" label="Due date" isClearable />
+          <NumberField control={control} name="quantity" label="Quantity" isInteger />
+        </FormRow>
+        <TextField
+          control={control}
+          name="modelRef"
+          label="Model"
+          placeholder="Link or file name"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <ProjectField control={control} name="projectId" label="Project" />
+      </Card>
+      <Section title="Estimate for one piece">
+        <Card>
+          <TodoSpoolField control={control} />
+          <NumberField control={control} name="estimatedWeightG" label="Filament" unit="g" />
+          <DurationField control={control} name="estimatedDurationMin" label="Print time" />
+        </Card>
+      </Section>
+      <Section title="Commission">
+        <Card>
+          <FormRow>
+            <MoneyField
+              control={control}
+              name="agreedPrice"
+              label="Agreed price"
+              hint="For all pieces"
+              currency={costSettings.currency}
+            />
+            <DateField
+              control={control}
+              name="paidOn"
+              label="Paid on"
+              isClearable
+              deps={['agreedPrice']}
+            />
+          </FormRow>
+        </Card>
+      </Section>
+      <Section title="Status">
+        <Card>
+          <ChoiceField
+            control={control}
+            name="status"
+            label="Status"
+            options={TODO_STATUS_OPTIONS}
+            isLabelHidden
+          />
+        </Card>
+      </Section>
+    </EditorScreen>
+  );
+}
