@@ -32,16 +32,16 @@ describeScreens('statistics', [
     readyText: /Filament by week|No prints in this period/,
   },
   {
-    name: 'breakdowns',
+    name: 'materials-and-printers',
     path,
     prepare: page => scrollToHeading(page, 'Filament by material'),
-    readyText: 'What failures cost',
-  },
-  {
-    name: 'printers',
-    path,
-    prepare: page => scrollToHeading(page, 'Printers'),
     readyText: 'Cost an hour',
   },
-  { name: 'empty', path, query: { scenario: 'fresh' }, readyText: 'No statistics yet' },
+  {
+    name: 'failures-and-income',
+    path,
+    prepare: page => scrollToHeading(page, 'What failures cost'),
+    readyText: 'Still unpaid',
+  },
+  { name: 'empty', path, query: { scenario: 'empty' }, readyText: 'No statistics yet' },
 ]);

@@ -6,14 +6,15 @@ import { createThemedStyles, createTint, SPACING } from '@/theme';
 import { sumBy } from '@/utils/collections';
 
 export const PLOT_HEIGHT = 160;
-/** The space above the top gridline. */
-export const PLOT_TOP = SPACING.sm;
-export const TICK_WIDTH = 44;
+/** The space above the top gridline, for the tallest column's value. */
+export const PLOT_TOP = SPACING.xl;
+const TICK_WIDTH = 44;
 const MIN_BAR_HEIGHT = 2;
 
 export interface Column {
   /** The accessible name, with the value. */
   label: string;
+  value: string;
   tick: string;
   /** From the bottom up. */
   segments: { color: string; value: number }[];
@@ -24,11 +25,12 @@ interface ChartColumnProps {
   axisMax: number;
   isSelected: boolean;
   hasTick: boolean;
+  hasValue: boolean;
   onPress: () => void;
 }
 
 export function ChartColumn(props: ChartColumnProps): ReactNode {
-  const { column, axisMax, isSelected, hasTick, onPress } = props;
+  const { column, axisMax, isSelected, hasTick, hasValue, onPress } = props;
   const styles = useStyles();
   const segments = column.segments.filter(({ value }) => value > 0);
   const total = sumBy(segments, ({ value }) => value);
@@ -43,6 +45,11 @@ export function ChartColumn(props: ChartColumnProps): ReactNode {
         onPress={onPress}
         style={[styles.target, isSelected && styles.selected]}
       >
+        {hasValue && total > 0 && (
+          <AppText variant="smallStrong" maxFontSizeMultiplier={1} numberOfLines={1}>
+            {column.value}
+          </AppText>
+        )}
         <View style={[styles.bar, { height }]}>
           {segments.map(({ color, value }) => (
             <View key={color} style={{ flexGrow: value / total, backgroundColor: color }} />
@@ -71,6 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    gap: 2,
     minWidth: 0,
     height: PLOT_TOP + PLOT_HEIGHT,
     borderTopLeftRadius: SPACING.sm,
@@ -81,7 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'column-reverse',
     gap: 1,
     width: '60%',
-    maxWidth: 56,
+    maxWidth: 72,
     overflow: 'hidden',
     borderTopLeftRadius: SPACING.xs,
     borderTopRightRadius: SPACING.xs,

@@ -2,11 +2,19 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { calculateAxisTicks } from '@/domain/statistics/axisScale';
-import { createThemedStyles, SPACING } from '@/theme';
+import { createThemedStyles, SPACING, TYPOGRAPHY } from '@/theme';
 import { sumBy } from '@/utils/collections';
 import { ChartColumn, PLOT_HEIGHT, PLOT_TOP, type Column } from './ChartColumn';
 
-const WIDTH_PER_TICK_CHARACTER = 8.5;
+/** The width of a character of `small` text, with its share of the space between labels. */
+const CHARACTER_WIDTH = 8;
+/** Used until the plot has been measured: its width on the narrowest phone. */
+const INITIAL_PLOT_WIDTH = 220;
+const LABEL_OFFSET = TYPOGRAPHY.small.lineHeight / 2;
+
+function estimateMaxWidth(labels: string[]): number {
+  return Math.max(...labels.map(label => label.length)) * CHARACTER_WIDTH;
+}
 
 interface ColumnChartProps {
   label: string;
@@ -16,15 +24,17 @@ interface ColumnChartProps {
   onPressColumn: (index: number) => void;
 }
 
-/** Stacked columns, each of which is a control. Ticks thin out where the columns are narrow. */
+/** Stacked columns, each of which is a control. Narrow columns get fewer labels. */
 export function ColumnChart(props: ColumnChartProps): ReactNode {
   const { label, columns, selectedIndex, formatTick, onPressColumn } = props;
   const styles = useStyles();
-  const [plotWidth, setPlotWidth] = useState(Infinity);
+  const [plotWidth, setPlotWidth] = useState(INITIAL_PLOT_WIDTH);
   const totals = columns.map(({ segments }) => sumBy(segments, ({ value }) => value));
   const ticks = calculateAxisTicks(Math.max(...totals));
-  const tickWidth = Math.max(...columns.map(({ tick }) => tick.length)) * WIDTH_PER_TICK_CHARACTER;
-  const tickInterval = Math.max(1, Math.ceil((tickWidth * columns.length) / plotWidth));
+  const columnWidth = plotWidth / columns.length;
+  const tickWidth = estimateMaxWidth(columns.map(({ tick }) => tick));
+  const tickInterval = Math.max(1, Math.ceil(tickWidth / columnWidth));
+  const hasValues = estimateMaxWidth(columns.map(({ value }) => value)) <= columnWidth;
 
   return (
     <View style={styles.chart}>
@@ -38,7 +48,7 @@ export function ColumnChart(props: ColumnChartProps): ReactNode {
       <View
         role="radiogroup"
         aria-label={label}
-        onLayout={event => setPlotWidth(event.nativeEvent.layout.width || Infinity)}
+        onLayout={event => setPlotWidth(event.nativeEvent.layout.width || INITIAL_PLOT_WIDTH)}
         style={styles.plot}
       >
         <View style={styles.grid}>
@@ -50,7 +60,8 @@ export function ColumnChart(props: ColumnChartProps): ReactNode {
           <ChartColumn
             key={index}
             column={column}
-            axisMax={ticks[0]}
+            axisMax={Math.max(...ticks)}
+            hasValue={hasValues}
             isSelected={index === selectedIndex}
             hasTick={(index - selectedIndex) % tickInterval === 0}
             onPress={() => onPressColumn(index)}
@@ -67,7 +78,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   axis: {
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    height: PLOT_HEIGHT + 2 * PLOT_TOP,
+    height: PLOT_HEIGHT + 2 * LABEL_OFFSET,
+    marginTop: PLOT_TOP - LABEL_OFFSET,
   },
   plot: { flex: 1, flexDirection: 'row' },
   grid: {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { RowContainer } from '@/components/common/RowContainer';
-import { SPACING, useIsWideLayout, type Tone } from '@/theme';
+import { SPACING, type Tone } from '@/theme';
 
 export interface ComparedFigure {
   label: string;
@@ -22,15 +22,14 @@ interface ComparisonRowProps {
 
 /** A title and figures in equal columns, which line up with those of the rows around it. */
 export function ComparisonRow({ title, detail, figures, onPress }: ComparisonRowProps): ReactNode {
-  const isWide = useIsWideLayout();
   const descriptions = figures.map(({ label, value }) => `${label} ${value}`);
   return (
     <RowContainer
       aria-label={[title, detail, ...descriptions].join(', ')}
       onPress={onPress}
-      style={!isWide && styles.stacked}
+      style={styles.row}
     >
-      <View style={isWide ? styles.wideHeading : styles.heading}>
+      <View style={styles.heading}>
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
@@ -38,7 +37,7 @@ export function ComparisonRow({ title, detail, figures, onPress }: ComparisonRow
           {detail}
         </AppText>
       </View>
-      <View style={[styles.figures, isWide && styles.wideFigures]}>
+      <View style={styles.figures}>
         {figures.map(({ label, value, ratio, tone }) => (
           <View key={label} style={styles.figure}>
             <AppText variant="small" color="textSecondary">
@@ -56,7 +55,7 @@ export function ComparisonRow({ title, detail, figures, onPress }: ComparisonRow
 }
 
 const styles = StyleSheet.create({
-  stacked: {
+  row: {
     flexDirection: 'column',
     alignItems: 'stretch',
     gap: SPACING.sm,
@@ -68,10 +67,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  wideHeading: { flex: 1 },
   title: { flexShrink: 1 },
   figures: { flexDirection: 'row', gap: SPACING.md },
-  wideFigures: { flex: 3, gap: SPACING.xl },
   figure: { flex: 1 },
   value: { flexGrow: 1, marginBottom: SPACING.xs },
 });

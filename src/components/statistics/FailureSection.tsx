@@ -8,7 +8,8 @@ import { sumPrintTotals, type OutcomeTotals } from '@/domain/statistics/printTot
 import { useCurrency } from '@/hooks/useCostSettings';
 import type { PrintListParams } from '@/navigation/types';
 import { ICON_SIZE } from '@/theme';
-import { formatMoney } from '@/utils/formatMoney';
+import { sumBy } from '@/utils/collections';
+import { formatMoney, roundMoney } from '@/utils/formatMoney';
 import { formatCount, formatHours, formatPercent, formatWeight } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 import { HeadlineFigure } from './HeadlineFigure';
@@ -34,12 +35,14 @@ export function FailureSection({ outcomeTotals, onOpenPrints }: FailureSectionPr
     ...OUTCOME_STYLES[outcome],
     ...sumPrintTotals(outcomeTotals, [outcome]),
   })).filter(row => row.printCount > 0);
+  // The rows are rounded first, so that they add up to the headline.
+  const displayedCost = sumBy(rows, row => roundMoney(row.cost, currency));
 
   return (
     <Section title="What failures cost">
       <ListCard>
         <HeadlineFigure
-          value={formatMoney(lost.cost, currency)}
+          value={formatMoney(displayedCost, currency)}
           caption={rows.length > 0 ? caption : 'Every print succeeded'}
         />
         {rows.map(({ outcome, label, icon, tone, printCount, cost }) => (

@@ -20,7 +20,7 @@ export function MetricTile({ label, value, isSelected, onPress }: MetricTileProp
       aria-label={`${label}: ${value}`}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, { minWidth: isWide ? '20%' : '45%' }, isSelected && styles.selected]}
+      style={[styles.tile, { minWidth: isWide ? '23.5%' : '48%' }, isSelected && styles.selected]}
     >
       <AppText variant="caption" color={isSelected ? 'accent' : 'textSecondary'}>
         {label}

@@ -66,13 +66,17 @@ export function StatisticsReport({ statistics }: StatisticsReportProps): ReactNo
           <MaterialSection materials={materials} onOpenPrints={openPrints} />
         </View>
         <View style={styles.column}>
+          <PrinterSection printers={printers} onOpenPrints={openPrints} />
+        </View>
+      </View>
+      <View style={styles.columns}>
+        <View style={styles.column}>
           <FailureSection outcomeTotals={outcomeTotals} onOpenPrints={openPrints} />
         </View>
         <View style={styles.column}>
           <IncomeSection income={income} />
         </View>
       </View>
-      <PrinterSection printers={printers} onOpenPrints={openPrints} />
     </>
   );
 }

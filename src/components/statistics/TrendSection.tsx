@@ -38,6 +38,7 @@ export function TrendSection({ buckets, metric, onOpenPrints }: TrendSectionProp
     METRIC_TEXTS[key].describeValue(sumPrintTotals(bucket.outcomeTotals)[key], currency);
   const columns = buckets.map(bucket => ({
     label: `${formatBucketTitle(bucket)}: ${describeMetric(bucket, metric)}`,
+    value: METRIC_TEXTS[metric].formatValue(sumPrintTotals(bucket.outcomeTotals)[metric], currency),
     tick: formatBucketTick(bucket),
     segments: OUTCOME_OPTIONS.map(({ value: outcome, tone }) => ({
       color: fills[tone],
@@ -78,4 +79,6 @@ export function TrendSection({ buckets, metric, onOpenPrints }: TrendSectionProp
   );
 }
 
-const styles = StyleSheet.create({ chart: { gap: SPACING.md, padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+});
