@@ -5,7 +5,7 @@ import { StatTile } from '@/components/common/StatTile';
 import { TileRow } from '@/components/common/TileRow';
 import type { MonthSummary } from '@/hooks/useHomeSummary';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { formatNumber, formatWeightParts } from '@/utils/formatNumber';
+import { formatHoursValue, formatNumber, formatWeightParts } from '@/utils/formatNumber';
 import { MINUTES_PER_HOUR } from '@/utils/units';
 
 export function MonthSection({ month }: { month: MonthSummary }): ReactNode {
@@ -19,7 +19,7 @@ export function MonthSection({ month }: { month: MonthSummary }): ReactNode {
         <StatTile label="Prints" value={formatNumber(printCount)} onPress={openPrints} />
         <StatTile
           label="Print time"
-          value={formatNumber(durationMin / MINUTES_PER_HOUR, 1)}
+          value={formatHoursValue(durationMin / MINUTES_PER_HOUR)}
           unit="h"
           onPress={openPrints}
         />

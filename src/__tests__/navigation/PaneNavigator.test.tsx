@@ -1,0 +1,56 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { seedPrinter } from '../../../test/factories';
+import { DESKTOP_WIDTH, PHONE_WIDTH, renderApp, resizeWindow } from '../../../test/renderApp';
+
+function renderPrinterDetail(windowWidth: number) {
+  return renderApp({ windowWidth, seed: seedPrinter, route: printer => ['PrinterDetail', { printerId: printer.id }] });
+}
+
+describe('navigation', () => {
+  it('hides a list under its detail on a phone', async () => {
+    await renderPrinterDetail(PHONE_WIDTH);
+
+    expect(screen.queryByRole('heading', { name: 'Printers' })).toBeNull();
+  });
+
+  it('shows the list beside the open detail once the window is wide', async () => {
+    await renderPrinterDetail(PHONE_WIDTH);
+
+    resizeWindow(DESKTOP_WIDTH);
+
+    expect(await screen.findByRole('heading', { name: 'Printers' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Edit printer' })).toBeOnTheScreen();
+  });
+
+  it('clears the selection with the close shortcut', async () => {
+    const { services } = await renderPrinterDetail(DESKTOP_WIDTH);
+
+    act(() => services.keyboardShortcuts.pressShortcut('close'));
+
+    expect(await screen.findByText('No printer selected')).toBeOnTheScreen();
+  });
+
+  it('keeps a draft when the window is resized', async () => {
+    const { user } = await renderApp({ route: ['PrinterEditor'] });
+    await user.type(await screen.findByLabelText('Name'), 'Voron');
+
+    resizeWindow(DESKTOP_WIDTH);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Voron');
+  });
+
+  it('hides the sidebar under a dialog', async () => {
+    await renderApp({ route: ['PrinterEditor'], windowWidth: DESKTOP_WIDTH });
+
+    expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+  });
+
+  it('leads back from a linked screen to its parent', async () => {
+    const { user } = await renderApp({ route: ['Statistics'] });
+
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByRole('heading', { name: 'More' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Database } from '@/database/Database';
+import { getLimitUsage } from '@/database/limits';
+import { loadEntitlementStore } from '@/store/entitlementStore';
+
+import { seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
+import { renderApp } from '../../../../test/renderApp';
+
+async function seedLogbook(database: Database) {
+  await seedPrintJob(database, { printer: await seedPrinter(database), spool: await seedSpool(database) });
+}
+
+async function renderSettings(options: { isPro?: boolean } = {}) {
+  const app = await renderApp({ route: ['Settings'], seed: seedLogbook, ...options });
+  const pressButton = async (name: string | RegExp) => app.user.press(await screen.findByRole('button', { name }));
+  const deleteAllData = async () => {
+    await pressButton(/^Delete all data/);
+    await pressButton('Delete everything');
+    await screen.findByText('All data deleted');
+  };
+  return { ...app, pressButton, deleteAllData };
+}
+
+describe('Settings', () => {
+  it('keeps the chosen appearance after a restart', async () => {
+    const { user, restartApp } = await renderSettings();
+
+    await user.press(screen.getByRole('radio', { name: 'Light' }));
+    await restartApp(['Settings']);
+
+    expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
+  });
+
+  it('records a restored purchase as restored', async () => {
+    const { services, pressButton } = await renderSettings();
+    await services.billing.purchase();
+
+    await pressButton(/^Restore purchase/);
+    await screen.findByText('Pro is restored.');
+
+    const store = await loadEntitlementStore(services.preferenceStorage);
+    expect(store.getState().entitlement).toMatchObject({ isPro: true, source: 'restored' });
+  });
+
+  it('says when there is no purchase to restore', async () => {
+    const { pressButton } = await renderSettings();
+
+    await pressButton(/^Restore purchase/);
+
+    expect(await screen.findByText(/no Pro purchase to restore/)).toBeOnTheScreen();
+  });
+
+  it('offers Pro when a free user turns on sync', async () => {
+    const { pressButton } = await renderSettings();
+
+    await pressButton(/^Sync/);
+
+    expect(await screen.findByRole('heading', { name: 'Upgrade to Pro' })).toBeOnTheScreen();
+  });
+});
+
+describe('Delete all data', () => {
+  it('says what will be erased', async () => {
+    const { pressButton } = await renderSettings();
+
+    await pressButton(/^Delete all data/);
+
+    expect(await screen.findByText(/1 print, 1 spool, 1 printer, 0 projects and 0 to-dos/)).toBeOnTheScreen();
+  });
+
+  it('erases nothing when cancelled', async () => {
+    const { database, pressButton } = await renderSettings();
+
+    await pressButton(/^Delete all data/);
+    await pressButton('Cancel');
+
+    expect(await getLimitUsage(database)).toMatchObject({ printJob: 1, spool: 1, printer: 1 });
+  });
+
+  it('erases the records', async () => {
+    const { database, deleteAllData } = await renderSettings();
+
+    await deleteAllData();
+
+    expect(await getLimitUsage(database)).toMatchObject({ printJob: 0, spool: 0, printer: 0 });
+  });
+
+  it('erases the photo files', async () => {
+    const { services, deleteAllData } = await renderSettings();
+    await services.photoStorage.importImage('photo', { uri: 'file:///photo.jpg' });
+
+    await deleteAllData();
+
+    expect(await services.photoStorage.listPhotoIds()).toEqual([]);
+  });
+
+  it('keeps Pro', async () => {
+    const { deleteAllData, restartApp } = await renderSettings({ isPro: true });
+
+    await deleteAllData();
+    await restartApp(['Settings']);
+
+    expect(screen.getByText('Nozzlebook Pro')).toBeOnTheScreen();
+  });
+});
