@@ -2,6 +2,7 @@ import type { Database } from '@/database/Database';
 import { storeLocalRecords } from '@/database/records/storeRecords';
 import { RECORD_TYPES } from '@/domain/records/recordTypes';
 import type { PhotoStorage } from '@/services/PhotoStorage';
+import { seedSamplePhotos } from '../samplePhotos/seedSamplePhotos';
 import { generateLogbook, type GeneratedLogbook } from './generateLogbook';
 import type { LogbookSize } from './GenerationContext';
 
@@ -63,8 +64,12 @@ export function storeLogbook(database: Database, logbook: GeneratedLogbook): Pro
 
 /** Fills an empty logbook. The caller grants Pro for every scenario but `free-limit`. */
 export async function seedScenario(
-  { database, now }: SeedTarget,
+  { database, photoStorage, now }: SeedTarget,
   scenario: Scenario,
 ): Promise<void> {
-  await storeLogbook(database, generateLogbook(SCENARIO_SIZES[scenario], now));
+  const logbook = generateLogbook(SCENARIO_SIZES[scenario], now);
+  await storeLogbook(database, logbook);
+  if (scenario === 'sample') {
+    await seedSamplePhotos(database, photoStorage, logbook.printJob);
+  }
 }

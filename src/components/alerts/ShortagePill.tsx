@@ -1,0 +1,23 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StatusPill } from '@/components/common/StatusPill';
+import { useShortageAlert } from '@/hooks/useStockAlerts';
+import { formatWeight } from '@/utils/formatNumber';
+
+interface ShortagePillProps {
+  todoId: string;
+}
+
+/** Shows nothing unless the to-do needs more than its spool holds, and nothing without Pro. */
+export function ShortagePill({ todoId }: ShortagePillProps): ReactNode {
+  const alert = useShortageAlert(todoId);
+  return (
+    alert && (
+      <StatusPill
+        tone="warning"
+        icon={TriangleAlert}
+        label={`${formatWeight(alert.shortfallG)} short`}
+      />
+    )
+  );
+}
