@@ -3,7 +3,7 @@ import type { AppServices } from '@/services/AppServices';
 import { FREE_ENTITLEMENT, saveEntitlement } from '@/store/entitlementStore';
 import { seedScenario, type Scenario } from './sampleLogbook/seedScenario';
 
-const SEEDED_KEY = 'seededScenario';
+export const SEEDED_KEY = 'seededScenario';
 
 /** Fills the logbook at the first start, and buys Pro for every scenario but `free-limit`. */
 export async function seedScenarioOnce(services: AppServices, scenario: Scenario): Promise<void> {

@@ -7,6 +7,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { UpgradeProvider } from '@/components/pro/UpgradeProvider';
 import { SlicerFileDropTarget } from '@/components/slicer/SlicerFileDropTarget';
 import { DialogProvider } from '@/contexts/DialogContext';
@@ -42,6 +43,7 @@ export function AppNavigator(): ReactNode {
             <UpgradeProvider>
               <DialogProvider>
                 <RootNavigator />
+                <BackgroundTasks />
                 <SlicerFileDropTarget />
               </DialogProvider>
             </UpgradeProvider>

@@ -1,7 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { StatusPill } from '@/components/common/StatusPill';
 import { useShortageAlert } from '@/hooks/useStockAlerts';
+import { SPACING } from '@/theme';
 import { formatWeight } from '@/utils/formatNumber';
 
 interface ShortagePillProps {
@@ -13,11 +15,15 @@ export function ShortagePill({ todoId }: ShortagePillProps): ReactNode {
   const alert = useShortageAlert(todoId);
   return (
     alert && (
-      <StatusPill
-        tone="warning"
-        icon={TriangleAlert}
-        label={`${formatWeight(alert.shortfallG)} short`}
-      />
+      <View style={styles.line}>
+        <StatusPill
+          tone="warning"
+          icon={TriangleAlert}
+          label={`${formatWeight(alert.shortfallG)} short`}
+        />
+      </View>
     )
   );
 }
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', marginTop: SPACING.xs } });

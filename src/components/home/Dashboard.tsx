@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { StockAlerts } from '@/components/alerts/StockAlerts';
 import { Columns } from '@/components/common/Columns';
 import { Section } from '@/components/common/Section';
 import { MaintenanceBanners } from '@/components/printers/MaintenanceBanners';
@@ -34,6 +35,7 @@ export function Dashboard({ summary }: { summary: HomeSummary }): ReactNode {
         second={
           <>
             {recordCounts.spool > 0 && <LowStockSection />}
+            <StockAlerts />
             <UpNextSection />
           </>
         }

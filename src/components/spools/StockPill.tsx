@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { RunOutPill } from '@/components/alerts/RunOutPill';
 import { StatusPill } from '@/components/common/StatusPill';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { getStockState } from '@/domain/stock';
@@ -16,5 +17,10 @@ export function StockPill({ spool }: StockPillProps): ReactNode {
   if (stockState === 'empty') {
     return <StatusPill label="Empty" tone="error" />;
   }
-  return stockState === 'low' && <StatusPill label="Low" tone="warning" />;
+  return (
+    <RunOutPill
+      spoolId={spool.id}
+      fallback={stockState === 'low' && <StatusPill label="Low" tone="warning" />}
+    />
+  );
 }

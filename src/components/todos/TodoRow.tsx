@@ -2,6 +2,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ShortagePill } from '@/components/alerts/ShortagePill';
 import type { MenuAction } from '@/components/common/ActionSheet';
 import { ListRow } from '@/components/common/ListRow';
 import { SwipeableRow } from '@/components/common/SwipeableRow';
@@ -69,7 +70,9 @@ export function TodoRow({ todo, isProjectHidden = false }: TodoRowProps): ReactN
         trailing={<TodoPill todo={todo} />}
         onPress={() => navigate('TodoDetail', { todoId: todo.id })}
         style={styles.row}
-      />
+      >
+        <ShortagePill todoId={todo.id} />
+      </ListRow>
       <TodoStatusSheet
         isOpen={isStatusSheetOpen}
         title={todo.title}

@@ -1,0 +1,9 @@
+import { usePhotoCleanup } from '@/hooks/usePhotoCleanup';
+import { useStockNotifications } from '@/hooks/useStockNotifications';
+
+/** Runs the work that belongs to no screen. It comes after the navigator, which it may use. */
+export function BackgroundTasks(): null {
+  usePhotoCleanup();
+  useStockNotifications();
+  return null;
+}
