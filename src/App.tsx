@@ -8,6 +8,7 @@ import { AppTheme } from '@/components/app/AppTheme';
 import { DatabaseLoader } from '@/components/app/DatabaseLoader';
 import { ExtraScreenContext, type ExtraScreen } from '@/contexts/ExtraScreenContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
+import { SyncProvider } from '@/contexts/SyncContext';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { AppServices } from '@/services/AppServices';
 import { AppStoresContext, loadAppStores, type AppStores } from '@/store/AppStores';
@@ -47,7 +48,9 @@ export function App({ services, fontFamily, extraScreen }: AppProps): ReactNode 
               <QueryClientProvider client={queryClient}>
                 <AppTheme fontFamily={fontFamily}>
                   <DatabaseLoader>
-                    <AppNavigator />
+                    <SyncProvider>
+                      <AppNavigator />
+                    </SyncProvider>
                   </DatabaseLoader>
                 </AppTheme>
               </QueryClientProvider>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { BrandMark } from '@/components/common/BrandMark';
+import { SidebarSyncStatus } from '@/components/sync/SidebarSyncStatus';
 import { useExtraScreen } from '@/contexts/ExtraScreenContext';
 import { createThemedStyles, SPACING } from '@/theme';
 
@@ -78,6 +79,7 @@ export function Sidebar({ sectionName, isCompact }: SidebarProps): ReactNode {
           )}
           {extraScreen && renderItem('Extra', extraScreen.title, extraScreen.icon)}
         </View>
+        <SidebarSyncStatus isCompact={isCompact} />
       </ScrollView>
     </View>
   );

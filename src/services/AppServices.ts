@@ -13,6 +13,7 @@ import type { PhotoPicker } from './PhotoPicker';
 import type { PhotoStorage } from './PhotoStorage';
 import type { PreferenceStorage } from './PreferenceStorage';
 import type { SecureStorage } from './SecureStorage';
+import type { ServerTransport } from './ServerTransport';
 import type { SqlDriver } from './SqlDriver';
 
 /** The device capabilities that an entry point passes to `App`. */
@@ -31,6 +32,8 @@ export interface AppServices {
   clock: Clock;
   /** The sync server's address, or null in a build without one. */
   apiBaseUrl: string | null;
+  /** How the server at `apiBaseUrl` is reached. The default is HTTP and Socket.IO. */
+  serverTransport?: ServerTransport;
   /** Phone only. */
   haptics?: Haptics;
   /** Desktop only. */

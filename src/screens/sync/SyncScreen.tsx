@@ -1,7 +1,39 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
-
+import { Banner } from '@/components/common/Banner';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ScrollScreen } from '@/components/common/ScrollScreen';
+import { AccountSection } from '@/components/sync/AccountSection';
+import { FailedRecordsSection } from '@/components/sync/FailedRecordsSection';
+import { SyncFigures } from '@/components/sync/SyncFigures';
+import { SyncOffState } from '@/components/sync/SyncOffState';
+import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
+import { useSyncState } from '@/contexts/SyncContext';
+import { formatCount } from '@/utils/formatNumber';
 
 export function SyncScreen(): ReactNode {
-  return <ScreenHeader title="Sync" />;
+  const { accountEmail, failedCount, unreadableCount } = useSyncState();
+
+  return (
+    <ScrollScreen header={<ScreenHeader title="Sync" />}>
+      {accountEmail === null ? (
+        <SyncOffState />
+      ) : (
+        <>
+          <SyncStatusCard />
+          {unreadableCount > 0 && (
+            <Banner
+              tone="warning"
+              icon={CircleArrowUp}
+              title="Update the app to see everything"
+              message={`This version can’t read ${formatCount(unreadableCount, 'change')} from another device. Nothing is lost.`}
+            />
+          )}
+          <SyncFigures />
+          {failedCount > 0 && <FailedRecordsSection failedCount={failedCount} />}
+          <AccountSection email={accountEmail} />
+        </>
+      )}
+    </ScrollScreen>
+  );
 }

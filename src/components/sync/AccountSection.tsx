@@ -1,0 +1,32 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { ListCard } from '@/components/common/ListCard';
+import { ListRow } from '@/components/common/ListRow';
+import { Section } from '@/components/common/Section';
+import { useAccountActions } from '@/hooks/useAccountActions';
+
+export function AccountSection({ email }: { email: string }): ReactNode {
+  const { isDeleting, confirmSignOut, confirmAccountDeletion } = useAccountActions();
+  return (
+    <Section title="Account">
+      <ListCard>
+        <ListRow icon={Mail} title={email} />
+        <ListRow
+          icon={LogOut}
+          title="Sign out"
+          disabled={isDeleting}
+          onPress={() => void confirmSignOut()}
+        />
+        <ListRow
+          icon={Trash2}
+          tone="error"
+          title={isDeleting ? 'Deleting…' : 'Delete account and cloud copy'}
+          disabled={isDeleting}
+          onPress={() => void confirmAccountDeletion()}
+        />
+      </ListCard>
+    </Section>
+  );
+}

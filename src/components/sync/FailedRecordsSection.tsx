@@ -1,0 +1,70 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { IconBadge } from '@/components/common/IconBadge';
+import { ListCard } from '@/components/common/ListCard';
+import { ListRow } from '@/components/common/ListRow';
+import { Section } from '@/components/common/Section';
+import { useSyncEngine } from '@/contexts/SyncContext';
+import { useToast } from '@/contexts/ToastContext';
+import { listFailedRecords } from '@/database/sync/listFailedRecords';
+import type { RecordType } from '@/domain/records/recordTypes';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { FILE_UNREADABLE } from '@/sync/transferPhotos';
+import { formatNumber } from '@/utils/formatNumber';
+import { joinDetails } from '@/utils/formatText';
+
+const MAX_LISTED_COUNT = 20;
+
+const TYPE_LABELS: Record<RecordType, string> = {
+  costSettings: 'Cost settings',
+  printer: 'Printer',
+  spool: 'Spool',
+  project: 'Project',
+  todo: 'To-do',
+  printJob: 'Print',
+  spoolAdjustment: 'Weight adjustment',
+  maintenance: 'Maintenance',
+  photo: 'Photo',
+};
+
+const DEFAULT_REASON = 'The server didn’t accept it. Edit and save it, or update the app.';
+const REASONS: Record<string, string> = {
+  quota_exceeded: 'Your cloud storage is full. Delete photos you no longer need.',
+  record_too_large: 'It is too large to sync.',
+  payload_too_large: 'The photo is too large to sync.',
+  unsupported_media_type: 'The photo’s file is damaged. Remove it and add it again.',
+  [FILE_UNREADABLE]: 'The photo’s file can’t be read. Remove it and add it again.',
+};
+
+export function FailedRecordsSection({ failedCount }: { failedCount: number }): ReactNode {
+  const engine = useSyncEngine();
+  const { showToast } = useToast();
+  // A push marks failures without a commit event, so the count stands in for one.
+  const { data: records = [] } = useDatabaseQuery(
+    ['failedRecords', failedCount],
+    database => listFailedRecords(database, MAX_LISTED_COUNT),
+    { isUncached: true, keepsPreviousData: true },
+  );
+
+  function retryRecords(): void {
+    engine.retryFailedRecords().catch(() => showToast({ message: 'Couldn’t retry. Try again.' }));
+  }
+
+  return (
+    <Section title="Not synced" action={{ label: 'Retry', onPress: retryRecords }}>
+      <ListCard>
+        {records.map(({ type, id, name, errorCode }) => (
+          <ListRow
+            key={id}
+            leading={<IconBadge icon={CircleAlert} tone="warning" />}
+            title={joinDetails([TYPE_LABELS[type], name])}
+            subtitle={REASONS[errorCode] ?? DEFAULT_REASON}
+          />
+        ))}
+        {failedCount > MAX_LISTED_COUNT && (
+          <ListRow title={`and ${formatNumber(failedCount - MAX_LISTED_COUNT)} more`} />
+        )}
+      </ListCard>
+    </Section>
+  );
+}

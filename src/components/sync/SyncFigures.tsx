@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { ListCard } from '@/components/common/ListCard';
+import { ListRow } from '@/components/common/ListRow';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSyncState } from '@/contexts/SyncContext';
+import { formatDateTime } from '@/utils/formatDate';
+import { formatCount } from '@/utils/formatNumber';
+
+export function SyncFigures(): ReactNode {
+  const { lastPulledAt, pendingCount } = useSyncState();
+  const nowMs = useServices().clock.getTime();
+  return (
+    <ListCard>
+      <ListRow
+        title="Last sync"
+        value={lastPulledAt === null ? 'Not yet' : formatDateTime(lastPulledAt, nowMs)}
+      />
+      <ListRow
+        title="Waiting to sync"
+        value={pendingCount === 0 ? 'Nothing' : formatCount(pendingCount, 'change')}
+      />
+    </ListCard>
+  );
+}

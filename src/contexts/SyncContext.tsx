@@ -1,0 +1,48 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { SyncEngine } from '@/sync/SyncEngine';
+import type { SyncState } from '@/sync/syncStore';
+import { useDatabase } from './DatabaseContext';
+import { useServices } from './ServicesContext';
+
+const SyncContext = createContext<SyncEngine | null>(null);
+
+/** Runs the sync engine for as long as the database is open. */
+export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
+  const database = useDatabase();
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const engine = useMemo(
+    () => new SyncEngine({ database, services, queryClient }),
+    [database, services, queryClient],
+  );
+
+  useEffect(() => {
+    void engine.start();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        void engine.handleForeground();
+      }
+    });
+    return () => {
+      subscription.remove();
+      void engine.stop();
+    };
+  }, [engine]);
+
+  return <SyncContext value={engine}>{children}</SyncContext>;
+}
+
+export function useSyncEngine(): SyncEngine {
+  const engine = useContext(SyncContext);
+  if (engine === null) {
+    throw new Error('useSyncEngine requires a SyncProvider ancestor.');
+  }
+  return engine;
+}
+
+export function useSyncState(): SyncState {
+  return useStore(useSyncEngine().store);
+}

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import { RECORD_TYPES } from '@/domain/records/recordTypes';
+import type { Database, DatabaseReader } from '../Database';
+import { TABLE_NAMES } from '../records/recordTables';
+import type { SyncStateRow } from '../tables';
+
+export function getSyncState(reader: DatabaseReader): Promise<SyncStateRow> {
+  return reader.sql.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
+}
+
+/** Outside `Database.write`, this notifies no subscriber, so no screen reads again. */
+export async function updateSyncState(
+  reader: DatabaseReader,
+  changes: Partial<Omit<SyncStateRow, 'clockOffsetMs'>>,
+): Promise<void> {
+  await reader.sql.updateTable('syncState').set(changes).execute();
+}
+
+/** Starts over with a server copy that may lack anything: queues everything, removes no record. */
+export function adoptDataset(database: Database, datasetId: string): Promise<void> {
+  return database.write(async transaction => {
+    await transaction.sql.deleteFrom('outbox').execute();
+    for (const type of RECORD_TYPES) {
+      await sql`insert into outbox (type, id, writeId)
+        select ${type}, id, writeId from ${sql.table(TABLE_NAMES[type])}`.execute(transaction.sql);
+    }
+    await sql`insert into outbox (type, id, writeId)
+      select type, id, writeId from purgedRecords`.execute(transaction.sql);
+    await transaction.sql.updateTable('photoFiles').set({ uploadState: 'local' }).execute();
+    await updateSyncState(transaction, { datasetId, cursor: 0, lastPulledAt: null });
+  });
+}
