@@ -22,7 +22,7 @@ export function useAccountActions(): AccountActions {
   const signOut = useMutation({
     mutationFn: () => engine.signOut(),
     onSuccess: () => showToast({ message: 'Signed out. Your logbook is still here.' }),
-    onError: () => showToast({ message: 'Couldn’t sign out. Try again.' }),
+    onError: () => showToast({ message: 'Couldn’t sign out. Try again.', isError: true }),
   });
   const deletion = useMutation({
     mutationFn: () => engine.deleteAccount(),
@@ -30,7 +30,7 @@ export function useAccountActions(): AccountActions {
     onError: error => {
       const isUnauthorized = getApiErrorCode(error) === 'unauthorized';
       const advice = isUnauthorized ? 'Sign in again first.' : 'Check your connection.';
-      showToast({ message: `Couldn’t delete the account. ${advice}` });
+      showToast({ message: `Couldn’t delete the account. ${advice}`, isError: true });
     },
   });
 

@@ -1,6 +1,7 @@
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDialog } from '@/contexts/DialogContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useSyncEngine } from '@/contexts/SyncContext';
 import { useToast } from '@/contexts/ToastContext';
 import { eraseLogbook } from '@/database/eraseLogbook';
 import { getLimitUsage } from '@/database/limits';
@@ -18,12 +19,14 @@ function describeRecords({ printJob, spool, printer, project, todo }: LimitUsage
 export function useDeleteAllData(): () => Promise<void> {
   const database = useDatabase();
   const { photoStorage } = useServices();
+  const syncEngine = useSyncEngine();
   const { choose } = useDialog();
   const { showToast } = useToast();
   const { navigate } = useAppNavigation();
   const isPro = useIsPro();
 
   async function deleteAllData(): Promise<void> {
+    await syncEngine.signOut();
     await eraseLogbook(database);
     // The next launch removes any file that this fails to delete.
     await photoStorage
@@ -37,6 +40,8 @@ export function useDeleteAllData(): () => Promise<void> {
     const sentences = [
       `This erases ${describeRecords(await getLimitUsage(database))} from this device, with their photos, maintenance and your cost settings. It can’t be undone.`,
       isPro && 'You keep Pro.',
+      syncEngine.store.getState().accountEmail !== null &&
+        'You are signed out, and the cloud copy stays until you delete your account in Sync.',
     ];
     const choice = await choose({
       title: 'Delete all data?',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useUpgrade } from '@/contexts/UpgradeContext';
 import { useIsPro } from '@/hooks/useEntitlement';
+import { useSyncSummary } from '@/hooks/useSyncSummary';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { MenuRow } from './MenuRow';
@@ -11,6 +12,7 @@ export function SyncRow(): ReactNode {
   const { navigate } = useAppNavigation();
   const { showUpgrade } = useUpgrade();
   const isPro = useIsPro();
+  const { isSignedIn, label, icon } = useSyncSummary();
 
   async function turnOnSync(): Promise<void> {
     if (isPro || (await showUpgrade())) {
@@ -18,6 +20,9 @@ export function SyncRow(): ReactNode {
     }
   }
 
+  if (isSignedIn) {
+    return <MenuRow icon={icon} title="Sync" subtitle={label} onPress={() => navigate('Sync')} />;
+  }
   return (
     <MenuRow
       icon={Cloud}

@@ -5,10 +5,10 @@ import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { useSyncEngine } from '@/contexts/SyncContext';
-import { useToast } from '@/contexts/ToastContext';
 import { listFailedRecords } from '@/database/sync/listFailedRecords';
 import type { RecordType } from '@/domain/records/recordTypes';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useRunAction } from '@/hooks/useRunAction';
 import { FILE_UNREADABLE } from '@/sync/transferPhotos';
 import { formatNumber } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
@@ -38,7 +38,7 @@ const REASONS: Record<string, string> = {
 
 export function FailedRecordsSection({ failedCount }: { failedCount: number }): ReactNode {
   const engine = useSyncEngine();
-  const { showToast } = useToast();
+  const runAction = useRunAction();
   // A push marks failures without a commit event, so the count stands in for one.
   const { data: records = [] } = useDatabaseQuery(
     ['failedRecords', failedCount],
@@ -46,9 +46,7 @@ export function FailedRecordsSection({ failedCount }: { failedCount: number }): 
     { isUncached: true, keepsPreviousData: true },
   );
 
-  function retryRecords(): void {
-    engine.retryFailedRecords().catch(() => showToast({ message: 'Couldn’t retry. Try again.' }));
-  }
+  const retryRecords = (): void => runAction(() => engine.retryFailedRecords());
 
   return (
     <Section title="Not synced" action={{ label: 'Retry', onPress: retryRecords }}>
