@@ -9,3 +9,4 @@ worker_connections = 4000
 keepalive = 75
 # psycopg selects its wait function on import, which must follow gevent's monkey-patching.
 preload_app = False
+control_socket_disable = True

@@ -1,5 +1,10 @@
 """Creates and drops PostgreSQL databases for development, tests and benchmarks."""
 
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
@@ -7,6 +12,7 @@ from sqlalchemy import make_url
 from nozzlebook.database import CONNECTION_TIMEOUT_SECONDS
 
 MAINTENANCE_DATABASE = "postgres"
+TEST_DATABASE_URL = os.environ.get("TEST_DATABASE_URL") or "postgresql://localhost/postgres"
 
 
 def connect_to_server(database_url: str) -> psycopg.Connection:
@@ -36,3 +42,15 @@ def drop_database(database_url: str) -> None:
     name = sql.Identifier(get_database_name(database_url))
     with connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(name))
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, empty database on the server of TEST_DATABASE_URL."""
+    url = make_url(TEST_DATABASE_URL).set(database=f"nozzlebook_test_{uuid4().hex}")
+    database_url = url.render_as_string(hide_password=False)
+    create_database_if_missing(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)

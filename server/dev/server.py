@@ -4,6 +4,7 @@ from contextlib import suppress
 
 import flask_migrate
 import psycopg
+from gevent.pywsgi import WSGIHandler
 from sqlalchemy import make_url
 
 from dev.app import create_dev_app
@@ -12,6 +13,14 @@ from dev.databases import create_database_if_missing
 HOST = "127.0.0.1"
 DEFAULT_PORT = "5050"
 DEFAULT_DATABASE_URL = "postgresql://localhost/nozzlebook_dev"
+
+
+class RequestHandler(WSGIHandler):
+    def handle_one_response(self) -> None:
+        """Close a finished WebSocket, whose last frame gevent would parse as an HTTP request."""
+        super().handle_one_response()
+        if "Upgrade" in self.headers:
+            self.close_connection = True
 
 
 def prepare_database(database_url: str) -> None:
@@ -36,7 +45,7 @@ def run_server() -> None:
     print(f"Sync server: http://{HOST}:{port}", flush=True)
     try:
         with suppress(KeyboardInterrupt):
-            app.extensions["socketio"].run(app, host=HOST, port=port)
+            app.extensions["socketio"].run(app, host=HOST, port=port, handler_class=RequestHandler)
     except OSError as error:
         if error.errno != errno.EADDRINUSE:
             raise

@@ -1,5 +1,6 @@
 from flask import Response
-from flask_openapi3.models import Info
+from flask_mail import Mail
+from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -65,6 +66,7 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
     app.cli.add_command(dataset_commands)
 
     origin_policy = OriginPolicy(settings.allowed_origins)
+    Mail(app)
     register_error_handlers(app)
     configure_origins(app, origin_policy)
     configure_database(app, settings)

@@ -70,8 +70,6 @@ class SmtpMailer:
                 raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed.") from None
 
     def deliver_mail(self, mail: OutgoingMail) -> None:
-        # Flask-Mail's Message reads its defaults from the extension of the current app.
-        extension = Mail(current_app)
         message = Message(
             subject=mail.subject,
             sender=self.settings.sender,
@@ -79,7 +77,7 @@ class SmtpMailer:
             body=mail.text,
             html=mail.html,
         )
-        with VerifiedConnection(extension, self.settings) as connection:
+        with VerifiedConnection(current_app.extensions["mail"], self.settings) as connection:
             connection.send(message)
 
 

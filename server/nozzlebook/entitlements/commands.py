@@ -1,9 +1,8 @@
 import click
 from flask.cli import AppGroup
-from pydantic import TypeAdapter
 
 from nozzlebook.accounts.repository import find_account, get_or_create_account
-from nozzlebook.auth.schemas import EmailAddress
+from nozzlebook.auth.schemas import normalize_email
 from nozzlebook.entitlements.service import grant_pro, revoke_pro
 
 entitlement_commands = AppGroup("pro", help="Grant and revoke Pro.")
@@ -11,7 +10,7 @@ entitlement_commands = AppGroup("pro", help="Grant and revoke Pro.")
 
 def parse_email(value: str) -> str:
     try:
-        return TypeAdapter[str](EmailAddress).validate_python(value)
+        return normalize_email(value)
     except ValueError:
         raise click.BadParameter(f"{value} is not an email address.") from None
 

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select, update
+from sqlalchemy import ARRAY, CollectionAggregate, Uuid, any_, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from nozzlebook.accounts.models import Account
@@ -16,7 +16,7 @@ from nozzlebook.sync.models import StoredRecord
 TOMBSTONE_LIFETIME = timedelta(days=30)
 
 
-def build_id_list(ids: Collection[str]) -> ColumnElement[str]:
+def build_id_list(ids: Collection[str]) -> CollectionAggregate[bool]:
     """Bind `ids` as one array, so that the statement is the same for any number of them."""
     return any_(literal(list(ids), ARRAY(Uuid(as_uuid=False))))
 

@@ -23,7 +23,7 @@ class RecordSchema(RequestSchema):
 def create_text_validator(min_length: int, max_length: int) -> AfterValidator:
     """Replace Pydantic's length constraints, which refuse the lone surrogates of JavaScript text.
 
-    Lengths are in code points, which never outnumber the app's UTF-16 code units.
+    Lengths are in code points, as in zod.
     """
 
     def validate_text(text: str) -> str:
