@@ -50,20 +50,21 @@ function sumSpoolGrams(usages: readonly UsageAmount[], spoolId: string): number 
   return roundGrams(sumGrams(usages.filter(usage => usage.spoolId === spoolId)));
 }
 
-/** Returns the first usage that exceeds its spool's stock. One that an edit did not raise passes. */
+/** Returns null if `spool` has the grams that `usages` take from it, or an edit did not raise them. */
 export function findStockShortage(
   usages: readonly UsageAmount[],
-  spools: readonly { id: string; remainingG: number }[],
+  spool: { id: string; remainingG: number },
   stockReturns: readonly StockReturn[],
 ): StockShortage | null {
-  const storedUsages = stockReturns.map(({ usage }) => usage);
-  const shortages = spools.flatMap(spool => {
-    const grams = sumSpoolGrams(usages, spool.id);
-    const availableG = getAvailableGrams(spool, stockReturns);
-    const isShort = grams > Math.max(availableG, sumSpoolGrams(storedUsages, spool.id));
-    return isShort ? [{ spoolId: spool.id, grams, availableG }] : [];
-  });
-  return shortages[0] ?? null;
+  const grams = sumSpoolGrams(usages, spool.id);
+  const storedGrams = sumSpoolGrams(
+    stockReturns.map(({ usage }) => usage),
+    spool.id,
+  );
+  const availableG = getAvailableGrams(spool, stockReturns);
+  return grams > Math.max(availableG, storedGrams)
+    ? { spoolId: spool.id, grams, availableG }
+    : null;
 }
 
 /** Returns the spools whose stock the draft would change although they were weighed after it ended. */

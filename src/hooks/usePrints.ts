@@ -1,10 +1,16 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { useServices } from '@/contexts/ServicesContext';
 import { getPrintDetail, type PrintDetail } from '@/database/printJobs/getPrintDetail';
 import {
   getPrintLinks,
   type PrintLinkIds,
   type PrintLinks,
 } from '@/database/printJobs/getPrintLinks';
+import {
+  getPrintEditorData,
+  type PrintEditorData,
+  type PrintEditorRequest,
+} from '@/database/printJobs/getPrintEditorData';
 import { listBestSettings, type BestSettings } from '@/database/printJobs/listBestSettings';
 import {
   listPrintJobs,
@@ -33,6 +39,17 @@ export function useRecentPrints(
 export function usePrintDetail(printJobId: string): UseQueryResult<PrintDetail | null> {
   return useDatabaseQuery(['printDetail', printJobId], database =>
     getPrintDetail(database, printJobId),
+  );
+}
+
+export function usePrintEditorData(
+  request: PrintEditorRequest,
+): UseQueryResult<PrintEditorData | null> {
+  const { clock } = useServices();
+  return useDatabaseQuery(
+    ['printEditorData', request],
+    database => getPrintEditorData(database, request, new Date(clock.getTime()).toISOString()),
+    { isUncached: true },
   );
 }
 

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
-
+import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { PrintDetailView } from '@/components/prints/PrintDetailView';
+import { usePrintDetail } from '@/hooks/usePrints';
+import type { ScreenProps } from '@/navigation/types';
 
-export function PrintDetailScreen(): ReactNode {
-  return <ScreenHeader title="PrintDetail" />;
+export function PrintDetailScreen({ route }: ScreenProps<'PrintDetail'>): ReactNode {
+  const detailQuery = usePrintDetail(route.params.printJobId);
+  return (
+    <QueryBoundary query={detailQuery} recordName="print" header={<ScreenHeader title="Print" />}>
+      {detail => <PrintDetailView detail={detail} />}
+    </QueryBoundary>
+  );
 }

@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { EditorHeader } from '@/components/form/EditorHeader';
+import { PrintEditor } from '@/components/prints/editor/PrintEditor';
+import { usePrintEditorData } from '@/hooks/usePrints';
+import type { ScreenProps } from '@/navigation/types';
 
-import { ScreenHeader } from '@/components/common/ScreenHeader';
-
-export function PrintEditorScreen(): ReactNode {
-  return <ScreenHeader title="PrintEditor" />;
+export function PrintEditorScreen({
+  route: { params = {} },
+}: ScreenProps<'PrintEditor'>): ReactNode {
+  const dataQuery = usePrintEditorData(params);
+  const title = params.printJobId === undefined ? 'Log print' : 'Edit print';
+  return (
+    <QueryBoundary query={dataQuery} recordName="print" header={<EditorHeader title={title} />}>
+      {data => <PrintEditor title={title} data={data} />}
+    </QueryBoundary>
+  );
 }

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ListCard } from '@/components/common/ListCard';
+import { Section } from '@/components/common/Section';
+import { SpoolPickerSheet } from '@/components/spools/SpoolPickerSheet';
+import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
+import { MAX_USAGE_COUNT } from '@/domain/records/printJob';
+import type { SpoolWithStock } from '@/domain/records/spool';
+import type { PrintForm } from './printForm';
+import { UsageRow } from './UsageRow';
+import type { UsageRows } from './useUsageRows';
+
+interface FilamentSectionProps {
+  form: PrintForm;
+  data: PrintEditorData;
+  spools: readonly SpoolWithStock[];
+  usageRows: UsageRows;
+}
+
+export function FilamentSection({ usageRows, ...rowProps }: FilamentSectionProps): ReactNode {
+  const { rows, pickerProps, addSpool, changeSpool } = usageRows;
+  return (
+    <Section
+      title="Filament"
+      action={rows.length < MAX_USAGE_COUNT ? { label: 'Add spool', onPress: addSpool } : undefined}
+    >
+      <ListCard>
+        {rows.map((row, index) => (
+          <UsageRow
+            key={row.id}
+            index={index}
+            unavailableSpoolName={row.unavailableSpoolName}
+            onPressSpool={() => changeSpool(index)}
+            {...rowProps}
+          />
+        ))}
+      </ListCard>
+      <SpoolPickerSheet {...pickerProps} />
+    </Section>
+  );
+}

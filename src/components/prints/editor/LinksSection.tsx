@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { Card } from '@/components/common/Card';
+import { Section } from '@/components/common/Section';
+import { DurationField } from '@/components/form/DurationField';
+import { FormRow } from '@/components/form/FormRow';
+import { RecordField } from '@/components/form/RecordField';
+import { ProjectPickerSheet } from '@/components/projects/ProjectPickerSheet';
+import { TodoPickerSheet } from '@/components/todos/TodoPickerSheet';
+import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
+import type { Todo } from '@/domain/records/todo';
+import { AS_USER_EDIT, type PrintForm } from './printForm';
+
+interface LinksSectionProps {
+  form: PrintForm;
+  links: PrintLinks;
+}
+
+export function LinksSection({ form, links }: LinksSectionProps): ReactNode {
+  const { control } = form;
+
+  function fillBlanksFromTodo(todo: Pick<Todo, 'title' | 'projectId'>): void {
+    const { name, projectId } = form.getValues();
+    form.setValue('name', name || todo.title, AS_USER_EDIT);
+    form.setValue('projectId', projectId ?? todo.projectId, AS_USER_EDIT);
+  }
+
+  return (
+    <Section title="Project and labour">
+      <Card>
+        <FormRow>
+          <RecordField
+            control={control}
+            name="projectId"
+            label="Project"
+            picker={ProjectPickerSheet}
+            valueText={links.project?.name}
+            editorName="ProjectEditor"
+            isOptional
+          />
+          <RecordField
+            control={control}
+            name="todoId"
+            label="To-do"
+            picker={TodoPickerSheet}
+            valueText={links.todo?.title}
+            isOptional
+            onSelect={fillBlanksFromTodo}
+          />
+        </FormRow>
+        <DurationField
+          control={control}
+          name="labourDurationMin"
+          label="Hands-on time"
+          hint="Labour is charged for this time. Left blank, it’s the whole print time."
+        />
+      </Card>
+    </Section>
+  );
+}

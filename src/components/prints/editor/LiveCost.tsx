@@ -1,0 +1,88 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Sheet } from '@/components/common/Sheet';
+import { Touchable } from '@/components/common/Touchable';
+import { calculatePrintCost } from '@/domain/cost';
+import { buildPrintPricing, describeCost, type PricingSources } from '@/domain/printPricing';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { ICON_SIZE, RADIUS, SPACING } from '@/theme';
+import { formatMoney } from '@/utils/formatMoney';
+import { parseNumberOrNull } from '@/utils/parseNumber';
+import { CostBreakdown } from '../CostBreakdown';
+import { parseDurationOrNull } from './printAmounts';
+import type { PrintForm } from './printForm';
+
+interface LiveCostProps {
+  form: PrintForm;
+  sources: PricingSources;
+}
+
+/** The cost of what is entered so far. An amount that is blank or invalid counts as 0. */
+export function LiveCost({ form: { control }, sources }: LiveCostProps): ReactNode {
+  const { navigate } = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [duration, labourDuration, usageInputs] = useWatch({
+    control,
+    name: ['durationMin', 'labourDurationMin', 'usages'],
+  });
+  const { currency } = sources.costSettings;
+
+  const usages = usageInputs.flatMap(({ spoolId, grams }) =>
+    spoolId ? [{ spoolId, grams: Math.max(0, parseNumberOrNull(grams) ?? 0) }] : [],
+  );
+  const costInput = {
+    durationMin: parseDurationOrNull(duration) ?? 0,
+    labourDurationMin: parseDurationOrNull(labourDuration),
+    ...buildPrintPricing(usages, sources, 'original'),
+  };
+  const cost = calculatePrintCost(costInput);
+
+  function openCostSettings(): void {
+    setIsOpen(false);
+    navigate('CostSettings');
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={`Cost ${describeCost(cost, currency)}`}
+        accessibilityHint="Opens the breakdown"
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <View style={styles.label}>
+          <AppText variant="caption" color="textSecondary">
+            Cost
+          </AppText>
+          <Icon icon={ChevronUp} size={ICON_SIZE.sm} />
+        </View>
+        <View style={styles.amounts}>
+          <AppText variant="title" isTabular maxFontSizeMultiplier={1.3}>
+            {formatMoney(cost.costTotal, currency)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {`sell for ${formatMoney(cost.suggestedPrice, currency)}`}
+          </AppText>
+        </View>
+      </Touchable>
+      <Sheet isOpen={isOpen} title="Cost breakdown" onClose={() => setIsOpen(false)}>
+        <CostBreakdown print={{ ...costInput, ...cost }} onOpenCostSettings={openCostSettings} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { margin: -SPACING.xs, padding: SPACING.xs, borderRadius: RADIUS.control },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+});

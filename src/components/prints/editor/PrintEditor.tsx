@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { Card } from '@/components/common/Card';
+import { DateTimeField } from '@/components/form/DateTimeField';
+import { DurationField } from '@/components/form/DurationField';
+import { EditorScreen } from '@/components/form/EditorScreen';
+import { FormRow } from '@/components/form/FormRow';
+import { RecordField } from '@/components/form/RecordField';
+import { TextField } from '@/components/form/TextField';
+import { useEditorForm } from '@/components/form/useEditorForm';
+import { PrinterPickerSheet } from '@/components/printers/PrinterPickerSheet';
+import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
+import { useCostSettings } from '@/hooks/useCostSettings';
+import { FilamentSection } from './FilamentSection';
+import { LinksSection } from './LinksSection';
+import { LiveCost } from './LiveCost';
+import { PhotosSection } from './PhotosSection';
+import { buildPrintInput, listSpoolIds, printFormSchema } from './printForm';
+import { ResultSection } from './ResultSection';
+import { SettingsSection } from './SettingsSection';
+import { SlicerSection } from './SlicerSection';
+import { useDraftLinks } from './useDraftLinks';
+import { useInitialFocus } from './useInitialFocus';
+import { useSavePrint } from './useSavePrint';
+import { useUsageRows } from './useUsageRows';
+
+interface PrintEditorProps {
+  title: string;
+  data: PrintEditorData;
+}
+
+export function PrintEditor({ title, data: latestData }: PrintEditorProps): ReactNode {
+  // Changes are measured against the data that the editor opened with.
+  const [data] = useState(latestData);
+  const form = useEditorForm(printFormSchema, buildPrintInput(data));
+  const links = useDraftLinks(form);
+  const usageRows = useUsageRows(form);
+  const savePrint = useSavePrint(form, data, usageRows);
+  const costSettings = useCostSettings().data;
+  useInitialFocus(form);
+
+  const { control } = form;
+  const { storedPrint } = data;
+  const [firstSpoolId] = listSpoolIds(form.getValues('usages'));
+
+  return (
+    <EditorScreen
+      title={title}
+      form={form}
+      onSave={savePrint}
+      footer={
+        costSettings && <LiveCost form={form} sources={{ ...links, costSettings, storedPrint }} />
+      }
+    >
+      <SlicerSection form={form} usageRows={usageRows} />
+      <Card>
+        <TextField control={control} name="name" label="Name" placeholder="What did you print?" />
+        <FormRow>
+          <RecordField
+            control={control}
+            name="printerId"
+            label="Printer"
+            picker={PrinterPickerSheet}
+            valueText={links.printer?.name ?? storedPrint?.printerName}
+            editorName="PrinterEditor"
+          />
+          <DateTimeField control={control} name="startedAt" label="Started" />
+        </FormRow>
+        <DurationField control={control} name="durationMin" label="Print time" />
+      </Card>
+      <FilamentSection form={form} data={data} spools={links.spools} usageRows={usageRows} />
+      <ResultSection form={form} />
+      <PhotosSection form={form} />
+      <SettingsSection form={form} printerId={links.printer?.id} spoolId={firstSpoolId} />
+      <LinksSection form={form} links={links} />
+    </EditorScreen>
+  );
+}

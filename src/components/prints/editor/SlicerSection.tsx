@@ -1,0 +1,54 @@
+import { useRef, type ReactNode } from 'react';
+import { formatDurationInput } from '@/components/form/inputSchemas';
+import { SlicerFileImport } from '@/components/slicer/SlicerFileImport';
+import { MAX_PHOTO_COUNT } from '@/domain/records/photo';
+import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
+import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { applySettings, AS_USER_EDIT, listSpoolIds, type PrintForm } from './printForm';
+import type { UsageRows } from './useUsageRows';
+
+interface SlicerSectionProps {
+  form: PrintForm;
+  usageRows: UsageRows;
+}
+
+export function SlicerSection({ form, usageRows }: SlicerSectionProps): ReactNode {
+  const { importPhoto } = usePhotoImport();
+  const thumbnailId = useRef<string | null>(null);
+  const filledName = useRef<string | null>(null);
+
+  /** A second file's thumbnail replaces the first one's. */
+  async function replaceThumbnail(bytes: Uint8Array | null): Promise<void> {
+    const photo = bytes && (await importPhoto({ bytes }));
+    const otherPhotos = form.getValues('photos').filter(({ id }) => id !== thumbnailId.current);
+    const photos = photo ? [...otherPhotos, photo].slice(0, MAX_PHOTO_COUNT) : otherPhotos;
+    thumbnailId.current = photo?.id ?? null;
+    form.setValue('photos', photos, AS_USER_EDIT);
+  }
+
+  function applyFill({ name, durationMin, usages, settings, thumbnailBytes }: SlicerFill): void {
+    // A name that the user, a to-do or a stored print gave is better than a file name.
+    const currentName = form.getValues('name');
+    if (currentName === '' || currentName === filledName.current) {
+      filledName.current = name;
+      form.setValue('name', name, AS_USER_EDIT);
+    }
+    if (durationMin !== null) {
+      form.setValue('durationMin', formatDurationInput(durationMin), AS_USER_EDIT);
+    }
+    if (usages.length > 0) {
+      usageRows.replaceUsages(
+        usages.map(({ spool, grams }) => ({ spoolId: spool?.id ?? null, grams })),
+      );
+    }
+    applySettings(form, settings);
+    void replaceThumbnail(thumbnailBytes);
+  }
+
+  return (
+    <SlicerFileImport
+      onFill={applyFill}
+      getSelectedSpoolIds={() => listSpoolIds(form.getValues('usages'))}
+    />
+  );
+}

@@ -1,0 +1,138 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { SpoolGauge } from '@/components/common/SpoolGauge';
+import { Touchable } from '@/components/common/Touchable';
+import { FieldMessage } from '@/components/form/FieldMessage';
+import { InputBox } from '@/components/form/InputBox';
+import { useField } from '@/components/form/useField';
+import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
+import { getAvailableGrams } from '@/domain/printStock';
+import type { SpoolWithStock } from '@/domain/records/spool';
+import { getMaterialName } from '@/domain/spoolLabel';
+import { RADIUS, SPACING, useTheme } from '@/theme';
+import { formatGrams } from '@/utils/formatNumber';
+import { joinDetails } from '@/utils/formatText';
+import { parseNumberOrNull } from '@/utils/parseNumber';
+import { roundGrams } from '@/utils/rounding';
+import type { PrintForm, PrintInput, PrintValues } from './printForm';
+
+const GRAMS_INPUT_WIDTH = 88;
+
+function describeStock(availableG: number, grams: number): string {
+  if (grams > availableG) {
+    return `only ${formatGrams(availableG)} left`;
+  }
+  return grams > 0
+    ? `${formatGrams(availableG - grams)} after this`
+    : `${formatGrams(availableG)} left`;
+}
+
+interface UsageRowProps {
+  form: PrintForm;
+  data: PrintEditorData;
+  spools: readonly SpoolWithStock[];
+  index: number;
+  unavailableSpoolName: string | undefined;
+  onPressSpool: () => void;
+}
+
+export function UsageRow({
+  form: { control },
+  data,
+  spools,
+  index,
+  unavailableSpoolName,
+  onPressSpool,
+}: UsageRowProps): ReactNode {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const spoolField = useField<PrintInput, PrintValues, string | null>({
+    control,
+    name: `usages.${index}.spoolId`,
+    label: 'Spool',
+  });
+  const spool = spools.find(({ id }) => id === spoolField.value);
+  const spoolLabel =
+    spool ?? data.storedPrint?.usages.find(usage => usage.spoolId === spoolField.value)?.spool;
+  const gramsLabel = spoolLabel ? `Grams of ${spoolLabel.colorName}` : 'Grams';
+  const gramsField = useField<PrintInput, PrintValues, string>({
+    control,
+    name: `usages.${index}.grams`,
+    label: gramsLabel,
+  });
+
+  const grams = roundGrams(Math.max(0, parseNumberOrNull(gramsField.value) ?? 0));
+  const availableG = spool ? getAvailableGrams(spool, data.stockReturns) : 0;
+  const subtitle = spoolLabel
+    ? joinDetails([getMaterialName(spoolLabel), spool && describeStock(availableG, grams)])
+    : unavailableSpoolName && `Replaces ${unavailableSpoolName}, which is no longer in use`;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Touchable
+          ref={spoolField.ref}
+          aria-label={`Spool: ${spoolLabel?.colorName ?? 'Choose'}`}
+          accessibilityHint={subtitle}
+          onPress={onPressSpool}
+          style={styles.spoolButton}
+        >
+          <SpoolGauge
+            spool={spoolLabel ?? { colorHex: colors.textSecondary, extraColorHexes: [] }}
+            remainingRatio={spool ? (availableG - grams) / spool.netWeightG : 0}
+            size={40}
+          />
+          <View style={styles.text}>
+            <AppText variant="bodyStrong" color={spoolLabel ? 'text' : 'accent'} numberOfLines={2}>
+              {spoolLabel?.colorName ?? 'Choose a spool'}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText
+                variant="caption"
+                color={spool && grams > availableG ? 'warning' : 'textSecondary'}
+              >
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+        </Touchable>
+        <View style={{ width: GRAMS_INPUT_WIDTH * Math.min(fontScale, 1.5) }}>
+          <InputBox
+            ref={gramsField.ref}
+            label={gramsLabel}
+            isLabelHidden
+            unit="g"
+            inputMode="decimal"
+            placeholder="0"
+            selectTextOnFocus
+            value={gramsField.value}
+            isInvalid={gramsField.error !== undefined}
+            onChangeText={gramsField.onChange}
+            onBlur={gramsField.onBlur}
+            style={styles.gramsInput}
+          />
+        </View>
+      </View>
+      <View style={styles.message}>
+        <FieldMessage error={gramsField.error ?? (spoolField.error && 'Choose a spool')} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingLeft: SPACING.md, paddingRight: SPACING.lg, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  spoolButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+  text: { flex: 1 },
+  gramsInput: { textAlign: 'right' },
+  message: { alignItems: 'flex-end', marginRight: -SPACING.md },
+});

@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import {
+  acceptChoice,
+  acceptDuration,
+  acceptNumber,
+  acceptText,
+  formatDurationInput,
+} from '@/components/form/inputSchemas';
+import type { EditorForm } from '@/components/form/useEditorForm';
+import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
+import type { DraftPhoto } from '@/database/printJobs/writePrintPhotos';
+import type { DraftUsage } from '@/domain/printDraft';
+import {
+  MAX_USAGE_COUNT,
+  printJobFieldsSchema,
+  spoolUsageSchema,
+  type PrintSettings,
+} from '@/domain/records/printJob';
+import { formatNumberInput } from '@/utils/formatNumber';
+import { SETTING_FIELDS } from '../printSettings';
+
+const { shape } = printJobFieldsSchema;
+
+const usageSchema = z.object({
+  spoolId: acceptChoice(spoolUsageSchema.shape.spoolId),
+  grams: acceptNumber(spoolUsageSchema.shape.grams),
+  unavailableSpoolName: z.string().optional(),
+});
+
+/** In the order of the fields on screen, since the footer names the first invalid one. */
+export const printFormSchema = z.object({
+  name: acceptText(shape.name),
+  printerId: acceptChoice(shape.printerId),
+  startedAt: shape.startedAt,
+  durationMin: acceptDuration(shape.durationMin),
+  usages: z.array(usageSchema).max(MAX_USAGE_COUNT, `Use ${MAX_USAGE_COUNT} spools or fewer`),
+  outcome: shape.outcome,
+  rating: shape.rating,
+  failureNote: acceptText(shape.failureNote),
+  photos: z.custom<DraftPhoto[]>(),
+  isImportingPhotos: z.boolean().refine(isImporting => !isImporting, 'Adding photos…'),
+  layerMm: acceptNumber(shape.layerMm),
+  nozzleC: acceptNumber(shape.nozzleC),
+  bedC: acceptNumber(shape.bedC),
+  speedMms: acceptNumber(shape.speedMms),
+  infillPct: acceptNumber(shape.infillPct),
+  notes: acceptText(shape.notes),
+  projectId: shape.projectId,
+  todoId: shape.todoId,
+  labourDurationMin: acceptDuration(shape.labourDurationMin),
+});
+
+export type PrintInput = z.input<typeof printFormSchema>;
+export type PrintValues = z.output<typeof printFormSchema>;
+export type PrintForm = EditorForm<PrintInput, PrintValues>;
+
+/** For `setValue` on the user's behalf: the change counts as an edit, and clears a stale error. */
+export const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true } as const;
+
+export function buildUsageInput({
+  spoolId,
+  grams,
+  unavailableSpoolName,
+}: DraftUsage): PrintInput['usages'][number] {
+  return { spoolId, grams: formatNumberInput(grams), unavailableSpoolName };
+}
+
+export function listSpoolIds(usages: readonly { spoolId: string | null }[]): string[] {
+  return usages.flatMap(({ spoolId }) => spoolId ?? []);
+}
+
+export function buildPrintInput({ draft, photos }: PrintEditorData): PrintInput {
+  return {
+    name: draft.name,
+    printerId: draft.printerId,
+    startedAt: draft.startedAt,
+    durationMin: formatDurationInput(draft.durationMin),
+    usages: draft.usages.map(buildUsageInput),
+    outcome: draft.outcome,
+    rating: draft.rating,
+    failureNote: draft.failureNote ?? '',
+    photos,
+    isImportingPhotos: false,
+    layerMm: formatNumberInput(draft.layerMm),
+    nozzleC: formatNumberInput(draft.nozzleC),
+    bedC: formatNumberInput(draft.bedC),
+    speedMms: formatNumberInput(draft.speedMms),
+    infillPct: formatNumberInput(draft.infillPct),
+    notes: draft.notes ?? '',
+    projectId: draft.projectId,
+    todoId: draft.todoId,
+    labourDurationMin: formatDurationInput(draft.labourDurationMin),
+  };
+}
+
+/** Fills in the settings that are not null, and keeps the others as they are. */
+export function applySettings(form: PrintForm, settings: PrintSettings): void {
+  for (const { name } of SETTING_FIELDS) {
+    if (settings[name] !== null) {
+      form.setValue(name, formatNumberInput(settings[name]), AS_USER_EDIT);
+    }
+  }
+}

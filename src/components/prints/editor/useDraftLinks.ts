@@ -1,0 +1,18 @@
+import { useWatch } from 'react-hook-form';
+import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
+import { usePrintLinks } from '@/hooks/usePrints';
+import { listSpoolIds, type PrintForm } from './printForm';
+
+/** Returns the records that the form refers to. It renders again when an id changes, not on typing. */
+export function useDraftLinks({ control }: PrintForm): PrintLinks {
+  const ids = useWatch({
+    control,
+    compute: ({ printerId, projectId, todoId, usages }) => ({
+      printerId,
+      projectId,
+      todoId,
+      spoolIds: listSpoolIds(usages),
+    }),
+  });
+  return usePrintLinks(ids).data ?? { printer: null, project: null, todo: null, spools: [] };
+}

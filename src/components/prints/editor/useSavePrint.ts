@@ -1,0 +1,90 @@
+import type { SaveHandler } from '@/components/form/useEditorSave';
+import { useDatabase } from '@/contexts/DatabaseContext';
+import { useUpgrade } from '@/contexts/UpgradeContext';
+import { getCostSettings } from '@/database/costSettings';
+import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
+import { getPrintLinks } from '@/database/printJobs/getPrintLinks';
+import { createPrintJob, updatePrintJob } from '@/database/printJobs/writePrintJobs';
+import { getRecordOrThrow } from '@/database/records/readRecords';
+import { buildPrintPricing } from '@/domain/printPricing';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { AS_USER_EDIT, listSpoolIds, type PrintForm, type PrintValues } from './printForm';
+import { useSaveQuestions } from './useSaveQuestions';
+import type { UsageRows } from './useUsageRows';
+
+export function useSavePrint(
+  form: PrintForm,
+  data: PrintEditorData,
+  usageRows: UsageRows,
+): SaveHandler<PrintValues> {
+  const database = useDatabase();
+  const { runWithinLimit } = useUpgrade();
+  const { completeEditor } = useAppNavigation();
+  const askQuestions = useSaveQuestions(usageRows);
+
+  return async (formValues, changedValues) => {
+    // Everything is read again, because a sync may have changed it while the editor was open.
+    const storedPrint =
+      data.storedPrint && (await getRecordOrThrow(database, 'printJob', data.storedPrint.id));
+    const values: PrintValues = { ...formValues, ...storedPrint, ...changedValues };
+    const spoolIds = listSpoolIds([...values.usages, ...(storedPrint?.usages ?? [])]);
+    const { printer, spools } = await getPrintLinks(database, {
+      printerId: values.printerId,
+      spoolIds: [...new Set(spoolIds)],
+    });
+    const sources = { printer, spools, storedPrint, costSettings: await getCostSettings(database) };
+
+    const printerName =
+      printer?.name ??
+      (values.printerId === storedPrint?.printerId ? storedPrint.printerName : null);
+    const knownSpoolIds = listSpoolIds(buildPrintPricing(values.usages, sources, 'today').usages);
+    if (printerName === null || knownSpoolIds.length < values.usages.length) {
+      clearDeletedChoices(form, printerName === null, knownSpoolIds);
+      return false;
+    }
+
+    const answers = await askQuestions(values, sources);
+    if (answers === null) {
+      return false;
+    }
+    const derivedValues = {
+      printerName,
+      failureNote: values.outcome === 'success' ? null : values.failureNote,
+      ...buildPrintPricing(values.usages, sources, answers.priceBasis),
+    };
+    const { photos } = values;
+    const removedPhotoIds = data.photos
+      .map(({ id }) => id)
+      .filter(id => !photos.some(photo => photo.id === id));
+    const options = {
+      preservedSpoolIds: answers.preservedSpoolIds,
+      photoChanges: changedValues.photos && { photos, removedPhotoIds },
+    };
+
+    const printJob = await runWithinLimit(() =>
+      storedPrint
+        ? updatePrintJob(database, storedPrint.id, { ...changedValues, ...derivedValues }, options)
+        : createPrintJob(database, { ...values, ...derivedValues }, options),
+    );
+    if (printJob) {
+      completeEditor(printJob.id);
+    }
+    return printJob !== null;
+  };
+}
+
+/** Empties the fields whose printer or spool was deleted meanwhile, so that they show an error. */
+function clearDeletedChoices(
+  form: PrintForm,
+  isPrinterDeleted: boolean,
+  knownSpoolIds: readonly string[],
+): void {
+  if (isPrinterDeleted) {
+    form.setValue('printerId', null, AS_USER_EDIT);
+  }
+  form.getValues('usages').forEach(({ spoolId }, index) => {
+    if (spoolId !== null && !knownSpoolIds.includes(spoolId)) {
+      form.setValue(`usages.${index}.spoolId`, null, AS_USER_EDIT);
+    }
+  });
+}

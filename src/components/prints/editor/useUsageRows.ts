@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useFieldArray, type FieldArrayWithId } from 'react-hook-form';
+import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
+import type { DraftUsage } from '@/domain/printDraft';
+import type { StockShortage } from '@/domain/printStock';
+import { MIN_USAGE_WEIGHT_G } from '@/domain/records/fields';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { formatNumberInput } from '@/utils/formatNumber';
+import { roundGrams } from '@/utils/rounding';
+import {
+  AS_USER_EDIT,
+  buildUsageInput,
+  listSpoolIds,
+  type PrintForm,
+  type PrintInput,
+} from './printForm';
+
+/** What the open spool picker is for. */
+interface SpoolRequest {
+  selectedId?: string | null;
+  onSelect: (spoolId: string) => void;
+  onRemove?: () => void;
+}
+
+export interface UsageRows {
+  rows: FieldArrayWithId<PrintInput, 'usages'>[];
+  pickerProps: RecordPickerProps<{ id: string }>;
+  addSpool: () => void;
+  changeSpool: (index: number) => void;
+  replaceUsages: (usages: readonly DraftUsage[]) => void;
+  focusGrams: (spoolId: string) => void;
+  /** Asks for a second spool, and moves to it the grams that the first does not have. */
+  splitUsage: (shortage: StockShortage) => void;
+}
+
+/** The editor's spool rows, and the one picker that they share. */
+export function useUsageRows(form: PrintForm): UsageRows {
+  const { createRecord } = useAppNavigation();
+  const { fields, append, remove, replace } = useFieldArray({
+    control: form.control,
+    name: 'usages',
+  });
+  const [request, setRequest] = useState<SpoolRequest | null>(null);
+
+  const findRowIndex = (spoolId: string): number =>
+    form.getValues('usages').findIndex(usage => usage.spoolId === spoolId);
+  const setSpool = (index: number, spoolId: string): void =>
+    form.setValue(`usages.${index}.spoolId`, spoolId, AS_USER_EDIT);
+
+  function splitUsage({ spoolId, grams, availableG }: StockShortage): void {
+    const index = findRowIndex(spoolId);
+    setRequest({
+      onSelect: otherSpoolId => {
+        if (availableG < MIN_USAGE_WEIGHT_G) {
+          setSpool(index, otherSpoolId);
+          return;
+        }
+        const restG = Math.max(MIN_USAGE_WEIGHT_G, roundGrams(grams - availableG));
+        form.setValue(`usages.${index}.grams`, formatNumberInput(availableG), AS_USER_EDIT);
+        append(buildUsageInput({ spoolId: otherSpoolId, grams: restG }), { shouldFocus: false });
+      },
+    });
+  }
+
+  return {
+    rows: fields,
+    pickerProps: {
+      isOpen: request !== null,
+      selectedId: request?.selectedId ?? '',
+      excludedIds: listSpoolIds(form.getValues('usages')).filter(id => id !== request?.selectedId),
+      clearLabel: 'Remove from this print',
+      onSelect: spool => request?.onSelect(spool.id),
+      onAdd: () => createRecord('SpoolEditor', spoolId => request?.onSelect(spoolId)),
+      onClear: request?.onRemove,
+      onClose: () => setRequest(null),
+    },
+    addSpool: () =>
+      setRequest({
+        onSelect: spoolId => {
+          const blankIndex = form.getValues('usages').findIndex(usage => usage.spoolId === null);
+          if (blankIndex >= 0) {
+            setSpool(blankIndex, spoolId);
+          } else {
+            append(buildUsageInput({ spoolId, grams: null }), {
+              focusName: `usages.${fields.length}.grams`,
+            });
+          }
+        },
+      }),
+    changeSpool: index =>
+      setRequest({
+        selectedId: form.getValues(`usages.${index}.spoolId`),
+        onSelect: spoolId => setSpool(index, spoolId),
+        onRemove: fields.length > 1 ? () => remove(index) : undefined,
+      }),
+    replaceUsages: usages => replace(usages.map(buildUsageInput)),
+    focusGrams: spoolId => form.setFocus(`usages.${findRowIndex(spoolId)}.grams`),
+    splitUsage,
+  };
+}

@@ -1,0 +1,145 @@
+import {
+  applyTodoToDraft,
+  BLANK_USAGE,
+  buildBlankDraft,
+  buildDuplicateDraft,
+  type PrintDraft,
+} from '@/domain/printDraft';
+import type { StockReturn } from '@/domain/printStock';
+import type { PrintJob } from '@/domain/records/printJob';
+import type { DatabaseReader } from '../Database';
+import { listPrintPhotos } from '../photos/readPhotos';
+import { getLastUsedPrinter } from '../printers/getLastUsedPrinter';
+import { getLiveRecord } from '../records/readRecords';
+import { getPrintDetail } from './getPrintDetail';
+import { getPrintLinks } from './getPrintLinks';
+import { listStockReturns } from './listStockReturns';
+import type { DraftPhoto } from './writePrintPhotos';
+
+/** `printJobId` edits that print. Each other id pre-fills a new one. */
+export interface PrintEditorRequest {
+  printJobId?: string;
+  duplicateOfId?: string;
+  todoId?: string;
+  spoolId?: string;
+  printerId?: string;
+  projectId?: string;
+}
+
+export interface PrintEditorData {
+  draft: PrintDraft;
+  /** Null for a new print. */
+  storedPrint: PrintJob | null;
+  photos: DraftPhoto[];
+  stockReturns: StockReturn[];
+}
+
+/** Returns null if the print to edit or duplicate no longer exists. */
+export async function getPrintEditorData(
+  reader: DatabaseReader,
+  request: PrintEditorRequest,
+  now: string,
+): Promise<PrintEditorData | null> {
+  if (request.printJobId !== undefined) {
+    return getStoredPrintData(reader, request.printJobId);
+  }
+  const draft =
+    request.duplicateOfId === undefined
+      ? await getNewDraft(reader, request, now)
+      : await getDuplicateDraft(reader, request.duplicateOfId, now);
+  return draft && { draft, storedPrint: null, photos: [], stockReturns: [] };
+}
+
+async function getStoredPrintData(
+  reader: DatabaseReader,
+  id: string,
+): Promise<PrintEditorData | null> {
+  const printJob = await getLiveRecord(reader, 'printJob', id);
+  return (
+    printJob && {
+      draft: printJob,
+      storedPrint: printJob,
+      photos: await listPrintPhotos(reader, id),
+      stockReturns: await listStockReturns(reader, printJob),
+    }
+  );
+}
+
+async function getDuplicateDraft(
+  reader: DatabaseReader,
+  sourceId: string,
+  now: string,
+): Promise<PrintDraft | null> {
+  const detail = await getPrintDetail(reader, sourceId);
+  if (detail === null) {
+    return null;
+  }
+  const { printJob, printer, project, spools } = detail;
+  const usableSpoolIds = spools.filter(spool => !spool.archived).map(spool => spool.id);
+  return {
+    ...buildDuplicateDraft(printJob, usableSpoolIds, now),
+    printerId: printer && !printer.archived ? printer.id : null,
+    projectId: project?.id ?? null,
+  };
+}
+
+async function getNewDraft(
+  reader: DatabaseReader,
+  request: PrintEditorRequest,
+  now: string,
+): Promise<PrintDraft> {
+  const todo = request.todoId ? await getLiveRecord(reader, 'todo', request.todoId) : null;
+  const requestedSpoolId = request.spoolId ?? todo?.spoolId;
+  const links = await getPrintLinks(reader, {
+    printerId: request.printerId,
+    projectId: request.projectId ?? todo?.projectId,
+    spoolIds: requestedSpoolId ? [requestedSpoolId] : [],
+  });
+  const printerId = (links.printer ?? (await getLastUsedPrinter(reader)))?.id ?? null;
+  const spoolIds = requestedSpoolId
+    ? links.spools.filter(spool => !spool.archived).map(spool => spool.id)
+    : await listDefaultSpoolIds(reader, printerId);
+
+  const draft: PrintDraft = {
+    ...buildBlankDraft(now),
+    printerId,
+    projectId: links.project?.id ?? null,
+    usages:
+      spoolIds.length > 0 ? spoolIds.map(spoolId => ({ spoolId, grams: null })) : [BLANK_USAGE],
+  };
+  return todo ? applyTodoToDraft(draft, todo) : draft;
+}
+
+/** Returns the spools in stock from the printer's last print, or else the only spool in stock. */
+async function listDefaultSpoolIds(
+  { sql }: DatabaseReader,
+  printerId: string | null,
+): Promise<string[]> {
+  const spoolsInStock = sql
+    .selectFrom('spools')
+    .select('id')
+    .where('deletedAt', 'is', null)
+    .where('archived', '=', 0)
+    .where('remainingG', '>', 0);
+  const lastPrintId = sql
+    .selectFrom('printJobs')
+    .select('id')
+    .where('printerId', '=', printerId ?? '')
+    .where('deletedAt', 'is', null)
+    .orderBy('startedAt', 'desc')
+    .limit(1);
+  const lastUsedIds = sql
+    .selectFrom('spoolUsages')
+    .select('spoolId')
+    .where('printJobId', '=', lastPrintId);
+
+  const lastSpools = await spoolsInStock
+    .where('id', 'in', lastUsedIds)
+    .orderBy('spoolNumber')
+    .execute();
+  if (lastSpools.length > 0) {
+    return lastSpools.map(spool => spool.id);
+  }
+  const firstSpools = await spoolsInStock.limit(2).execute();
+  return firstSpools.length === 1 ? firstSpools.map(spool => spool.id) : [];
+}

@@ -1,0 +1,80 @@
+import { roundGrams } from '@/utils/rounding';
+import type { PrintCost, PrintJob, PrintJobFields } from './records/printJob';
+import type { Todo } from './records/todo';
+
+export interface DraftUsage {
+  spoolId: string | null;
+  grams: number | null;
+  /** The colour of a copied spool that is archived or deleted, and needs a replacement. */
+  unavailableSpoolName?: string;
+}
+
+type DerivedField = keyof PrintCost | 'printerName' | 'rates';
+
+/** What the print editor starts from. A required value is null until the user enters it. */
+export interface PrintDraft extends Omit<
+  PrintJobFields,
+  DerivedField | 'printerId' | 'durationMin' | 'usages'
+> {
+  printerId: string | null;
+  durationMin: number | null;
+  usages: DraftUsage[];
+}
+
+export const BLANK_USAGE: DraftUsage = { spoolId: null, grams: null };
+
+export function buildBlankDraft(now: string): PrintDraft {
+  return {
+    name: '',
+    startedAt: now,
+    durationMin: null,
+    labourDurationMin: null,
+    printerId: null,
+    projectId: null,
+    todoId: null,
+    outcome: 'success',
+    failureNote: null,
+    rating: null,
+    notes: null,
+    layerMm: null,
+    nozzleC: null,
+    bedC: null,
+    speedMms: null,
+    infillPct: null,
+    usages: [BLANK_USAGE],
+  };
+}
+
+/** Copies what repeats in a second run, but not the date, the result or the to-do. */
+export function buildDuplicateDraft(
+  source: PrintJob,
+  usableSpoolIds: readonly string[],
+  now: string,
+): PrintDraft {
+  return {
+    ...source,
+    startedAt: now,
+    todoId: null,
+    outcome: 'success',
+    failureNote: null,
+    rating: null,
+    usages: source.usages.map(({ spoolId, grams, spool }) =>
+      usableSpoolIds.includes(spoolId)
+        ? { spoolId, grams }
+        : { spoolId: null, grams, unavailableSpoolName: spool.colorName },
+    ),
+  };
+}
+
+/** Fills `draft` from `todo`, whose estimates are for one piece. It keeps the first spool only. */
+export function applyTodoToDraft(draft: PrintDraft, todo: Todo): PrintDraft {
+  const { quantity, estimatedWeightG, estimatedDurationMin } = todo;
+  const grams = estimatedWeightG === null ? null : roundGrams(estimatedWeightG * quantity);
+  return {
+    ...draft,
+    name: todo.title,
+    todoId: todo.id,
+    durationMin: estimatedDurationMin === null ? null : estimatedDurationMin * quantity,
+    usages: [{ spoolId: draft.usages[0]?.spoolId ?? null, grams }],
+  };
+}
