@@ -8,7 +8,7 @@ import type { TodoStatus } from '@/domain/records/todo';
 export const PRINTERS = [
   { name: 'MK4S', model: 'Original Prusa MK4S', powerW: 95, purchasePrice: 1099, lifeHours: 6000, maintIntervalH: 300, initialHours: 640 },
   { name: 'A1 mini', model: 'Bambu Lab A1 mini', powerW: 70, purchasePrice: 199, lifeHours: 4000, maintIntervalH: 200, initialHours: null },
-  { name: 'Voron 2.4', model: 'Voron 2.4 R2, 350 mm', powerW: 260, purchasePrice: 1400, lifeHours: 8000, maintIntervalH: 150, initialHours: 1210 },
+  { name: 'Voron 2.4', model: 'Voron 2.4 R2, 350 mm', powerW: 260, purchasePrice: 1400, lifeHours: 8000, maintIntervalH: 50, initialHours: 1210 },
 ] as const;
 
 export interface SampleFilament {

@@ -54,7 +54,7 @@ export function generateMaintenances(
   const { dayCount, maintenanceCountPerPrinter: entryCount } = context.size;
   return printers.flatMap((printer, printerIndex) => {
     const ownJobs = printJobs.filter(printJob => printJob.printerId === printer.id);
-    const coveredShare = printerIndex % 3 === 2 ? 0.08 : 0.85;
+    const coveredShare = printerIndex % 3 === 2 ? 0.4 : 0.7;
     return cycleTemplates(MAINTENANCE_TASKS, entryCount, (task, index) => {
       const day = -dayCount * (1 - (coveredShare * (index + 1)) / entryCount);
       const instant = context.getInstant(day);

@@ -1,0 +1,106 @@
+import { getSpoolDetail } from '@/database/spools/getSpoolDetail';
+import {
+  getSpoolTabTotals,
+  listLowStockSpools,
+  listSelectableSpools,
+  listSpools,
+} from '@/database/spools/listSpools';
+import { adjustSpoolWeight, createSpools } from '@/database/spools/writeSpools';
+import { openTestDatabase } from '../../../test/database/openTestDatabase';
+import { buildSpoolFields, seedPrinter, seedPrintJob, seedSpool } from '../../../test/factories';
+
+const FIRST_PAGE = { offset: 0, limit: 30 };
+
+async function openInventory() {
+  const database = await openTestDatabase();
+  await seedSpool(database, { colorName: 'Grün', location: 'Dry box', materialVariant: 'PLA-CF' });
+  await seedSpool(database, { colorName: 'Amber', initialWeightG: 150 });
+  await seedSpool(database, { colorName: 'Cobalt', initialWeightG: 0 });
+  await seedSpool(database, { colorName: 'Slate', initialWeightG: 20, archived: true });
+  return database;
+}
+
+function getNames(spools) {
+  return spools.map(spool => spool.colorName);
+}
+
+async function listNames(filter) {
+  const defaults = { tab: 'active', searchText: '', sort: 'number' };
+  return getNames(await listSpools(await openInventory(), { ...defaults, ...filter }, FIRST_PAGE));
+}
+
+it.each([
+  { tab: 'active', expectedNames: ['Grün', 'Amber'] },
+  { tab: 'low', expectedNames: ['Amber'] },
+  { tab: 'empty', expectedNames: ['Cobalt'] },
+  { tab: 'archived', expectedNames: ['Slate'] },
+])('lists the $tab tab', async ({ tab, expectedNames }) => {
+  expect(await listNames({ tab })).toEqual(expectedNames);
+});
+
+it.each(['GRUN', 'dry box', '#1', 'pla-cf', 'grün polymaker'])('finds "%s"', async searchText => {
+  expect(await listNames({ searchText })).toEqual(['Grün']);
+});
+
+it('treats a SQL wildcard in the search as text', async () => {
+  expect(await listNames({ searchText: '%' })).toEqual([]);
+});
+
+it.each(['lightest', 'color'])('sorts by %s', async sort => {
+  expect(await listNames({ sort })).toEqual(['Amber', 'Grün']);
+});
+
+it('counts each tab and the stock of the active spools', async () => {
+  const totals = await getSpoolTabTotals(await openInventory(), '');
+
+  expect(totals).toEqual({
+    active: 2,
+    low: 1,
+    empty: 1,
+    archived: 1,
+    stockG: 1150,
+    lowStockG: 150,
+  });
+});
+
+it('lists low and empty spools for Home, without archived ones', async () => {
+  const spools = await listLowStockSpools(await openInventory(), 5);
+
+  expect(getNames(spools).sort()).toEqual(['Amber', 'Cobalt']);
+});
+
+it('leaves archived spools out of the picker', async () => {
+  const spools = await listSelectableSpools(await openInventory(), false);
+
+  expect(getNames(spools).sort()).toEqual(['Amber', 'Cobalt', 'Grün']);
+});
+
+it('counts the full spares of a low spool', async () => {
+  const database = await openTestDatabase();
+  await seedSpool(database, { initialWeightG: 90 });
+  await createSpools(database, buildSpoolFields({ spoolNumber: 2 }), 3);
+
+  expect(await listLowStockSpools(database, 5)).toMatchObject([{ remainingG: 90, spareCount: 3 }]);
+});
+
+it('charts the stock after each print and weigh-in', async () => {
+  const database = await openTestDatabase();
+  const [printer, spool] = [await seedPrinter(database), await seedSpool(database)];
+  await seedPrintJob(database, {
+    printer,
+    spool,
+    grams: 100,
+    startedAt: '2020-01-01T10:00:00.000Z',
+  });
+  await adjustSpoolWeight(database, spool.id, { remainingG: 880, reason: 'weighed' });
+  await seedPrintJob(database, {
+    printer,
+    spool,
+    grams: 30,
+    startedAt: '2999-01-01T10:00:00.000Z',
+  });
+
+  const { weightSeries } = await getSpoolDetail(database, spool.id);
+
+  expect(weightSeries.map(point => point.remainingG)).toEqual([900, 880, 850]);
+});

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { getSpool } from '@/database/spools/readSpools';
+import { seedPrinter, seedSpool } from '../../../../test/factories';
+import { renderApp } from '../../../../test/renderApp';
+
+async function openAdjustWeight(spoolFields = {}) {
+  const app = await renderApp({
+    seed: async database => {
+      await seedPrinter(database);
+      return seedSpool(database, spoolFields);
+    },
+    route: spool => ['SpoolDetail', { spoolId: spool.id }],
+  });
+  await app.user.press(await screen.findByRole('button', { name: 'Adjust weight' }));
+  await screen.findByLabelText('Empty spool');
+  return app;
+}
+
+async function saveWeight(user, label, text) {
+  await user.type(screen.getByLabelText(label), text);
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByRole('button', { name: 'Adjust weight' });
+}
+
+it('acceptance check 6: a spool adjusted to 140 g is in the Low tab and on Home', async () => {
+  const { user } = await openAdjustWeight({ lowThresholdG: 150 });
+
+  await saveWeight(user, 'Filament weight', '140');
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await user.press(await screen.findByRole('radio', { name: 'Low 1' }));
+  expect(await screen.findByRole('button', { name: /Forest Green/ })).toHaveTextContent(/140 g/);
+  await user.press(screen.getByRole('tab', { name: 'Home' }));
+  await screen.findByText('Running low');
+  expect(await screen.findByRole('button', { name: /Forest Green/ })).toHaveTextContent(/140 g/);
+});
+
+it('shows the scale reading minus the tare before saving', async () => {
+  const { user } = await openAdjustWeight({ tareWeightG: 216 });
+
+  await user.type(screen.getByLabelText('Scale reading'), '616');
+
+  expect(screen.getByText('400 g')).toBeOnTheScreen();
+});
+
+it('refuses a scale reading below the tare', async () => {
+  const { user } = await openAdjustWeight({ tareWeightG: 216 });
+
+  await user.type(screen.getByLabelText('Scale reading'), '200');
+
+  expect(await screen.findByText('That is less than the empty spool')).toBeOnTheScreen();
+});
+
+it('remembers a new tare on the spool', async () => {
+  const { user, database, seeded } = await openAdjustWeight();
+  await user.type(screen.getByLabelText('Empty spool'), '216');
+
+  await saveWeight(user, 'Scale reading', '616');
+
+  expect(await getSpool(database, seeded.id)).toMatchObject({ tareWeightG: 216, remainingG: 400 });
+});
+
+it('lists the adjustment in the history', async () => {
+  const { user } = await openAdjustWeight();
+
+  await saveWeight(user, 'Filament weight', '984');
+
+  expect(await screen.findByText('−16 g')).toBeOnTheScreen();
+});

@@ -1,0 +1,139 @@
+import { screen } from '@testing-library/react-native';
+import { updateRecord } from '@/database/records/writeRecords';
+import { getSpool, listAllSpools } from '@/database/spools/readSpools';
+import { seedSpool } from '../../../../test/factories';
+import { renderApp } from '../../../../test/renderApp';
+
+async function fillBlackPetg(user) {
+  await user.type(await screen.findByLabelText('Brand'), 'Sunlu');
+  await user.press(screen.getByRole('radio', { name: 'PETG' }));
+  await user.press(screen.getByRole('radio', { name: 'Black' }));
+  await user.type(screen.getByLabelText('Spool price'), '24,99');
+}
+
+async function replaceText(user, label, text) {
+  await user.clear(await screen.findByLabelText(label));
+  await user.type(screen.getByLabelText(label), text);
+}
+
+function pressSave(user) {
+  return user.press(screen.getByRole('button', { name: 'Save' }));
+}
+
+async function saveAndWaitForDetail(user) {
+  await pressSave(user);
+  await screen.findByRole('button', { name: 'Adjust weight' });
+}
+
+it('saves a full spool with the palette colour and a decimal comma price', async () => {
+  const { user, database } = await renderApp({ route: ['SpoolEditor'] });
+  await fillBlackPetg(user);
+
+  await saveAndWaitForDetail(user);
+
+  expect(await listAllSpools(database)).toMatchObject([
+    { colorName: 'Black', colorHex: '#111111', material: 'PETG', price: 24.99, remainingG: 1000 },
+  ]);
+});
+
+it('numbers a quantity of spools upwards from the highest number', async () => {
+  const { user } = await renderApp({
+    isPro: true,
+    seed: database => seedSpool(database, { spoolNumber: 40 }),
+    route: ['SpoolEditor'],
+  });
+  await fillBlackPetg(user);
+  await replaceText(user, 'Quantity', '10');
+
+  await pressSave(user);
+
+  expect(await screen.findByText('Added 10 spools, #41 to #50')).toBeOnTheScreen();
+});
+
+it('creates no spool when the quantity exceeds the free cap', async () => {
+  const { user, database } = await renderApp({ route: ['SpoolEditor'] });
+  await fillBlackPetg(user);
+  await replaceText(user, 'Quantity', '10');
+
+  await pressSave(user);
+
+  await screen.findByText('Already have Pro? Sign in');
+  expect(await listAllSpools(database)).toEqual([]);
+});
+
+it('saves a second colour on the same spool', async () => {
+  const { user, database } = await renderApp({ route: ['SpoolEditor'] });
+  await fillBlackPetg(user);
+  await user.press(screen.getByRole('button', { name: 'Add colour' }));
+  await user.press(screen.getByRole('radio', { name: 'Blue' }));
+
+  await saveAndWaitForDetail(user);
+
+  expect(await listAllSpools(database)).toMatchObject([
+    { colorHex: '#111111', extraColorHexes: ['#2F62E0'] },
+  ]);
+});
+
+it('suggests a variant that another spool has', async () => {
+  const { user } = await renderApp({
+    seed: database => seedSpool(database, { materialVariant: 'PETG-CF' }),
+    route: ['SpoolEditor'],
+  });
+
+  await user.type(await screen.findByLabelText('Variant'), 'pe');
+
+  expect(screen.getByRole('button', { name: /PETG-CF/ })).toBeOnTheScreen();
+});
+
+it.each([
+  { label: 'Colour hex', text: '#12', message: 'Use the form #RRGGBB' },
+  { label: 'Net weight', text: '0', message: 'Enter 0.1 to 25000 g' },
+  { label: 'Net weight', text: '1,000', message: 'Write 1000 or 1' },
+  { label: 'Spool price', text: '12abc', message: 'Enter a number' },
+])('shows an inline error for $label "$text"', async ({ label, text, message }) => {
+  const { user } = await renderApp({ route: ['SpoolEditor'] });
+
+  await replaceText(user, label, text);
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it('duplicates a used spool as a full one with the next number', async () => {
+  const { user, database } = await renderApp({
+    seed: database => seedSpool(database, { initialWeightG: 90 }),
+    route: spool => ['SpoolEditor', { duplicateOfId: spool.id }],
+  });
+  await screen.findByLabelText('Brand');
+
+  await saveAndWaitForDetail(user);
+
+  expect(await listAllSpools(database)).toMatchObject([
+    { spoolNumber: 1, remainingG: 90 },
+    { spoolNumber: 2, remainingG: 1000, colorName: 'Forest Green' },
+  ]);
+});
+
+it('keeps a field that changed elsewhere while the editor was open', async () => {
+  const { user, database, seeded } = await renderApp({
+    seed: seedSpool,
+    route: spool => ['SpoolEditor', { spoolId: spool.id }],
+  });
+  await replaceText(user, 'Brand', 'Elegoo');
+  await updateRecord(database, 'spool', seeded.id, { location: 'Shelf' });
+
+  await saveAndWaitForDetail(user);
+
+  expect(await getSpool(database, seeded.id)).toMatchObject({ brand: 'Elegoo', location: 'Shelf' });
+});
+
+it('keeps the input and offers Retry when the write fails', async () => {
+  const { user, services } = await renderApp({ route: ['SpoolEditor'] });
+  await fillBlackPetg(user);
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  services.sqlDriver.shouldFail = sql => sql.startsWith('insert');
+
+  await pressSave(user);
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Sunlu');
+});
