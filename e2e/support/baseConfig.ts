@@ -20,12 +20,18 @@ export const baseConfig = defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
 });
 
-function findChromium() {
-  const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
+/** The headless shell comes first, because it opens a page about three times as fast. */
+export function findChromium() {
+  const executablePath = [
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+  ]
     .map(name => which.sync(name, { nothrow: true }))
     .find(path => path !== null);
   if (!executablePath) {
