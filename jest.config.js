@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   'lucide-react-native',
   'react-error-boundary',
   'uuid',
+  'color[^/]*',
 ];
 
 module.exports = {
