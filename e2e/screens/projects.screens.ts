@@ -53,6 +53,6 @@ describeScreens('projects', [
       await page.getByRole('button', { name: 'End date: None' }).click();
       await page.getByRole('button', { name: 'Yesterday' }).click();
     },
-    readyText: 'The end date is before the start date',
+    readyText: 'Can’t be before the start date',
   },
 ]);

@@ -10,11 +10,11 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
-import { ProjectField } from '@/components/projects/ProjectField';
 import { useSaveRecord } from '@/hooks/useSaveRecord';
 import type { TodoEditorData } from '@/hooks/useTodoEditorData';
 import { LiveEstimate } from './LiveEstimate';
 import { buildTodoFormInput, todoFormSchema } from './todoFormSchema';
+import { TodoProjectField } from './TodoProjectField';
 import { TodoSlicerImport } from './TodoSlicerImport';
 import { TodoSpoolField } from './TodoSpoolField';
 import { TODO_STATUS_OPTIONS } from './todoStatusOptions';
@@ -66,7 +66,7 @@ export function TodoForm({
           autoCapitalize="none"
           autoCorrect={false}
         />
-        <ProjectField control={control} name="projectId" label="Project" />
+        <TodoProjectField control={control} />
       </Card>
       <Section title="Estimate for one piece">
         <Card>

@@ -10,11 +10,13 @@ import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { RecentPrints } from '@/components/prints/RecentPrints';
 import type { TodoDetail } from '@/database/todos/getTodoDetail';
 import { calculateTodoEstimate, getQuotePrice } from '@/domain/todoEstimate';
+import { isTodoOpen } from '@/domain/todoStatus';
 import { useTodoActions } from '@/hooks/useTodoActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoney, roundMoney } from '@/utils/formatMoney';
 import { CommissionSection } from './CommissionSection';
 import { EstimateSection } from './EstimateSection';
+import { ShortageBanner } from './ShortageBanner';
 import { TodoButtons } from './TodoButtons';
 import { TodoLinksSection } from './TodoLinksSection';
 import { TodoSummary } from './TodoSummary';
@@ -28,6 +30,7 @@ export function TodoOverview({ detail }: { detail: TodoDetail }): ReactNode {
   const { navigate, goBack } = useAppNavigation();
   const { setAgreedPrice, deleteTodo } = useTodoActions(todo);
   const estimate = calculateTodoEstimate(detail);
+  const isEstimateRelevant = isTodoOpen(todo) || (estimate !== null && printTotals.printCount === 0);
   const quotePrice = getQuotePrice(todo, estimate);
 
   const actions: MenuAction[] = [
@@ -55,12 +58,13 @@ export function TodoOverview({ detail }: { detail: TodoDetail }): ReactNode {
       }
     >
       <TodoSummary todo={todo} />
+      <ShortageBanner todoId={todo.id} />
       <TodoButtons detail={detail} estimate={estimate} />
       {todo.agreedPrice !== null && (
         <CommissionSection detail={detail} agreedPrice={todo.agreedPrice} estimate={estimate} />
       )}
       {printTotals.printCount > 0 && <RecentPrints filter={{ todoId: todo.id }} />}
-      <EstimateSection detail={detail} estimate={estimate} />
+      {isEstimateRelevant && <EstimateSection detail={detail} estimate={estimate} />}
       <TodoLinksSection detail={detail} />
     </ScrollScreen>
   );

@@ -1,43 +1,23 @@
-import { useState, type ReactNode } from 'react';
-import { SpoolGauge } from '@/components/common/SpoolGauge';
-import { PickerButton } from '@/components/form/PickerButton';
-import { useField } from '@/components/form/useField';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { RecordField } from '@/components/form/RecordField';
 import { SpoolPickerSheet } from '@/components/spools/SpoolPickerSheet';
-import type { TodoFields } from '@/domain/records/todo';
 import { describeSpool } from '@/domain/spoolLabel';
 import { useLiveRecord } from '@/hooks/useLiveRecord';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { joinDetails } from '@/utils/formatText';
-import type { TodoFormControl, TodoFormInput } from './todoFormSchema';
-
-const LABEL = 'Spool';
+import type { TodoFormControl } from './todoFormSchema';
 
 export function TodoSpoolField({ control }: { control: TodoFormControl }): ReactNode {
-  const field = useField<TodoFormInput, TodoFields, string | null>({
-    control,
-    name: 'spoolId',
-    label: LABEL,
-  });
-  const spool = useLiveRecord('spool', field.value);
-  const { createRecord } = useAppNavigation();
-  const [isOpen, setIsOpen] = useState(false);
-
+  const spool = useLiveRecord('spool', useWatch({ control, name: 'spoolId' }));
   return (
-    <>
-      <PickerButton
-        label={LABEL}
-        valueText={spool && joinDetails([spool.colorName, describeSpool(spool)])}
-        leading={spool && <SpoolGauge spool={spool} size={36} />}
-        onPress={() => setIsOpen(true)}
-      />
-      <SpoolPickerSheet
-        isOpen={isOpen}
-        selectedId={spool?.id}
-        onSelect={({ id }) => field.commitValue(id)}
-        onAdd={() => createRecord('SpoolEditor', field.commitValue)}
-        onClear={() => field.commitValue(null)}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <RecordField
+      control={control}
+      name="spoolId"
+      label="Spool"
+      picker={SpoolPickerSheet}
+      valueText={spool ? joinDetails([spool.colorName, describeSpool(spool)]) : undefined}
+      editorName="SpoolEditor"
+      isOptional
+    />
   );
 }

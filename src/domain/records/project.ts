@@ -15,7 +15,7 @@ export function isDateRangeOrdered({ startDate, endDate }: DateRange): boolean {
 
 export const DATE_ORDER_ISSUE: z.core.$ZodCustomParams = {
   path: ['endDate'],
-  message: 'The end date is before the start date',
+  message: 'Can’t be before the start date',
   // Zod skips refinements while another field is invalid; this error must show regardless.
   when: ({ value }) => typeof value === 'object' && value !== null,
 };
