@@ -14,7 +14,9 @@ import { getSlotSettings, type Slic3rConfig } from './slic3rConfig';
 import { SlicerFileError } from './SlicerFileError';
 
 const MAX_PLATE_COUNT = 64;
-const MAX_CONFIG_BYTES = 2 * BYTES_PER_MEGABYTE;
+const MAX_CONFIG_BYTES = BYTES_PER_MEGABYTE;
+/** The plates share this equally. */
+const MAX_TOTAL_GCODE_BYTES = 1.5 * BYTES_PER_MEGABYTE;
 const MAX_THUMBNAIL_BYTES = 512 * BYTES_PER_KILOBYTE;
 /** Holds the header and the settings block of a Bambu printer's G-code. */
 const PLATE_HEADER_BYTES = 96 * BYTES_PER_KILOBYTE;
@@ -33,16 +35,26 @@ export async function readSlicedArchive(file: ReadableFile): Promise<SlicedPlate
   const plateInfos = parseSliceInfo(sliceInfo ?? '').filter(info => info.filaments.length > 0);
   if (plateInfos.length > 0) {
     const projectConfig = await readProjectConfig(archive);
-    return readPlates(plateInfos, info => readDescribedPlate(archive, info, projectConfig));
+    const gcodeLength = limitGcodeLength(PLATE_HEADER_BYTES, plateInfos.length);
+    return readPlates(plateInfos, info =>
+      readDescribedPlate(archive, info, projectConfig, gcodeLength),
+    );
   }
 
   const entries = [...archive.directory.values()];
   const gcodeEntries = entries.filter(({ name }) => name.endsWith('.gcode'));
   if (gcodeEntries.length > 0) {
-    return readPlates(gcodeEntries, (entry, index) => readGcodePlate(archive, entry, index));
+    const gcodeLength = limitGcodeLength(HEAD_BYTES, gcodeEntries.length);
+    return readPlates(gcodeEntries, (entry, index) =>
+      readGcodePlate(archive, entry, index, gcodeLength),
+    );
   }
   const hasModel = entries.some(({ name }) => name.endsWith('.model'));
   throw new SlicerFileError(hasModel ? 'unslicedProject' : 'unknownFormat');
+}
+
+function limitGcodeLength(length: number, plateCount: number): number {
+  return Math.min(length, Math.floor(MAX_TOTAL_GCODE_BYTES / plateCount));
 }
 
 /** Reads one plate at a time, which bounds the memory in use. */
@@ -60,13 +72,12 @@ async function readDescribedPlate(
   archive: Archive,
   { firstSlot, ...info }: PlateInfo,
   projectConfig: Slic3rConfig,
+  gcodeLength: number,
 ): Promise<SlicedPlate> {
   const path = `Metadata/plate_${info.plateNumber}`;
   const gcodeEntry = archive.directory.get(`${path}.gcode`);
   const excerpt = createGcodeExcerpt(
-    gcodeEntry
-      ? await readZipEntryPrefix(archive.file, gcodeEntry, PLATE_HEADER_BYTES)
-      : new Uint8Array(),
+    gcodeEntry ? await readZipEntryPrefix(archive.file, gcodeEntry, gcodeLength) : new Uint8Array(),
   );
   // A settings block in the G-code includes the plate's overrides, such as its bed type.
   const hasPlateConfig = excerpt.head.includes('CONFIG_BLOCK_END');
@@ -92,8 +103,9 @@ async function readGcodePlate(
   archive: Archive,
   entry: ZipEntry,
   index: number,
+  gcodeLength: number,
 ): Promise<SlicedPlate> {
-  const head = await readZipEntryPrefix(archive.file, entry, HEAD_BYTES);
+  const head = await readZipEntryPrefix(archive.file, entry, gcodeLength);
   const plate = parseGcode(createGcodeExcerpt(head));
   const thumbnail =
     (await readThumbnail(archive, entry.name.replace(/gcode$/, 'png'))) ??

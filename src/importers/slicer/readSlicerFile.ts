@@ -9,6 +9,7 @@ import { BINARY_GCODE_SIGNATURE, readBinaryGcode } from './readBinaryGcode';
 import { readSlicedArchive } from './readSlicedArchive';
 import { SlicerFileError } from './SlicerFileError';
 
+const MAX_FILAMENT_COUNT = 64;
 const MODEL_EXTENSION = /\.(stl|obj|step|stp|amf)$/i;
 
 /**
@@ -21,6 +22,9 @@ export async function readSlicerFile(file: ReadableFile): Promise<SlicedPlate[]>
   try {
     const plates = (await readPlates(file)).filter(hasTotals);
     if (plates.length === 0) throw new SlicerFileError('missingTotals');
+    if (plates.some(plate => plate.filaments.length > MAX_FILAMENT_COUNT)) {
+      throw new SlicerFileError('tooLarge');
+    }
     return plates;
   } catch (error) {
     if (!(error instanceof ZipError)) throw error;
