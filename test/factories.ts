@@ -75,6 +75,7 @@ export function buildTodoFields(overrides: Partial<TodoFields> = {}): TodoFields
     status: 'planned',
     estimatedWeightG: null,
     estimatedDurationMin: null,
+    estimatedLabourDurationMin: null,
     agreedPrice: null,
     paidOn: null,
     ...overrides,

@@ -62,6 +62,7 @@ FIELDS_BY_TYPE: dict[str, JsonObject] = {
         "status": "planned",
         "estimatedWeightG": 6.5,
         "estimatedDurationMin": 25,
+        "estimatedLabourDurationMin": 5,
         "agreedPrice": None,
         "paidOn": None,
     },

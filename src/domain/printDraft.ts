@@ -68,13 +68,15 @@ export function buildDuplicateDraft(
 
 /** Fills `draft` from `todo`, whose estimates are for one piece. It keeps the first spool only. */
 export function applyTodoToDraft(draft: PrintDraft, todo: Todo): PrintDraft {
-  const { quantity, estimatedWeightG, estimatedDurationMin } = todo;
+  const { quantity, estimatedWeightG, estimatedDurationMin, estimatedLabourDurationMin } = todo;
   const grams = estimatedWeightG === null ? null : roundGrams(estimatedWeightG * quantity);
   return {
     ...draft,
     name: todo.title,
     todoId: todo.id,
     durationMin: estimatedDurationMin === null ? null : estimatedDurationMin * quantity,
+    labourDurationMin:
+      estimatedLabourDurationMin === null ? null : estimatedLabourDurationMin * quantity,
     usages: [{ spoolId: draft.usages[0]?.spoolId ?? null, grams }],
   };
 }

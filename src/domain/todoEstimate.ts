@@ -13,7 +13,10 @@ import type { TodoFields } from './records/todo';
 export type EstimateInputName = 'weight' | 'spool' | 'duration' | 'printer';
 
 export interface TodoEstimateInput {
-  todo: Pick<TodoFields, 'quantity' | 'estimatedWeightG' | 'estimatedDurationMin'>;
+  todo: Pick<
+    TodoFields,
+    'quantity' | 'estimatedWeightG' | 'estimatedDurationMin' | 'estimatedLabourDurationMin'
+  >;
   spool: Pick<SpoolFields, 'price' | 'netWeightG'> | null;
   printer: Pick<PrinterFields, 'powerW' | 'purchasePrice' | 'lifeHours'> | null;
   costSettings: CostSettingsFields;
@@ -35,7 +38,10 @@ function estimatePrint(input: TodoEstimateInput, pieceCount: number): EstimatedP
   const grams = (todo.estimatedWeightG ?? 0) * pieceCount;
   const costInput = {
     durationMin: (todo.estimatedDurationMin ?? 0) * pieceCount,
-    labourDurationMin: null,
+    labourDurationMin:
+      todo.estimatedLabourDurationMin === null
+        ? null
+        : todo.estimatedLabourDurationMin * pieceCount,
     usages: spool ? [{ grams, pricePerGram: calculatePricePerGram(spool) }] : [],
     rates: buildPrintRates(printer ?? NO_PRINTER, costSettings),
   };

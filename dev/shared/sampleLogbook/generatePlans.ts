@@ -36,6 +36,7 @@ export function generateTodos(
       status: todo.status,
       estimatedWeightG: model?.grams ?? null,
       estimatedDurationMin: model?.durationMin ?? null,
+      estimatedLabourDurationMin: 10,
       agreedPrice: todo.agreedPrice,
       paidOn: todo.isPaid ? dueDate : null,
     };

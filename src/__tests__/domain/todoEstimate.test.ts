@@ -1,7 +1,12 @@
-import { calculateTodoEstimate } from '@/domain/todoEstimate';
+import { calculateTodoEstimate, getQuotePrice } from '@/domain/todoEstimate';
 
 const INPUT = {
-  todo: { quantity: 4, estimatedWeightG: 50, estimatedDurationMin: 120 },
+  todo: {
+    quantity: 4,
+    estimatedWeightG: 50,
+    estimatedDurationMin: 120,
+    estimatedLabourDurationMin: null,
+  },
   spool: { price: 20, netWeightG: 1000 },
   printer: { powerW: 200, purchasePrice: null, lifeHours: null },
   costSettings: { currency: 'EUR', kwhPrice: 0.3, labourPerHour: 0, markupPct: 30, failurePct: 10 },
@@ -22,7 +27,7 @@ it('prices all pieces as one print, so that rounding is not multiplied', () => {
 });
 
 it('returns null without an estimated weight or duration', () => {
-  const todo = { quantity: 1, estimatedWeightG: null, estimatedDurationMin: null };
+  const todo = { ...INPUT.todo, estimatedWeightG: null, estimatedDurationMin: null };
 
   expect(calculateTodoEstimate({ ...INPUT, todo })).toBeNull();
 });
@@ -39,4 +44,27 @@ it.each([
 
 it('invents no filament price without a spool', () => {
   expect(calculateTodoEstimate({ ...INPUT, spool: null })?.onePiece.costFilament).toBe(0);
+});
+
+it.each([
+  [null, 214.41],
+  [15, 32.41],
+])(
+  'charges labour for a hands-on time of %s min a piece',
+  (estimatedLabourDurationMin, expected) => {
+    const todo = { ...INPUT.todo, estimatedLabourDurationMin };
+    const costSettings = { ...INPUT.costSettings, labourPerHour: 20 };
+
+    expect(calculateTodoEstimate({ ...INPUT, todo, costSettings })?.allPieces.suggestedPrice).toBe(
+      expected,
+    );
+  },
+);
+
+it.each([
+  ['the agreed price', 30, INPUT, 30],
+  ['the suggested price without an agreed one', null, INPUT, 6.41],
+  ['no price from an incomplete estimate', null, { ...INPUT, spool: null }, null],
+])('quotes %s', (_name, agreedPrice, input, expected) => {
+  expect(getQuotePrice({ agreedPrice }, calculateTodoEstimate(input))).toBe(expected);
 });

@@ -73,6 +73,12 @@ export function TodoForm({
           <TodoSpoolField control={control} />
           <NumberField control={control} name="estimatedWeightG" label="Filament" unit="g" />
           <DurationField control={control} name="estimatedDurationMin" label="Print time" />
+          <DurationField
+            control={control}
+            name="estimatedLabourDurationMin"
+            label="Hands-on time"
+            hint="If blank, labour is charged for the whole print time."
+          />
         </Card>
       </Section>
       <Section title="Commission">

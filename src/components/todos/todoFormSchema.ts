@@ -16,6 +16,7 @@ export const todoEstimateSchema = z.object({
   quantity: acceptNumber(shape.quantity),
   estimatedWeightG: acceptNumber(shape.estimatedWeightG),
   estimatedDurationMin: acceptDuration(shape.estimatedDurationMin),
+  estimatedLabourDurationMin: acceptDuration(shape.estimatedLabourDurationMin),
 });
 
 export const todoFormSchema = z
@@ -52,6 +53,7 @@ export function buildTodoFormInput(todo: Partial<TodoFields>): TodoFormInput {
     quantity: formatNumberInput(todo.quantity ?? 1),
     estimatedWeightG: formatNumberInput(todo.estimatedWeightG),
     estimatedDurationMin: formatDurationInput(todo.estimatedDurationMin),
+    estimatedLabourDurationMin: formatDurationInput(todo.estimatedLabourDurationMin),
     agreedPrice: formatNumberInput(todo.agreedPrice),
     paidOn: todo.paidOn ?? null,
   };

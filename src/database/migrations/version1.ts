@@ -45,7 +45,8 @@ const RECORD_TABLES = [
   `create table todos (${METADATA_COLUMNS},
     title text not null, modelRef text, recipient text, dueDate text, quantity integer not null,
     spoolId text, projectId text, status text not null, estimatedWeightG real,
-    estimatedDurationMin integer, agreedPrice real, paidOn text, searchText text not null)`,
+    estimatedDurationMin integer, estimatedLabourDurationMin integer, agreedPrice real,
+    paidOn text, searchText text not null)`,
 ];
 
 const LOCAL_TABLES = [

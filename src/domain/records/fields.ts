@@ -50,3 +50,6 @@ export const printerHoursSchema = createRangeSchema(0, MAX_PRINTER_HOURS, 'h');
 export const durationSchema = createRangeSchema(1, MAX_DURATION_MIN, 'min').int(
   'Use whole minutes',
 );
+export const labourDurationSchema = createRangeSchema(0, MAX_DURATION_MIN, 'min').int(
+  'Use whole minutes',
+);

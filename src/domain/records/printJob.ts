@@ -6,7 +6,7 @@ import {
   durationSchema,
   idSchema,
   instantSchema,
-  MAX_DURATION_MIN,
+  labourDurationSchema,
   nameSchema,
   noteSchema,
   usageWeightSchema,
@@ -56,9 +56,7 @@ export const printJobFieldsSchema = z.object({
   startedAt: instantSchema,
   durationMin: durationSchema,
   /** Hands-on time. When set, it replaces `durationMin` in the labour term of the price. */
-  labourDurationMin: createRangeSchema(0, MAX_DURATION_MIN, 'min')
-    .int('Use whole minutes')
-    .nullable(),
+  labourDurationMin: labourDurationSchema.nullable(),
   printerId: idSchema,
   printerName: nameSchema,
   projectId: idSchema.nullable(),

@@ -5,6 +5,7 @@ import {
   createTextSchema,
   durationSchema,
   idSchema,
+  labourDurationSchema,
   moneySchema,
   nameSchema,
   usageWeightSchema,
@@ -26,6 +27,8 @@ export const todoFieldsSchema = z.object({
   estimatedWeightG: usageWeightSchema.nullable(),
   /** For one piece. */
   estimatedDurationMin: durationSchema.nullable(),
+  /** Hands-on time for one piece. When null, labour is charged for the print time. */
+  estimatedLabourDurationMin: labourDurationSchema.nullable(),
   /** For all pieces. */
   agreedPrice: moneySchema.nullable(),
   /** The date of payment, or null while unpaid. */

@@ -25,5 +25,6 @@ class TodoFields(RecordSchema):
     status: Literal["planned", "printing", "done", "delivered", "cancelled"]
     estimated_weight_g: UsageWeight | None
     estimated_duration_min: Duration | None
+    estimated_labour_duration_min: int | None = Field(ge=0, le=20_000)
     agreed_price: Money | None
     paid_on: CalendarDate | None
