@@ -1,9 +1,9 @@
+import { useMemo } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Haptics } from '@/services/Haptics';
 
-const NO_HAPTICS: Haptics = { playFeedback: () => undefined };
-
-/** Returns the device's haptics, which do nothing on a desktop. */
+/** Returns the device's haptics, which do nothing on a desktop. Safe to destructure. */
 export function useHaptics(): Haptics {
-  return useServices().haptics ?? NO_HAPTICS;
+  const { haptics } = useServices();
+  return useMemo(() => ({ playFeedback: feedback => haptics?.playFeedback(feedback) }), [haptics]);
 }

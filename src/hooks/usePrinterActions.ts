@@ -1,13 +1,12 @@
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDialog } from '@/contexts/DialogContext';
-import { useUpgrade } from '@/contexts/UpgradeContext';
 import { deletePrinter } from '@/database/printers/deletePrinter';
 import type { PrinterSummary } from '@/database/printers/readPrinters';
 import { countJobs } from '@/domain/successRate';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatCount } from '@/utils/formatNumber';
 import { useArchiveRecord } from './useArchiveRecord';
 import { useDeleteRecord } from './useDeleteRecord';
+import { useOpenEditor } from './useOpenEditor';
 import { useRunAction } from './useRunAction';
 
 interface PrinterActions {
@@ -19,8 +18,7 @@ interface PrinterActions {
 
 export function usePrinterActions(): PrinterActions {
   const database = useDatabase();
-  const { navigate } = useAppNavigation();
-  const { checkLimit } = useUpgrade();
+  const openEditor = useOpenEditor();
   const { choose } = useDialog();
   const runAction = useRunAction();
   const archiveRecord = useArchiveRecord();
@@ -48,12 +46,8 @@ export function usePrinterActions(): PrinterActions {
   }
 
   return {
-    addPrinter: () =>
-      runAction(async () => (await checkLimit('printer')) && navigate('PrinterEditor')),
-    logPrint: ({ id }) =>
-      runAction(
-        async () => (await checkLimit('printJob')) && navigate('PrintEditor', { printerId: id }),
-      ),
+    addPrinter: () => openEditor('printer', 'PrinterEditor'),
+    logPrint: ({ id }) => openEditor('printJob', 'PrintEditor', { printerId: id }),
     toggleArchived: ({ id, name, archived }) =>
       runAction(() => archiveRecord({ type: 'printer', id, name, archived: !archived })),
     removePrinter: (printer, onDeleted) =>

@@ -1,12 +1,11 @@
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDialog } from '@/contexts/DialogContext';
-import { useUpgrade } from '@/contexts/UpgradeContext';
 import { countSpoolPrints } from '@/database/spools/getSpoolDetail';
 import type { Spool } from '@/domain/records/spool';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatCount } from '@/utils/formatNumber';
 import { useArchiveRecord } from './useArchiveRecord';
 import { useDeleteRecord } from './useDeleteRecord';
+import { useOpenEditor } from './useOpenEditor';
 import { useRunAction } from './useRunAction';
 
 interface SpoolActions {
@@ -19,8 +18,7 @@ interface SpoolActions {
 
 export function useSpoolActions(): SpoolActions {
   const database = useDatabase();
-  const { navigate } = useAppNavigation();
-  const { checkLimit } = useUpgrade();
+  const openEditor = useOpenEditor();
   const { choose } = useDialog();
   const runAction = useRunAction();
   const archiveRecord = useArchiveRecord();
@@ -48,15 +46,9 @@ export function useSpoolActions(): SpoolActions {
   }
 
   return {
-    addSpool: () => runAction(async () => (await checkLimit('spool')) && navigate('SpoolEditor')),
-    duplicateSpool: ({ id }) =>
-      runAction(
-        async () => (await checkLimit('spool')) && navigate('SpoolEditor', { duplicateOfId: id }),
-      ),
-    logPrint: ({ id }) =>
-      runAction(
-        async () => (await checkLimit('printJob')) && navigate('PrintEditor', { spoolId: id }),
-      ),
+    addSpool: () => openEditor('spool', 'SpoolEditor'),
+    duplicateSpool: ({ id }) => openEditor('spool', 'SpoolEditor', { duplicateOfId: id }),
+    logPrint: ({ id }) => openEditor('printJob', 'PrintEditor', { spoolId: id }),
     toggleArchived: ({ id, colorName, archived }) =>
       runAction(() => archiveRecord({ type: 'spool', id, name: colorName, archived: !archived })),
     deleteSpool: (spool, onDeleted) =>

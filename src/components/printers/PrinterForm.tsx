@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import type { z } from 'zod';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
 import { EditorScreen } from '@/components/form/EditorScreen';
@@ -9,43 +8,25 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
-import { useDatabase } from '@/contexts/DatabaseContext';
-import { useUpgrade } from '@/contexts/UpgradeContext';
-import { createRecord, updateRecord } from '@/database/records/writeRecords';
 import type { PrinterEditorData } from '@/hooks/usePrinterEditorData';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useSaveRecord } from '@/hooks/useSaveRecord';
 import { buildPrinterInput, printerFormSchema } from './printerFormSchema';
-
-type PrinterValues = z.output<typeof printerFormSchema>;
 
 interface PrinterFormProps extends PrinterEditorData {
   title: string;
 }
 
 export function PrinterForm({ title, printer, currency }: PrinterFormProps): ReactNode {
-  const database = useDatabase();
-  const { runWithinLimit } = useUpgrade();
-  const { completeEditor } = useAppNavigation();
+  const savePrinter = useSaveRecord('printer', printer?.id);
   const form = useEditorForm(printerFormSchema, buildPrinterInput(printer));
   const { control } = form;
 
-  async function savePrinter(
-    values: PrinterValues,
-    changes: Partial<PrinterValues>,
-  ): Promise<boolean> {
-    const saved = printer
-      ? await updateRecord(database, 'printer', printer.id, changes)
-      : await runWithinLimit(() =>
-          createRecord(database, 'printer', { ...values, archived: false }),
-        );
-    if (saved) {
-      completeEditor(saved.id);
-    }
-    return saved !== null;
-  }
-
   return (
-    <EditorScreen title={title} form={form} onSave={savePrinter}>
+    <EditorScreen
+      title={title}
+      form={form}
+      onSave={(values, changes) => savePrinter({ ...values, archived: false }, changes)}
+    >
       <Card>
         <TextField control={control} name="name" label="Name" autoFocus={printer === null} />
         <FormRow>
