@@ -46,6 +46,17 @@ describe('navigation', () => {
     expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
   });
 
+  it('returns a record added from a picker to the editor that asked for it', async () => {
+    const { user } = await renderApp({ route: ['PrintEditor'] });
+    await user.press(await screen.findByRole('button', { name: /^Printer: / }));
+    await user.press(await screen.findByRole('button', { name: /^(Add|New) printer/ }));
+    await user.paste(await screen.findByLabelText('Name'), 'Voron');
+
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(await screen.findByRole('button', { name: 'Printer: Voron' })).toBeOnTheScreen();
+  });
+
   it('leads back from a linked screen to its parent', async () => {
     const { user } = await renderApp({ route: ['Statistics'] });
 

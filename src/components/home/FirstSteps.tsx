@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
-import { useUpgrade } from '@/contexts/UpgradeContext';
 import type { LimitUsage } from '@/domain/limits';
+import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { SECTION_ICONS } from '@/navigation/sectionIcons';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatCount } from '@/utils/formatNumber';
 
 const STEPS = [
@@ -41,14 +40,7 @@ type Step = (typeof STEPS)[number];
 
 /** The three prompts that Home shows until the first print is logged. */
 export function FirstSteps({ recordCounts }: { recordCounts: LimitUsage }): ReactNode {
-  const { navigate } = useAppNavigation();
-  const { checkLimit } = useUpgrade();
-
-  async function openEditor({ type, editorName }: Step): Promise<void> {
-    if (await checkLimit(type)) {
-      navigate(editorName);
-    }
-  }
+  const openEditor = useOpenEditor();
 
   function renderStep(step: Step): ReactNode {
     const isDone = recordCounts[step.type] > 0;
@@ -62,7 +54,7 @@ export function FirstSteps({ recordCounts }: { recordCounts: LimitUsage }): Reac
         title={step.title}
         subtitle={isDone ? `${formatCount(recordCounts[step.type], step.noun)} added` : step.hint}
         hasChevron
-        onPress={() => void openEditor(step)}
+        onPress={() => openEditor(step.type, step.editorName)}
       />
     );
   }

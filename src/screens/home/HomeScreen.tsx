@@ -7,31 +7,25 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { Dashboard } from '@/components/home/Dashboard';
 import { Welcome } from '@/components/home/Welcome';
-import { useUpgrade } from '@/contexts/UpgradeContext';
 import { useHomeSummary } from '@/hooks/useHomeSummary';
+import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useShortcut } from '@/hooks/useShortcut';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function HomeScreen(): ReactNode {
-  const { navigate } = useAppNavigation();
-  const { checkLimit } = useUpgrade();
+  const openEditor = useOpenEditor();
   const summaryQuery = useHomeSummary();
   const hasPrints = Boolean(summaryQuery.data?.recordCounts.printJob);
 
-  async function logPrint(): Promise<void> {
-    if (await checkLimit('printJob')) {
-      navigate('PrintEditor');
-    }
-  }
+  const logPrint = (): void => openEditor('printJob', 'PrintEditor');
 
-  useShortcut('new', () => void logPrint());
+  useShortcut('new', logPrint);
 
   return (
     <ScrollScreen
       header={
         <ScreenHeader title="Home" variant="large">
           {hasPrints && (
-            <Button label="Log print" icon={Plus} isPill onPress={() => void logPrint()} />
+            <Button label="Log print" icon={Plus} isPill onPress={logPrint} />
           )}
         </ScreenHeader>
       }

@@ -14,6 +14,7 @@ describe('UpdatePrompt', () => {
 
   it('waits until an open editor is closed', async () => {
     const { user, services } = await renderApp({ route: ['CostSettings'] });
+    await screen.findByRole('button', { name: 'Save' });
     act(() => services.appWindow.offerUpdate());
     expect(screen.queryByText('A new version is ready')).toBeNull();
 

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Database } from '@/database/Database';
+import { getLimitUsage } from '@/database/limits';
 import { unavailableBilling } from '@/services/unavailableBilling';
 
 import { createTestServices } from '../../../../test/createTestServices';
-import { seedPrinter } from '../../../../test/factories';
+import { seedMaintenance, seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
 
 const PURCHASE_LABEL = 'Get Pro for €14.99';
@@ -23,7 +25,34 @@ async function saveSecondPrinter() {
   return app;
 }
 
+/** Seeds 25 prints and 5 maintenance entries. */
+async function seedFullLogbook(database: Database) {
+  const printer = await seedPrinter(database);
+  const spool = await seedSpool(database);
+  await Promise.all(Array.from({ length: 25 }, () => seedPrintJob(database, { printer, spool, grams: 10 })));
+  await Promise.all(Array.from({ length: 5 }, () => seedMaintenance(database, { printerId: printer.id })));
+}
+
 describe('Upgrade sheet', () => {
+  it('acceptance check 9: a purchase at 25 prints saves print 26 and shows all maintenance', async () => {
+    const { user, database } = await renderApp({ seed: seedFullLogbook });
+
+    await user.press(await screen.findByRole('button', { name: 'Log print' }));
+    await user.press(await screen.findByRole('button', { name: PURCHASE_LABEL }));
+    await user.paste(await screen.findByLabelText('Name'), 'Print 26');
+    await user.paste(screen.getByLabelText('Print time, hours'), '1');
+    await user.paste(screen.getByLabelText(/^Grams of/), '15');
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await screen.findByRole('button', { name: 'Duplicate as new print' });
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await user.press(await screen.findByLabelText('More'));
+    await user.press(await screen.findByText('Printers'));
+    await user.press(await screen.findByText('MK4S'));
+
+    expect(await getLimitUsage(database)).toMatchObject({ printJob: 26 });
+    expect(await screen.findAllByText('Cleaning')).toHaveLength(5);
+  });
+
   it('shows the usage of the cap that was reached', async () => {
     await addSecondPrinter();
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, type UserEventInstance } from '@testing-library/react-native';
 
 import type { Database } from '@/database/Database';
 
@@ -22,7 +22,30 @@ function renderHomeInJanuary() {
   return renderApp({ services, seed: seedPrintsAroundJanuary });
 }
 
+async function logPrint(user: UserEventInstance, outcome: string) {
+  await user.press(await screen.findByRole('button', { name: 'Log print' }));
+  await user.paste(await screen.findByLabelText('Name'), 'Benchy');
+  await user.paste(screen.getByLabelText('Print time, hours'), '1');
+  await user.paste(screen.getByLabelText(/^Grams of/), '15');
+  await user.press(screen.getByRole('radio', { name: outcome }));
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByRole('button', { name: 'Duplicate as new print' });
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+}
+
 describe('Home', () => {
+  it('acceptance check 5: 3 successes, 1 failure and 1 partial print show 60%', async () => {
+    const { user } = await renderApp({ seed: database => Promise.all([seedPrinter(database), seedSpool(database)]) });
+
+    await logPrint(user, 'Success');
+    await logPrint(user, 'Success');
+    await logPrint(user, 'Success');
+    await logPrint(user, 'Failed');
+    await logPrint(user, 'Partial');
+
+    expect(await screen.findByText('60%')).toBeOnTheScreen();
+  });
+
   it.each(['Add printer', 'Add spool', 'Log print'])('offers %s on the first run', async name => {
     await renderApp();
 
