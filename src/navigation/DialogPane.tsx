@@ -46,8 +46,9 @@ export function DialogPane({ topRoute, isWide, children }: DialogPaneProps): Rea
         />
       )}
       <Animated.View
-        role={isWide ? 'dialog' : 'main'}
-        aria-label={title}
+        // Not `main` on a phone: a browser would swap the element on resize, and lose the draft.
+        role={isWide ? 'dialog' : undefined}
+        aria-label={isWide ? title : undefined}
         style={[
           styles.panel,
           isCard && [styles.card, { maxHeight: dialogHeight }],
