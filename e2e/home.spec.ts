@@ -21,7 +21,10 @@ async function addPrinterAndSpool(page: Page) {
 async function saveNewPrint(page: Page, outcome: string) {
   await page.getByRole('textbox', { name: 'Name' }).fill('Benchy');
   await page.getByRole('textbox', { name: 'Print time, hours' }).fill('1');
-  await page.getByRole('textbox', { name: /^Grams of/ }).first().fill('15');
+  await page
+    .getByRole('textbox', { name: /^Grams of/ })
+    .first()
+    .fill('15');
   await page.getByRole('radio', { name: outcome }).click();
   await saveAndGoBack(page);
 }
@@ -31,7 +34,9 @@ async function logPrint(page: Page, outcome: string) {
   await saveNewPrint(page, outcome);
 }
 
-test('acceptance check 5: 3 successes, 1 failure and 1 partial print show 60%', async ({ page }) => {
+test('acceptance check 5: 3 successes, 1 failure and 1 partial print show 60%', async ({
+  page,
+}) => {
   await openPreview(page, '/', { scenario: 'empty' });
   await addPrinterAndSpool(page);
 
@@ -44,7 +49,9 @@ test('acceptance check 5: 3 successes, 1 failure and 1 partial print show 60%', 
   await expect(page.getByRole('button', { name: /^Success rate/ })).toContainText('60%');
 });
 
-test('acceptance check 9: a purchase at 25 prints saves print 26 and shows all maintenance', async ({ page }) => {
+test('acceptance check 9: a purchase at 25 prints saves print 26 and shows all maintenance', async ({
+  page,
+}) => {
   await openPreview(page, '/', { scenario: 'free-limit' });
 
   await page.getByRole('button', { name: 'Log print' }).click();

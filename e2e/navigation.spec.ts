@@ -86,7 +86,9 @@ test.describe('on a phone', () => {
 
     await page.setViewportSize(DESKTOP_VIEWPORT);
 
-    await expect(page.getByRole('dialog').getByRole('textbox', { name: 'Name' })).toHaveValue('Voron');
+    await expect(page.getByRole('dialog').getByRole('textbox', { name: 'Name' })).toHaveValue(
+      'Voron',
+    );
   });
 });
 

@@ -5,7 +5,11 @@ describeScreens('layout', [
   {
     name: 'selected',
     path: '/prints',
-    prepare: page => page.getByRole('button', { name: /Success/ }).first().click(),
+    prepare: page =>
+      page
+        .getByRole('button', { name: /Success/ })
+        .first()
+        .click(),
     readyText: 'Suggested price',
   },
 ]);

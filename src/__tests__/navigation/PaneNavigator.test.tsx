@@ -4,7 +4,11 @@ import { seedPrinter } from '../../../test/factories';
 import { DESKTOP_WIDTH, PHONE_WIDTH, renderApp, resizeWindow } from '../../../test/renderApp';
 
 function renderPrinterDetail(windowWidth: number) {
-  return renderApp({ windowWidth, seed: seedPrinter, route: printer => ['PrinterDetail', { printerId: printer.id }] });
+  return renderApp({
+    windowWidth,
+    seed: seedPrinter,
+    route: printer => ['PrinterDetail', { printerId: printer.id }],
+  });
 }
 
 describe('navigation', () => {

@@ -24,9 +24,7 @@ export function HomeScreen(): ReactNode {
     <ScrollScreen
       header={
         <ScreenHeader title="Home" variant="large">
-          {hasPrints && (
-            <Button label="Log print" icon={Plus} isPill onPress={logPrint} />
-          )}
+          {hasPrints && <Button label="Log print" icon={Plus} isPill onPress={logPrint} />}
         </ScreenHeader>
       }
     >

@@ -12,7 +12,8 @@ const PURCHASE_LABEL = 'Get Pro for €14.99';
 
 async function addSecondPrinter(services = createTestServices()) {
   const app = await renderApp({ services, seed: seedPrinter });
-  const pressButton = async (name: string) => app.user.press(await screen.findByRole('button', { name }));
+  const pressButton = async (name: string) =>
+    app.user.press(await screen.findByRole('button', { name }));
   await pressButton('Add printer');
   return { ...app, pressButton };
 }
@@ -29,8 +30,12 @@ async function saveSecondPrinter() {
 async function seedFullLogbook(database: Database) {
   const printer = await seedPrinter(database);
   const spool = await seedSpool(database);
-  await Promise.all(Array.from({ length: 25 }, () => seedPrintJob(database, { printer, spool, grams: 10 })));
-  await Promise.all(Array.from({ length: 5 }, () => seedMaintenance(database, { printerId: printer.id })));
+  await Promise.all(
+    Array.from({ length: 25 }, () => seedPrintJob(database, { printer, spool, grams: 10 })),
+  );
+  await Promise.all(
+    Array.from({ length: 5 }, () => seedMaintenance(database, { printerId: printer.id })),
+  );
 }
 
 describe('Upgrade sheet', () => {

@@ -11,7 +11,13 @@ import { renderApp } from '../../../../test/renderApp';
 async function seedPrintsAroundJanuary(database: Database) {
   const equipment = { printer: await seedPrinter(database), spool: await seedSpool(database) };
   const seedPrint = (name: string, localTime: string) =>
-    seedPrintJob(database, { ...equipment, name, startedAt: new Date(localTime).toISOString(), grams: 60, durationMin: 75 });
+    seedPrintJob(database, {
+      ...equipment,
+      name,
+      startedAt: new Date(localTime).toISOString(),
+      grams: 60,
+      durationMin: 75,
+    });
   await seedPrint('Bauble', '2026-12-31T23:59');
   await seedPrint('Calendar', '2027-01-01T00:00');
   await seedPrint('Planter', '2027-01-31T23:59');
@@ -35,7 +41,9 @@ async function logPrint(user: UserEventInstance, outcome: string) {
 
 describe('Home', () => {
   it('acceptance check 5: 3 successes, 1 failure and 1 partial print show 60%', async () => {
-    const { user } = await renderApp({ seed: database => Promise.all([seedPrinter(database), seedSpool(database)]) });
+    const { user } = await renderApp({
+      seed: database => Promise.all([seedPrinter(database), seedSpool(database)]),
+    });
 
     await logPrint(user, 'Success');
     await logPrint(user, 'Success');
@@ -64,11 +72,14 @@ describe('Home', () => {
     expect(await screen.findByRole('button', { name: /^Success rate: –/ })).toBeOnTheScreen();
   });
 
-  it.each(['Prints: 2', 'Print time: 2.5 h', 'Filament: 120 g'])('totals the local month as "%s"', async name => {
-    await renderHomeInJanuary();
+  it.each(['Prints: 2', 'Print time: 2.5 h', 'Filament: 120 g'])(
+    'totals the local month as "%s"',
+    async name => {
+      await renderHomeInJanuary();
 
-    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
-  });
+      expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    },
+  );
 
   it('opens this month’s prints from a tile', async () => {
     const { user } = await renderHomeInJanuary();
@@ -80,7 +91,9 @@ describe('Home', () => {
   });
 
   it('opens the Empty tab when every spool that it lists is empty', async () => {
-    const { user } = await renderApp({ seed: database => seedSpool(database, { colorName: 'Cobalt', initialWeightG: 0 }) });
+    const { user } = await renderApp({
+      seed: database => seedSpool(database, { colorName: 'Cobalt', initialWeightG: 0 }),
+    });
 
     await user.press(await screen.findByRole('button', { name: /^See all spools/ }));
 
