@@ -26,7 +26,7 @@ export interface SampleFilament {
 // prettier-ignore
 export const FILAMENTS: readonly SampleFilament[] = [
   { colorName: 'Forest Green', colorHexes: ['#2E9E6B'], brand: 'Polymaker', material: 'PLA', price: 19.99, remainingG: 242 },
-  { colorName: 'Signal Orange', colorHexes: ['#F26B1D'], brand: 'Prusament', material: 'PETG', price: 29.99, remainingG: 118 },
+  { colorName: 'Signal Orange', colorHexes: ['#F26B1D'], brand: 'Prusament', material: 'PETG', price: 29.99, remainingG: 42 },
   { colorName: 'Jet Black', colorHexes: ['#111111'], brand: 'Sunlu', material: 'PLA', price: 14.5, remainingG: 90 },
   { colorName: 'Bone White', colorHexes: ['#EFEBDD'], brand: 'Bambu Lab', material: 'PLA', materialVariant: 'PLA Matte', price: 22.99, remainingG: 431 },
   { colorName: 'Cobalt', colorHexes: ['#5478F5'], brand: 'Overture', material: 'ASA', price: 26, remainingG: 364 },
