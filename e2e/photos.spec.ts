@@ -43,7 +43,9 @@ async function swipeLeft(page: Page, target: Locator) {
   await page.mouse.up();
 }
 
-test('acceptance check 12: with photo permission denied, Add photo explains and links to settings', async ({ page }) => {
+test('acceptance check 12: with photo permission denied, Add photo explains and links to settings', async ({
+  page,
+}) => {
   await openPreview(page, '/prints/edit', { denied: 'photoLibrary' });
 
   await page.getByRole('button', { name: 'Add photo' }).click();
@@ -53,9 +55,14 @@ test('acceptance check 12: with photo permission denied, Add photo explains and 
   await expect(page.getByRole('button', { name: 'Add photo' })).toBeVisible();
 });
 
-test('a rotated JPEG with GPS is stored upright, at 1600 px and without metadata', async ({ page }) => {
+test('a rotated JPEG with GPS is stored upright, at 1600 px and without metadata', async ({
+  page,
+}) => {
   const cameraJpeg = await createCameraJpeg();
-  expect(await sharp(cameraJpeg).metadata()).toMatchObject({ orientation: 6, exif: expect.anything() });
+  expect(await sharp(cameraJpeg).metadata()).toMatchObject({
+    orientation: 6,
+    exif: expect.anything(),
+  });
 
   const storedPhoto = await importPhoto(page, cameraJpeg);
 
@@ -66,7 +73,10 @@ test('a rotated JPEG with GPS is stored upright, at 1600 px and without metadata
 });
 
 test('a transparent PNG is stored on grey', async ({ page }) => {
-  const storedPhoto = await importPhoto(page, await createImage(64, 64, '#00000000').png().toBuffer());
+  const storedPhoto = await importPhoto(
+    page,
+    await createImage(64, 64, '#00000000').png().toBuffer(),
+  );
 
   expect(await readPixel(storedPhoto, 10, 10)).toEqual([110, 110, 120]);
 });

@@ -2,7 +2,10 @@ import type { Page } from '@playwright/test';
 
 /** The newest print of the sample logbook, which has three photos. */
 export async function openSamplePrintWithPhotos(page: Page) {
-  await page.getByRole('button', { name: /^Tealight holder/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Tealight holder/ })
+    .first()
+    .click();
 }
 
 export async function addPhotoFile(page: Page, name: string, buffer: Buffer) {

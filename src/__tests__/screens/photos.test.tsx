@@ -17,8 +17,13 @@ function renderPrint(routeName: RouteName, photoCount = 0, services = createTest
     const photoIds = Array.from({ length: photoCount }, createId);
     photoIds.forEach(id => services.photoStorage.photos.set(id, new Uint8Array()));
     const photos = photoIds.map(id => ({ id, width: 1600, height: 1200 }));
-    const input = buildPrintJobInput({ printer: await seedPrinter(database), spool: await seedSpool(database) });
-    const { id } = await createPrintJob(database, input, { photoChanges: { photos, removedPhotoIds: [] } });
+    const input = buildPrintJobInput({
+      printer: await seedPrinter(database),
+      spool: await seedSpool(database),
+    });
+    const { id } = await createPrintJob(database, input, {
+      photoChanges: { photos, removedPhotoIds: [] },
+    });
     return { printJobId: id, photoIds };
   }
   return renderApp({ seed, services, route: ({ printJobId }) => [routeName, { printJobId }] });
@@ -167,7 +172,9 @@ describe('cleanup', () => {
     await pressButton(app, 'Cancel');
     await pressButton(app, 'Discard');
 
-    await waitFor(async () => expect(await app.services.photoStorage.listPhotoIds()).toEqual(app.seeded.photoIds));
+    await waitFor(async () =>
+      expect(await app.services.photoStorage.listPhotoIds()).toEqual(app.seeded.photoIds),
+    );
   });
 
   it("deletes a crashed edit's file at launch, and keeps those that Undo needs", async () => {
@@ -177,7 +184,9 @@ describe('cleanup', () => {
 
     await restartApp();
 
-    await waitFor(async () => expect(await services.photoStorage.listPhotoIds()).toEqual(seeded.photoIds));
+    await waitFor(async () =>
+      expect(await services.photoStorage.listPhotoIds()).toEqual(seeded.photoIds),
+    );
   });
 });
 
