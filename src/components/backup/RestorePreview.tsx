@@ -71,6 +71,6 @@ export function RestorePreview({ exportedAt, plan }: RestorePreviewProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', gap: SPACING.xs, minHeight: 44, paddingVertical: SPACING.sm },
+  row: { flexWrap: 'wrap', alignContent: 'center', gap: SPACING.xs, minHeight: 44, paddingVertical: SPACING.sm },
   label: { flexGrow: 1 },
 });

@@ -62,7 +62,7 @@ export function ImportFileCard(props: ImportFileCardProps): ReactNode {
           title="Columns"
           subtitle={
             missingLabels.length > 0
-              ? `None for ${missingLabels.join(', ').toLowerCase()}`
+              ? `Not found: ${missingLabels.join(', ').toLowerCase()}`
               : `${Object.keys(mapping).length} of ${table.headers.length} in use`
           }
           leading={

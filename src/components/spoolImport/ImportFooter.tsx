@@ -21,7 +21,7 @@ interface ImportFooterProps {
 function describeStatus(props: ImportFooterProps): string | null {
   const { newCount, problemCount, hasOpenQuestion, availableCount } = props;
   if (hasOpenQuestion) {
-    return 'Answer the question above to continue.';
+    return 'Choose your answers above to continue.';
   }
   if (newCount === 0) {
     return problemCount > 0
@@ -29,7 +29,7 @@ function describeStatus(props: ImportFooterProps): string | null {
       : 'You have all of these already.';
   }
   if (newCount > availableCount) {
-    return `The free plan holds ${FREE_LIMITS.spool} spools. Pro holds them all.`;
+    return `The free plan holds ${FREE_LIMITS.spool} spools.`;
   }
   return problemCount > 0 ? `${formatCount(problemCount, 'row')} will be left out.` : null;
 }

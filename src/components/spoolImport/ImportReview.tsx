@@ -7,6 +7,7 @@ import { useImportPreview } from '@/hooks/useImportPreview';
 import { useImportSpools, type ImportSummary } from '@/hooks/useImportSpools';
 import type { ExistingSpools } from '@/importers/spools/planSpoolImport';
 import type { InventoryTable } from '@/importers/spools/table/InventoryTable';
+import { CurrencyBanner } from './CurrencyBanner';
 import { ImportFileCard } from './ImportFileCard';
 import { ImportFooter } from './ImportFooter';
 import { ImportProblemRow } from './ImportProblemRow';
@@ -40,7 +41,8 @@ export function ImportReview({ existing, onImported, ...fileProps }: ImportRevie
         header={
           <>
             <ImportFileCard {...fileProps} mapping={mapping} setColumn={setColumn} />
-            {inventory.questions.map(question => (
+            <CurrencyBanner table={table} mapping={mapping} />
+{inventory.questions.map(question => (
               <QuestionCard key={question.id} question={question} onAnswer={setAnswer} />
             ))}
           </>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { ListRow } from '@/components/common/ListRow';
+import { RowContainer } from '@/components/common/RowContainer';
 import { SpoolGauge } from '@/components/common/SpoolGauge';
 import { getMaterialName } from '@/domain/spoolLabel';
 import type { SpoolRow } from '@/importers/spools/readSpoolRow';
+import { SPACING } from '@/theme';
 import { formatFullDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatGrams, formatWeight } from '@/utils/formatNumber';
@@ -18,6 +20,7 @@ interface ImportSpoolRowProps {
 
 export function ImportSpoolRow({ row, spoolNumber, currency }: ImportSpoolRowProps): ReactNode {
   const { fields } = row;
+  const isNew = spoolNumber !== null;
   const isRenumbered = fields.spoolNumber !== null && fields.spoolNumber !== spoolNumber;
   const warnings = [
     ...row.warnings,
@@ -25,30 +28,38 @@ export function ImportSpoolRow({ row, spoolNumber, currency }: ImportSpoolRowPro
   ];
 
   return (
-    <ListRow
-      title={fields.colorName}
-      subtitle={joinDetails([
-        fields.brand,
-        getMaterialName(fields),
-        spoolNumber !== null && `#${spoolNumber}`,
-      ])}
-      leading={
-        <SpoolGauge spool={fields} remainingRatio={fields.initialWeightG / fields.netWeightG} />
-      }
-      value={formatGrams(fields.initialWeightG)}
-    >
-      <AppText variant="caption" color="textSecondary">
-        {joinDetails([
-          `${formatMoney(fields.price, currency)} for ${formatWeight(fields.netWeightG)}`,
-          fields.purchasedOn && formatFullDate(fields.purchasedOn),
-          fields.archived && 'Archived',
-        ])}
-      </AppText>
-      {spoolNumber !== null && warnings.length > 0 && (
-        <AppText variant="caption" color="warning" numberOfLines={6}>
-          {warnings.join(' ')}
+    <RowContainer>
+      <SpoolGauge spool={fields} remainingRatio={fields.initialWeightG / fields.netWeightG} />
+      <View style={styles.fill}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.fill}>
+            {fields.colorName}
+          </AppText>
+          <AppText variant="bodyStrong" isTabular>
+            {formatGrams(fields.initialWeightG)}
+          </AppText>
+        </View>
+        <AppText variant="caption" color="textSecondary">
+          {joinDetails([fields.brand, getMaterialName(fields), isNew && `#${spoolNumber}`])}
         </AppText>
-      )}
-    </ListRow>
+        <AppText variant="caption" color="textSecondary">
+          {joinDetails([
+            `${formatMoney(fields.price, currency)} for ${formatWeight(fields.netWeightG)}`,
+            fields.purchasedOn && formatFullDate(fields.purchasedOn),
+            fields.archived && 'Archived',
+          ])}
+        </AppText>
+        {isNew && warnings.length > 0 && (
+          <AppText variant="caption" color="warning" numberOfLines={6}>
+            {warnings.join(' ')}
+          </AppText>
+        )}
+      </View>
+    </RowContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  titleLine: { flexDirection: 'row', gap: SPACING.sm },
+});

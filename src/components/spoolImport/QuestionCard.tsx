@@ -31,7 +31,7 @@ export function QuestionCard({ question, onAnswer }: QuestionCardProps): ReactNo
           <AppText variant="bodyStrong">{text}</AppText>
           {answer === suggestedAnswer && (
             <AppText variant="caption" color="textSecondary">
-              Worked out from your file. Change it if it’s wrong.
+              Worked out from your file.
             </AppText>
           )}
         </View>

@@ -3,7 +3,7 @@ import type { RowError } from '@/importers/spools/parseInventory';
 import type { SpoolImportPlan } from '@/importers/spools/planSpoolImport';
 import type { SpoolRow } from '@/importers/spools/readSpoolRow';
 import { sumBy } from '@/utils/collections';
-import { formatCount, formatNumber, formatWeight } from '@/utils/formatNumber';
+import { formatCount,  formatWeight } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
 export type PreviewItem = { id: string } & (
@@ -26,14 +26,14 @@ export function buildPreviewSections(
     },
     {
       key: 'new',
-      title: 'New spools',
-      detail: joinDetails([formatNumber(newSpools.length), formatWeight(newWeightG)]),
+      title: 'To add',
+      detail: joinDetails([formatCount(newSpools.length, 'spool'), formatWeight(newWeightG)]),
       items: newSpools.map(({ id, row, fields }) => ({ id, row, spoolNumber: fields.spoolNumber })),
     },
     {
       key: 'duplicates',
       title: 'Already in your logbook',
-      detail: formatNumber(duplicateRows.length),
+      detail: formatCount(duplicateRows.length, 'spool'),
       items: duplicateRows.map((row, index) => ({
         id: `duplicate-${index}`,
         row,

@@ -52,7 +52,7 @@ export function BackupScreen(): ReactNode {
           />
         </ListCard>
       </Section>
-      <Section title="Bring in">
+      <Section title="Import">
         <ListCard>
           <ListRow
             title="Restore a backup"

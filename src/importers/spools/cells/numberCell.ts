@@ -28,7 +28,7 @@ const FILL_LEVEL_PERCENTAGES = new Map([
 ]);
 const APPROXIMATION_PATTERN = /^(~|≈|ca\.?|approx\.?|about)/i;
 const CURRENCY_SOURCE =
-  '[a-z]{0,2}[$€£¥￥₩₹₽₺₪₴₱฿]|eur(os?)?|usd|gbp|[cm]ad|aud|nzd|chf|[sdn][eko]k|pln|czk|huf|jpy|cny|krw|inr|brl|mxn|zar|kr\\.?|fr\\.?|zł|kč|ft|円|元';
+  '[a-z]{0,2}\\$|[€£¥￥₩₹₽₺₪₴₱฿]|eur(os?)?|usd|gbp|cad|aud|nzd|chf|sek|dkk|nok|pln|czk|huf|jpy|cny|krw|inr|brl|mxn|zar|kr\\.?|fr\\.?|zł|kč|ft|円|元';
 const CURRENCY_PATTERN = new RegExp(`^(${CURRENCY_SOURCE})|(${CURRENCY_SOURCE})$`, 'gi');
 /** A space or an apostrophe between groups of three digits. */
 const GROUPING_PATTERN = /(\d)[\s'’](?=\d{3}(\D|$))/g;
@@ -51,6 +51,11 @@ export function splitWeightCell(cell: string): NumberCell {
 export function splitMoneyCell(cell: string): NumberCell {
   const amount = cleanNumberText(cell.replace(CURRENCY_PATTERN, '')).replace(/[.,][-–]+$/, '');
   return { numberText: /^(free|gift)$/i.test(cell) ? '0' : amount, unit: null };
+}
+
+/** Returns the currency symbol or code at either end of `text`, in upper case. */
+export function findCurrencyMarker(text: string): string | null {
+  return text.match(CURRENCY_PATTERN)?.[0]?.toUpperCase() ?? null;
 }
 
 function cleanNumberText(text: string): string {

@@ -19,6 +19,9 @@ import { findProvenReading } from './findProvenReading';
 
 const DECIMAL_SEPARATORS: DecimalSeparator[] = ['.', ','];
 
+/** Spoolman writes a decimal point and no trailing zeros. */
+const SPOOLMAN_FRACTION_PATTERN = /\.\d*[1-9]$/;
+
 export interface Quantity {
   value: number;
   unit: WeightUnit | null;
@@ -33,11 +36,11 @@ export function createNumberReader(
   let provenSeparator: DecimalSeparator | null | undefined;
 
   function chooseSeparator(cell: string, pointValue: number, commaValue: number): DecimalSeparator {
-    if (provenSeparator === undefined) {
+     if (provenSeparator === undefined) {
       provenSeparator = findProvenSeparator(context, field);
     }
-    return (
-      provenSeparator ??
+    const isSpoolmanFraction = context.table.source === 'spoolman' && SPOOLMAN_FRACTION_PATTERN.test(cell);
+ return ( provenSeparator ?? (isSpoolmanFraction ? '.' : null) ??
       context.questionLog.requireAnswer({
         id: `${field}.decimalSeparator`,
         text: `${label}: how much is “${cell}”?`,
@@ -91,9 +94,6 @@ function findProvenSeparator(context: ImportContext, field: NumberField): Decima
       DECIMAL_SEPARATORS,
       parseNumber,
     );
-  if (context.table.format === 'json' && context.table.source === 'spoolman') {
-    return '.';
-  }
   // A currency format can differ from the sheet's other numbers, so prices count last.
   return findInColumns([field]) ?? findInColumns(WEIGHT_FIELDS) ?? findInColumns(NUMBER_FIELDS);
 }

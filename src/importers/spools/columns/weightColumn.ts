@@ -36,7 +36,7 @@ export function createWeightReader(context: ImportContext, field: WeightField): 
     if (options.length === 1 || value === 0) {
       return 'g';
     }
-    const text = `${label}: which unit is “${value}” in?`;
+    const text = `${label}: what does “${value}” mean?`;
     return questionLog.requireAnswer({ id: `${field}.unit`, text, options });
   }
 
