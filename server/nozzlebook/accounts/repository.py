@@ -1,11 +1,19 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from nozzlebook.accounts.models import Account
 from nozzlebook.database import db
 from nozzlebook.errors import ApiError, ErrorCode
+
+# FOR NO KEY UPDATE excludes other writers, but not the foreign key check of a new session.
+LOCK_QUERY = (
+    select(Account)
+    .where(Account.id == bindparam("account_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def find_account(email: str) -> Account | None:
@@ -25,9 +33,7 @@ def get_or_create_account(email: str) -> Account:
 
 def lock_account_if_exists(account_id: UUID) -> Account | None:
     """Lock the account's row until the transaction ends, and return its current values."""
-    return db.session.get(
-        Account, account_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return db.session.scalar(LOCK_QUERY, {"account_id": account_id})
 
 
 def lock_account(account_id: UUID) -> Account:

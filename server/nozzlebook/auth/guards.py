@@ -5,7 +5,6 @@ from flask import g, request
 from nozzlebook.auth.models import DeviceSession
 from nozzlebook.auth.sessions import authenticate_token
 from nozzlebook.database import db
-from nozzlebook.entitlements.service import find_purchase_time
 from nozzlebook.errors import ApiError, ErrorCode
 
 
@@ -23,7 +22,7 @@ def require_session(*, is_pro_required: bool = False) -> None:
     if request.method == "OPTIONS":
         return
     session = authenticate_request()
-    if is_pro_required and find_purchase_time(session.account_id) is None:
+    if is_pro_required and not session.is_pro:
         raise ApiError(ErrorCode.PRO_REQUIRED, "The account has no Pro entitlement.")
     g.device_session = session
     # Returns the connection to the pool while a slow client uploads its body.

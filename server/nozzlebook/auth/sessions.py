@@ -5,7 +5,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from nozzlebook.auth.models import DeviceSession
 from nozzlebook.clock import get_current_time
@@ -15,6 +15,11 @@ TOKEN_BYTE_COUNT = 32
 SESSION_LIFETIME = timedelta(days=90)
 # Limits the sliding expiry to one write per interval instead of one per request.
 RENEWAL_INTERVAL = timedelta(hours=1)
+
+SESSION_QUERY = select(DeviceSession).where(
+    DeviceSession.token_digest == bindparam("token_digest"),
+    DeviceSession.expires_at > bindparam("now"),
+)
 
 
 def hash_token(token: str) -> bytes:
@@ -37,11 +42,7 @@ def create_session(account_id: UUID) -> str:
 def authenticate_token(token: str) -> DeviceSession | None:
     """Return the unexpired session of `token`, and extend its lifetime."""
     now = get_current_time()
-    session = db.session.scalar(
-        select(DeviceSession).where(
-            DeviceSession.token_digest == hash_token(token), DeviceSession.expires_at > now
-        )
-    )
+    session = db.session.scalar(SESSION_QUERY, {"token_digest": hash_token(token), "now": now})
     if session and session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
         db.session.execute(
             update(DeviceSession)

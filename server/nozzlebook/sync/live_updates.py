@@ -7,19 +7,22 @@ from flask import Flask, current_app
 from flask_socketio import ConnectionRefusedError, SocketIO, join_room
 from gevent.monkey import is_module_patched
 from socketio import RedisManager
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from nozzlebook.auth.models import DeviceSession
 from nozzlebook.auth.sessions import authenticate_token
 from nozzlebook.clock import get_current_time
 from nozzlebook.database import db
-from nozzlebook.entitlements.service import find_purchase_time
 from nozzlebook.errors import ErrorCode
 from nozzlebook.origins import OriginPolicy
 from nozzlebook.redis_options import REDIS_TIMEOUT_OPTIONS
 from nozzlebook.settings import Settings
 
 MAX_CLIENT_MESSAGE_BYTES = 4096
+
+SESSION_IDS_QUERY = select(DeviceSession.id).where(
+    DeviceSession.account_id == bindparam("account_id"), DeviceSession.expires_at > bindparam("now")
+)
 
 
 def get_room_name(account_id: UUID, session_id: UUID) -> str:
@@ -32,22 +35,24 @@ def handle_connect(auth: object = None) -> None:
     session = authenticate_token(token) if isinstance(token, str) else None
     if session is None:
         raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED)
-    if find_purchase_time(session.account_id) is None:
+    if not session.is_pro:
         raise ConnectionRefusedError(ErrorCode.PRO_REQUIRED)
     join_room(get_room_name(session.account_id, session.id))
 
 
-def notify_other_devices(sender: DeviceSession, revision: int) -> None:
-    """Emit `changed`. If Redis is unavailable, python-socketio logs that and drops the event."""
+def list_other_rooms(sender: DeviceSession) -> list[str]:
     session_ids = db.session.scalars(
-        select(DeviceSession.id).where(
-            DeviceSession.account_id == sender.account_id,
-            DeviceSession.id != sender.id,
-            DeviceSession.expires_at > get_current_time(),
-        )
+        SESSION_IDS_QUERY, {"account_id": sender.account_id, "now": get_current_time()}
     )
-    rooms = [get_room_name(sender.account_id, session_id) for session_id in session_ids]
-    db.session.commit()
+    return [
+        get_room_name(sender.account_id, session_id)
+        for session_id in session_ids
+        if session_id != sender.id
+    ]
+
+
+def notify_rooms(rooms: list[str], revision: int) -> None:
+    """Emit `changed`. If Redis is unavailable, python-socketio logs that and drops the event."""
     # An empty list of rooms would broadcast to every account.
     if rooms:
         current_app.extensions["socketio"].emit("changed", {"revision": revision}, to=rooms)

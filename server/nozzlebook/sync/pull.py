@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from nozzlebook.accounts.models import Account
 from nozzlebook.accounts.repository import lock_account
@@ -12,27 +12,32 @@ from nozzlebook.sync.schemas import PullProgress, PullQuery
 MAX_PAGE_RECORD_COUNT = 1000
 MAX_PAGE_BYTES = 5 * 1024**2
 
+PAGE_CANDIDATES = (
+    select(
+        StoredRecord.document,
+        StoredRecord.revision,
+        func.sum(StoredRecord.size_bytes)
+        .over(order_by=StoredRecord.revision, rows=(None, 0))
+        .label("page_bytes"),
+    )
+    .where(
+        StoredRecord.account_id == bindparam("account_id"),
+        StoredRecord.revision > bindparam("since"),
+    )
+    .order_by(StoredRecord.revision)
+    .limit(MAX_PAGE_RECORD_COUNT)
+    .subquery()
+)
+PAGE_QUERY = (
+    select(PAGE_CANDIDATES.c.document, PAGE_CANDIDATES.c.revision)
+    .where(PAGE_CANDIDATES.c.page_bytes <= MAX_PAGE_BYTES)
+    .order_by(PAGE_CANDIDATES.c.revision)
+)
+
 
 def load_page(account_id: UUID, since_revision: int) -> tuple[list[str], int]:
     """Return the next documents in revision order, and the cursor that follows them."""
-    candidates = (
-        select(
-            StoredRecord.document,
-            StoredRecord.revision,
-            func.sum(StoredRecord.size_bytes)
-            .over(order_by=StoredRecord.revision, rows=(None, 0))
-            .label("page_bytes"),
-        )
-        .where(StoredRecord.account_id == account_id, StoredRecord.revision > since_revision)
-        .order_by(StoredRecord.revision)
-        .limit(MAX_PAGE_RECORD_COUNT)
-        .subquery()
-    )
-    rows = db.session.execute(
-        select(candidates.c.document, candidates.c.revision)
-        .where(candidates.c.page_bytes <= MAX_PAGE_BYTES)
-        .order_by(candidates.c.revision)
-    ).all()
+    rows = db.session.execute(PAGE_QUERY, {"account_id": account_id, "since": since_revision}).all()
     return [document for document, _ in rows], rows[-1].revision if rows else since_revision
 
 

@@ -14,7 +14,7 @@ from nozzlebook.schemas import Id
 from nozzlebook.sync.conflicts import Resolution, resolve_conflict
 from nozzlebook.sync.dataset import require_current_dataset
 from nozzlebook.sync.documents import PushedRecord, RecordState, RejectedRecordError, parse_record
-from nozzlebook.sync.live_updates import notify_other_devices
+from nozzlebook.sync.live_updates import list_other_rooms, notify_rooms
 from nozzlebook.sync.repository import load_record_states, renumber_records, write_records
 from nozzlebook.sync.schemas import PushRequest, PushResponse, PushResult, RejectionCode
 
@@ -119,8 +119,8 @@ def apply_push(session: DeviceSession, push_request: PushRequest) -> PushRespons
     ]
     batch.save_changes()
     flag_missing_media(account.id, records, results)
+    rooms = list_other_rooms(session) if account.last_revision > previous_revision else []
     db.session.commit()
 
-    if account.last_revision > previous_revision:
-        notify_other_devices(session, account.last_revision)
+    notify_rooms(rooms, account.last_revision)
     return PushResponse(results=results)

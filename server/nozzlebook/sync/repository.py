@@ -4,8 +4,8 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CollectionAggregate, Uuid, any_, literal, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ARRAY, JSON, Uuid, any_, bindparam, func, literal_column, select, update
+from sqlalchemy.dialects.postgresql import Insert, insert
 
 from nozzlebook.accounts.models import Account
 from nozzlebook.clock import get_current_time
@@ -15,48 +15,54 @@ from nozzlebook.sync.models import StoredRecord
 
 TOMBSTONE_LIFETIME = timedelta(days=30)
 
+# One array parameter keeps a statement the same for any number of ids.
+ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False))))
 
-def build_id_list(ids: Collection[str]) -> CollectionAggregate[bool]:
-    """Bind `ids` as one array, so that the statement is the same for any number of them."""
-    return any_(literal(list(ids), ARRAY(Uuid(as_uuid=False))))
+RECORD_STATES_QUERY = select(
+    StoredRecord.type,
+    StoredRecord.id,
+    StoredRecord.updated_at,
+    StoredRecord.write_id,
+    StoredRecord.is_deleted,
+    StoredRecord.is_purged,
+    StoredRecord.size_bytes,
+).where(StoredRecord.account_id == bindparam("account_id"), StoredRecord.id == ANY_ID)
+
+
+def build_upsert_statement() -> Insert:
+    """Take the rows as one JSON parameter, which is several times faster than `executemany`."""
+    column_names = StoredRecord.__table__.columns.keys()
+    rows = func.json_populate_recordset(
+        literal_column("NULL::records"), bindparam("rows", type_=JSON)
+    ).table_valued(*column_names)
+    statement = insert(StoredRecord).from_select(column_names, select(rows))
+    return statement.on_conflict_do_update(
+        constraint="pk_records",
+        set_={column.name: column for column in statement.excluded if not column.primary_key},
+    )
+
+
+UPSERT_STATEMENT = build_upsert_statement()
 
 
 def load_record_states(account_id: UUID, ids: Collection[str]) -> list[RecordState]:
-    rows = db.session.execute(
-        select(
-            StoredRecord.type,
-            StoredRecord.id,
-            StoredRecord.updated_at,
-            StoredRecord.write_id,
-            StoredRecord.is_deleted,
-            StoredRecord.is_purged,
-            StoredRecord.size_bytes,
-        ).where(StoredRecord.account_id == account_id, StoredRecord.id == build_id_list(ids))
-    )
+    rows = db.session.execute(RECORD_STATES_QUERY, {"account_id": account_id, "ids": list(ids)})
     return [RecordState(*row) for row in rows]
 
 
 def write_records(account: Account, records: Collection[PushedRecord]) -> None:
-    if not records:
-        return
-    purge_at = get_current_time() + TOMBSTONE_LIFETIME
+    account_id = str(account.id)
+    purge_at = (get_current_time() + TOMBSTONE_LIFETIME).isoformat()
     rows = [
         {
             **vars(record),
-            "account_id": account.id,
+            "account_id": account_id,
             "revision": account.allocate_revision(),
             "purge_at": purge_at if record.is_deleted and not record.is_purged else None,
         }
         for record in records
     ]
-    statement = insert(StoredRecord)
-    db.session.connection().execute(
-        statement.on_conflict_do_update(
-            constraint="pk_records",
-            set_={column.name: column for column in statement.excluded if not column.primary_key},
-        ),
-        rows,
-    )
+    db.session.connection().execute(UPSERT_STATEMENT, {"rows": rows})
 
 
 def renumber_records(account: Account, ids: Collection[str], parent_ids: Collection[str]) -> None:
@@ -66,8 +72,9 @@ def renumber_records(account: Account, ids: Collection[str], parent_ids: Collect
             continue
         keys = db.session.execute(
             select(StoredRecord.account_id, StoredRecord.id, StoredRecord.type)
-            .where(StoredRecord.account_id == account.id, column == build_id_list(values))
-            .order_by(StoredRecord.revision)
+            .where(StoredRecord.account_id == account.id, column == ANY_ID)
+            .order_by(StoredRecord.revision),
+            {"ids": list(values)},
         ).mappings()
         rows = [{**key, "revision": account.allocate_revision()} for key in keys]
         db.session.execute(update(StoredRecord), rows)
