@@ -8,6 +8,7 @@ from nozzlebook.sync.records.fields import (
     CalculatedMoney,
     Duration,
     Instant,
+    LabourDuration,
     Name,
     Note,
     Power,
@@ -35,7 +36,7 @@ class PrintJobFields(RecordSchema):
     name: Name
     started_at: Instant
     duration_min: Duration
-    labour_duration_min: int | None = Field(ge=0, le=20_000)
+    labour_duration_min: LabourDuration | None
     printer_id: Id
     printer_name: Name
     project_id: Id | None

@@ -6,6 +6,7 @@ from nozzlebook.schemas import Id
 from nozzlebook.sync.records.fields import (
     CalendarDate,
     Duration,
+    LabourDuration,
     ModelReference,
     Money,
     Name,
@@ -25,6 +26,6 @@ class TodoFields(RecordSchema):
     status: Literal["planned", "printing", "done", "delivered", "cancelled"]
     estimated_weight_g: UsageWeight | None
     estimated_duration_min: Duration | None
-    estimated_labour_duration_min: int | None = Field(ge=0, le=20_000)
+    estimated_labour_duration_min: LabourDuration | None
     agreed_price: Money | None
     paid_on: CalendarDate | None
