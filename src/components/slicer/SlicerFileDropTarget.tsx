@@ -12,16 +12,18 @@ import type { DroppedFile } from '@/services/FileDrop';
 import { useDroppedFileStore } from '@/store/droppedFileStore';
 import { DropOverlay } from './DropOverlay';
 
-type DropAction = 'fillEditor' | 'logPrint';
+type DropAction = 'logPrint' | 'fillPrint' | 'fillTodo';
 
 const OVERLAY_TITLES: Record<DropAction, string> = {
-  fillEditor: 'Drop to fill this in',
   logPrint: 'Drop to log a print',
+  fillPrint: 'Drop a slicer file or photos',
+  fillTodo: 'Drop to fill in this to-do',
 };
 
 /** Returns null for a screen that has unsaved input or takes another kind of file. */
 function getDropAction(routeName = 'Home'): DropAction | null {
-  if (routeName === 'PrintEditor' || routeName === 'TodoEditor') return 'fillEditor';
+  if (routeName === 'PrintEditor') return 'fillPrint';
+  if (routeName === 'TodoEditor') return 'fillTodo';
   const isBusy = routeName === 'Backup' || getRouteDefinition(routeName).role === 'dialog';
   return isBusy ? null : 'logPrint';
 }
@@ -56,13 +58,11 @@ export function SlicerFileDropTarget(): ReactNode {
 
   const handleDrop = useEffectEvent((files: DroppedFile[]) => {
     const action = getDropAction(root.getCurrentRoute()?.name);
-    // In an editor, images belong to the photo field.
-    const file = files.find(
-      ({ mimeType }) => action === 'logPrint' || !mimeType.startsWith('image/'),
-    );
-    if (file === undefined) return;
-    if (action === 'fillEditor') useDroppedFileStore.setState({ file });
+    // The print editor's photo field takes the images.
+    const file = files.find(({ mimeType }) => action !== 'fillPrint' || !mimeType.startsWith('image/'));
+    if (action === null || file === undefined) return;
     if (action === 'logPrint') runAction(() => logPrint(file));
+    else useDroppedFileStore.setState({ file });
   });
 
   useEffect(() => fileDrop?.subscribeToDrag(isDragging => handleDrag(isDragging)), [fileDrop]);

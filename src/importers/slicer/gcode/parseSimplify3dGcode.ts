@@ -11,7 +11,7 @@ import {
 import type { GcodeExcerpt } from './gcodeExcerpt';
 import type { Temperatures } from './scanCommands';
 
-/** Parses versions 3 to 5. The settings are the first process's; the totals cover all tools. */
+/** Parses the layouts of versions 4 and 5. The settings are the first process's; the totals cover all tools. */
 export function parseSimplify3dGcode({ comments }: GcodeExcerpt): SlicedPrint {
   const config = parseKeyValues(comments, ',');
   const summary = parseKeyValues([...comments].reverse(), ':');
@@ -40,7 +40,7 @@ export function parseSimplify3dGcode({ comments }: GcodeExcerpt): SlicedPrint {
   };
 }
 
-/** Versions 3 and 4 list one item a controller, and all controllers' setpoints in one list. */
+/** Version 4 lists one item a controller, and all controllers' setpoints in one list. */
 function parseControllerLists(config: Map<string, string>): Temperatures {
   const remainingSetpoints = parseList(config.get('temperaturesetpointtemperatures'));
   const bedFlags = parseList(config.get('temperatureheatedbed'));
