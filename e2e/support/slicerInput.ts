@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
+import { chooseFile } from './files';
 
-/** Presses "Fill from slicer file" and picks a file with `name` and `content`. */
-export async function pickSlicerFile(page: Page, name: string, content: string | Uint8Array) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: 'Fill from slicer file' }).click(),
-  ]);
-  const buffer = Buffer.from(content);
-  await fileChooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+export function pickSlicerFile(page: Page, name: string, content: string | Uint8Array) {
+  return chooseFile(page, 'Fill from slicer file', { name, buffer: Buffer.from(content) });
 }
 
 export async function dispatchFileDrag(

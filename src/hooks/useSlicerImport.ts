@@ -23,7 +23,7 @@ type SlicerImportState =
   | { status: 'failed'; message: string };
 
 export interface SlicerImportOptions {
-  onFill: (fill: SlicerFill) => void;
+  onFill: (fill: SlicerFill) => void | Promise<void>;
   /** Returns the editor's current spools, which are kept where the file names no better one. */
   getSelectedSpoolIds?: () => readonly string[];
 }
@@ -47,8 +47,9 @@ export function useSlicerImport({
   const [state, setState] = useState<SlicerImportState>({ status: 'idle' });
   const latestFileRef = useRef<PickedFile | null>(null);
 
-  function applyFill(fileName: string, fill: SlicerFill): void {
-    onFill(fill);
+  async function applyFill(fileName: string, fill: SlicerFill): Promise<void> {
+    setState({ status: 'reading' });
+    await onFill(fill);
     setState({ status: 'filled', fileName, fill });
   }
 
@@ -72,7 +73,7 @@ export function useSlicerImport({
       return { plate, fill: buildSlicerFill({ name, plate, spools, selectedSpoolIds }) };
     });
     const onlyChoice = choices.length === 1 ? choices[0] : undefined;
-    if (onlyChoice) applyFill(file.name, onlyChoice.fill);
+    if (onlyChoice) await applyFill(file.name, onlyChoice.fill);
     else setState({ status: 'choosingPlate', fileName: file.name, choices });
   }
 
@@ -88,7 +89,7 @@ export function useSlicerImport({
   return {
     state,
     pickFile: () => void filePicker.pickFile().then(importFile).catch(showFailure),
-    applyFill,
+    applyFill: (fileName, fill) => void applyFill(fileName, fill).catch(showFailure),
     reset: () => setState({ status: 'idle' }),
   };
 }

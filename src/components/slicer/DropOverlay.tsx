@@ -13,7 +13,11 @@ export function DropOverlay({ title }: DropOverlayProps): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={styles.outline}>
-        <EmptyState icon={FileUp} title={title} message="A slicer file is G-code, .bgcode or a sliced 3MF." />
+        <EmptyState
+          icon={FileUp}
+          title={title}
+          message="A slicer file is G-code, .bgcode or a sliced 3MF."
+        />
       </View>
     </View>
   );

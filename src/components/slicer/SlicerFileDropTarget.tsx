@@ -59,7 +59,9 @@ export function SlicerFileDropTarget(): ReactNode {
   const handleDrop = useEffectEvent((files: DroppedFile[]) => {
     const action = getDropAction(root.getCurrentRoute()?.name);
     // The print editor's photo field takes the images.
-    const file = files.find(({ mimeType }) => action !== 'fillPrint' || !mimeType.startsWith('image/'));
+    const file = files.find(
+      ({ mimeType }) => action !== 'fillPrint' || !mimeType.startsWith('image/'),
+    );
     if (action === null || file === undefined) return;
     if (action === 'logPrint') runAction(() => logPrint(file));
     else useDroppedFileStore.setState({ file });

@@ -55,6 +55,7 @@ describe('picking a file', () => {
   it("deducts the chosen plate's grams from the matching spool", async () => {
     const { user, database } = await fillFromFile(createInMemoryFile('Box.3mf', buildSliced3mf()));
     await user.press(await screen.findByText('Plate 2 · Lid'));
+    await screen.findByText('Filled from Box.3mf');
 
     await saveAndWaitForDetail(user);
 

@@ -26,7 +26,10 @@ export function SlicerSection({ form, usageRows }: SlicerSectionProps): ReactNod
     form.setValue('photos', photos, AS_USER_EDIT);
   }
 
-  function applyFill({ name, durationMin, usages, settings, thumbnailBytes }: SlicerFill): void {
+  async function applyFill(fill: SlicerFill): Promise<void> {
+    const { name, durationMin, usages, settings, thumbnailBytes } = fill;
+    // The fields enable Save, so the thumbnail must be in the form before them.
+    await replaceThumbnail(thumbnailBytes);
     // A name that the user, a to-do or a stored print gave is better than a file name.
     const currentName = form.getValues('name');
     if (currentName === '' || currentName === filledName.current) {
@@ -42,7 +45,6 @@ export function SlicerSection({ form, usageRows }: SlicerSectionProps): ReactNod
       );
     }
     applySettings(form, settings);
-    void replaceThumbnail(thumbnailBytes);
   }
 
   return (
