@@ -1,4 +1,5 @@
 import { ApiError } from '@/api/ApiError';
+import { listPushableRecords } from '@/database/sync/outbox';
 import { adoptDataset, getSyncState } from '@/database/sync/syncState';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
@@ -22,5 +23,6 @@ export async function runSync(run: SyncRun): Promise<boolean> {
     await adoptDataset(run.database, currentDatasetId);
     return true;
   }
-  return transferPhotoBatch(run);
+  // A pull can queue records too, when it finds that the server purged a live child.
+  return (await transferPhotoBatch(run)) || (await listPushableRecords(run.database, 1)).length > 0;
 }
