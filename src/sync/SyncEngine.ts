@@ -65,7 +65,11 @@ export class SyncEngine {
   }
 
   /** Starts syncing this logbook with the account of `session`, which must have Pro. */
-  signIn({ token, accountId, email }: Pick<Session, 'token' | 'accountId' | 'email'>): Promise<void> {
+  signIn({
+    token,
+    accountId,
+    email,
+  }: Pick<Session, 'token' | 'accountId' | 'email'>): Promise<void> {
     const { database, services } = this.options;
     return this.changeAccount(async () => {
       // If a later step fails, the new token must not be used under the previous account's name.

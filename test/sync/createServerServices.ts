@@ -11,7 +11,10 @@ import { createProSession } from './TestDevice';
 
 /** A device of fakes whose requests go to `server`. */
 export function createServerServices(server: InMemoryServer, clock?: Clock) {
-  return { ...createTestServices({ clock, apiBaseUrl: IN_MEMORY_SERVER_URL }), serverTransport: server };
+  return {
+    ...createTestServices({ clock, apiBaseUrl: IN_MEMORY_SERVER_URL }),
+    serverTransport: server,
+  };
 }
 
 export function signInEngine(engine: SyncEngine, server: InMemoryServer): Promise<void> {

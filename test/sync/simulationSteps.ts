@@ -6,7 +6,8 @@ export const DEVICE_COUNT = 3;
 
 /** `position` is the request, or for `crashInTransaction` the SQL statement, that is hit. */
 export interface SyncFault {
-  kind: 'dropRequest' | 'dropResponse' | 'editInFlight' | 'crashBetweenPages' | 'crashInTransaction';
+  kind:
+    'dropRequest' | 'dropResponse' | 'editInFlight' | 'crashBetweenPages' | 'crashInTransaction';
   position: number;
 }
 
@@ -42,7 +43,13 @@ const WEIGHTED_ACTIONS: [number, fc.Arbitrary<SimulationAction>][] = [
   [4, fc.record({ kind: pickKind('deletePrint', 'addPhoto'), printIndex })],
   [2, fc.record({ kind: pickKind('editSpool', 'deleteSpool') })],
   [3, fc.record({ kind: pickKind('wait40Days', 'wait40Days', 'backUpServer', 'restoreServer') })],
-  [1, fc.record({ kind: pickKind('skewClock'), skewMs: fc.integer({ min: -6 * HOUR_MS, max: 6 * HOUR_MS }) })],
+  [
+    1,
+    fc.record({
+      kind: pickKind('skewClock'),
+      skewMs: fc.integer({ min: -6 * HOUR_MS, max: 6 * HOUR_MS }),
+    }),
+  ],
   [5, fc.record({ kind: pickKind('sync'), fault: fc.constant(null) })],
   [5, fc.record({ kind: pickKind('sync'), fault })],
 ];

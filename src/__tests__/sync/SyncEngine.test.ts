@@ -10,10 +10,13 @@ import { seedProject } from '../../../test/factories';
 import { createServerServices, signInEngine } from '../../../test/sync/createServerServices';
 import { TEST_EMAIL } from '../../../test/sync/TestDevice';
 
+const startedEngines: SyncEngine[] = [];
+
 async function startDevice(server: InMemoryServer) {
   const services = createServerServices(server);
   const database = await openTestDatabase(services);
   const engine = new SyncEngine({ database, services, queryClient: new QueryClient() });
+  startedEngines.push(engine);
   await engine.start();
   return { services, database, engine, getState: engine.store.getState };
 }
@@ -37,9 +40,9 @@ beforeEach(async () => {
   jest.useFakeTimers();
 });
 
-afterEach(() => {
+afterEach(async () => {
+  await Promise.all(startedEngines.splice(0).map(engine => engine.stop()));
   jest.restoreAllMocks();
-  jest.clearAllTimers();
   jest.useRealTimers();
 });
 
@@ -160,7 +163,10 @@ describe('a failing server', () => {
     const startMs = Date.now();
     const attemptTimes: number[] = [];
     engine.store.subscribe(
-      (state, previous) => state.status === 'error' && previous.status === 'syncing' && attemptTimes.push(Date.now() - startMs),
+      (state, previous) =>
+        state.status === 'error' &&
+        previous.status === 'syncing' &&
+        attemptTimes.push(Date.now() - startMs),
     );
 
     engine.syncNow();

@@ -4,7 +4,7 @@ import { IconBadge } from '@/components/common/IconBadge';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { useSyncEngine } from '@/contexts/SyncContext';
+import { useSyncEngine, useSyncState } from '@/contexts/SyncContext';
 import { listFailedRecords } from '@/database/sync/listFailedRecords';
 import type { RecordType } from '@/domain/records/recordTypes';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -36,14 +36,15 @@ const REASONS: Record<string, string> = {
   [FILE_UNREADABLE]: 'The photo’s file can’t be read. Remove it and add it again.',
 };
 
-export function FailedRecordsSection({ failedCount }: { failedCount: number }): ReactNode {
+export function FailedRecordsSection(): ReactNode {
   const engine = useSyncEngine();
+  const { failedCount, lastPulledAt } = useSyncState();
   const runAction = useRunAction();
-  // A push marks failures without a commit event, so the count stands in for one.
+  // A push marks failures without a commit event, so the key changes with each run instead.
   const { data: records = [] } = useDatabaseQuery(
-    ['failedRecords', failedCount],
+    ['failedRecords', failedCount, lastPulledAt],
     database => listFailedRecords(database, MAX_LISTED_COUNT),
-    { isUncached: true, keepsPreviousData: true },
+    { keepsPreviousData: true },
   );
 
   const retryRecords = (): void => runAction(() => engine.retryFailedRecords());

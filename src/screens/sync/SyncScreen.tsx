@@ -30,7 +30,7 @@ export function SyncScreen(): ReactNode {
             />
           )}
           <SyncFigures />
-          {failedCount > 0 && <FailedRecordsSection failedCount={failedCount} />}
+          {failedCount > 0 && <FailedRecordsSection />}
           <AccountSection email={accountEmail} />
         </>
       )}
