@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
   details: { flexWrap: 'wrap', minHeight: 24, marginBottom: SPACING.xs },
   name: { flex: 1 },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -49,16 +49,22 @@ function listTodoDemand(reader: DatabaseReader): Promise<TodoDemand[]> {
   const printedG = sql<number>`(
     select total(totalGrams) from printJobs
     where todoId = todos.id and outcome = 'success' and printJobs.deletedAt is null)`;
-  return reader.sql
-    .selectFrom('todos')
-    .select(['id', 'title', 'quantity', 'spoolId', 'estimatedWeightG', printedG.as('printedG')])
-    .where('deletedAt', 'is', null)
-    .where(IS_OPEN_TODO)
-    .where('spoolId', 'is not', null)
-    .where('estimatedWeightG', 'is not', null)
-    .orderBy(sql`coalesce(dueDate, '9999'), createdAt`)
-    .$narrowType<{ spoolId: NotNull; estimatedWeightG: NotNull }>()
-    .execute();
+  return (
+    reader.sql
+      .selectFrom('todos')
+      .select(['id', 'title', 'quantity', 'spoolId', 'estimatedWeightG', printedG.as('printedG')])
+      .where('deletedAt', 'is', null)
+      .where(IS_OPEN_TODO)
+      .where('spoolId', 'is not', null)
+      .where('estimatedWeightG', 'is not', null)
+      // Most to-dos fit their spool even before their prints are subtracted.
+      .where(
+        sql<SqlBool>`estimatedWeightG * quantity > (select remainingG from spools where id = spoolId)`,
+      )
+      .orderBy(sql`coalesce(dueDate, '9999'), createdAt`)
+      .$narrowType<{ spoolId: NotNull; estimatedWeightG: NotNull }>()
+      .execute()
+  );
 }
 
 export async function getStockAlerts(reader: DatabaseReader, nowMs: number): Promise<StockAlerts> {

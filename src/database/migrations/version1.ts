@@ -91,6 +91,8 @@ const INDEXES = [
     (coalesce(lastUsedAt, createdAt) desc, spoolNumber, id) where deletedAt is null`,
   'create index spoolsByColor on spools (searchText, id) where deletedAt is null',
   'create index spoolsByFilament on spools (filamentKey, spoolNumber, id) where deletedAt is null',
+  `create index fullSpools on spools (filamentKey, archived, id, remainingG, netWeightG, deletedAt)
+    where deletedAt is null and remainingG >= netWeightG`,
   'create index spoolsByNumber on spools (spoolNumber, id) where deletedAt is null',
   'create index staleSpools on spools (isStockStale) where isStockStale = 1',
   'create index photosByPrintJob on photos (printJobId, sortIndex)',
