@@ -29,7 +29,7 @@ export function useImportSpools(
   const database = useDatabase();
   const runAction = useRunAction();
   const { runWithinLimit } = useUpgrade();
-  const haptics = useHaptics();
+  const { playFeedback } = useHaptics();
   const [isImporting, setIsImporting] = useState(false);
   const isRunningRef = useRef(false);
 
@@ -42,7 +42,7 @@ export function useImportSpools(
     try {
       const spools = await runWithinLimit(() => importSpools(database, rows, spoolCount));
       if (spools) {
-        haptics.playFeedback('success');
+        playFeedback('success');
         onImported({
           addedCount: spools.length,
           addedWeightG: sumBy(spools, spool => spool.initialWeightG),

@@ -29,7 +29,7 @@ export function useRestore(): Restore {
   const database = useDatabase();
   const { photoStorage } = useServices();
   const { showToast } = useToast();
-  const haptics = useHaptics();
+  const { playFeedback } = useHaptics();
   const [step, setStep] = useState<RestoreStep | null>(null);
   const fileRef = useRef<PickedFile | null>(null);
   const isRestoringRef = useRef(false);
@@ -83,7 +83,7 @@ export function useRestore(): Restore {
       isRestoringRef.current = false;
     }
     closeFile();
-    haptics.playFeedback('success');
+    playFeedback('success');
     showToast({ message: 'Backup restored' });
   }
 

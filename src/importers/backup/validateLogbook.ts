@@ -5,7 +5,6 @@ import { recordMetadataSchema } from '@/domain/records/metadata';
 import {
   FIELDS_SCHEMAS,
   RECORD_TYPES,
-  type FieldsOf,
   type RecordOf,
   type RecordType,
 } from '@/domain/records/recordTypes';
@@ -21,7 +20,6 @@ const headerSchema = z.looseObject({
   format: z.literal(BACKUP_FORMAT_NAME),
   formatVersion: z.int().min(1),
 });
-const liveMetadataSchema = recordMetadataSchema.extend({ deletedAt: z.null() });
 
 /** Returns the records of a parsed export, or throws `ImportError` at the first invalid one. */
 export async function validateLogbook(
@@ -62,10 +60,17 @@ async function validateRecords<Type extends RecordType>(
   values: unknown[],
   addProgress: (recordCount: number) => void,
 ): Promise<RecordOf<Type>[]> {
+  const schema = compileRecordSchema(type);
   const records: RecordOf<Type>[] = [];
   for (const batch of splitIntoChunks(values, VALIDATION_BATCH_SIZE)) {
     for (const value of batch) {
-      records.push(validateRecord(type, value, records.length));
+      const result = schema.safeParse(value);
+      if (!result.success) {
+        const entry = `entry ${records.length + 1} of “${BACKUP_KEYS[type]}”`;
+        const fieldPath = result.error.issues[0]?.path.join('.') || 'value';
+        throw createDamageError(`${entry} has an invalid ${fieldPath}`);
+      }
+      records.push(result.data);
     }
     addProgress(batch.length);
     await yieldToEventLoop();
@@ -76,20 +81,11 @@ async function validateRecords<Type extends RecordType>(
   return records;
 }
 
-function validateRecord<Type extends RecordType>(
-  type: Type,
-  value: unknown,
-  index: number,
-): RecordOf<Type> {
-  const metadata = liveMetadataSchema.safeParse(value);
-  const fields = FIELDS_SCHEMAS[type].safeParse(value);
-  if (!metadata.success || !fields.success) {
-    const fieldPath = (metadata.error ?? fields.error)?.issues[0]?.path.join('.') || 'value';
-    throw createDamageError(
-      `entry ${index + 1} of “${BACKUP_KEYS[type]}” has an invalid ${fieldPath}`,
-    );
-  }
-  return { ...metadata.data, ...(fields.data as FieldsOf<Type>) };
+/** A compiled schema parses several times faster than an interpreted one. */
+function compileRecordSchema<Type extends RecordType>(type: Type): z.ZodType<RecordOf<Type>> {
+  const fieldsSchema: z.ZodObject = FIELDS_SCHEMAS[type];
+  const schema = fieldsSchema.safeExtend({ ...recordMetadataSchema.shape, deletedAt: z.null() });
+  return z.compile(schema as z.ZodType) as z.ZodType<RecordOf<Type>>;
 }
 
 function createDamageError(reason: string): ImportError {

@@ -2,10 +2,13 @@ import { findMaterial } from '@/domain/materialNames';
 import { parseHexCodes } from './cells/colorCell';
 import { GRAMS_PER_UNIT, splitWeightCell } from './cells/numberCell';
 import { assignColumn, type ColumnMapping, type ImportField } from './importFields';
-import { matchHeader } from './table/headerNames';
+import { findHeaderUnit, matchHeader, normalizeHeader } from './table/headerNames';
 import { listColumnCells, type InventoryTable, type Table } from './table/InventoryTable';
 
 const SAMPLE_ROW_COUNT = 100;
+const PERCENTAGE_RANK_PENALTY = 10;
+const MAX_KILOGRAM_VALUE = 10;
+const SPOOL_SIZE_STEP_G = 50;
 const MIN_FULL_SPOOL_WEIGHT_G = 450;
 
 /** Recognises the columns that no header names by their cells. */
@@ -31,21 +34,16 @@ export function guessColumns(table: InventoryTable): ColumnMapping {
     }
   }
 
-  // "Spool weight" names the empty spool in some sheets and its filament in others.
-  const { netWeightG, tareWeightG } = mapping;
-  if (netWeightG === undefined && tareWeightG !== undefined) {
-    if (testColumn(sample, tareWeightG, isFullSpoolWeight)) {
-      mapping = assignColumn(mapping, 'netWeightG', tareWeightG);
-    }
-  }
-  return mapping;
+  return correctWeightColumns(sample, mapping);
 }
 
 function guessFromHeaders(headers: string[]): ColumnMapping {
   const matches = headers
-    .flatMap((header, index) =>
-      matchHeader(header).map(({ field, rank }) => ({ field, rank, index })),
-    )
+    .flatMap((header, index) => {
+      // A percentage is less exact than any weight.
+      const penalty = findHeaderUnit(header) === '%' ? PERCENTAGE_RANK_PENALTY : 0;
+      return matchHeader(header).map(({ field, rank }) => ({ field, rank: rank + penalty, index }));
+    })
     .sort((left, right) => left.rank - right.rank);
 
   const mapping: ColumnMapping = {};
@@ -57,6 +55,21 @@ function guessFromHeaders(headers: string[]): ColumnMapping {
   return mapping;
 }
 
+/** "Spool weight" and "Weight" mean different things in different sheets. Their values decide. */
+function correctWeightColumns(table: Table, mapping: ColumnMapping): ColumnMapping {
+  const { netWeightG, tareWeightG, remainingG, usedG } = mapping;
+  if (netWeightG === undefined) {
+    const holdsFullSpools =
+      tareWeightG !== undefined && testColumn(table, tareWeightG, isFullSpoolWeight);
+    return holdsFullSpools ? assignColumn(mapping, 'netWeightG', tareWeightG) : mapping;
+  }
+  const holdsRemainders =
+    (remainingG ?? usedG) === undefined &&
+    normalizeHeader(table.headers[netWeightG] ?? '') === 'weight' &&
+    testColumn(table, netWeightG, isWeighedValue);
+  return holdsRemainders ? assignColumn(mapping, 'remainingG', netWeightG) : mapping;
+}
+
 /** Returns whether most of the column's non-empty cells pass `testCell`. */
 function testColumn(table: Table, index: number, testCell: (cell: string) => boolean): boolean {
   const cells = listColumnCells(table, index);
@@ -64,9 +77,16 @@ function testColumn(table: Table, index: number, testCell: (cell: string) => boo
 }
 
 function isFullSpoolWeight(cell: string): boolean {
-  const { numberText, unit } = splitWeightCell(cell);
-  const gramsPerUnit = unit === 'kg' ? GRAMS_PER_UNIT.kg : GRAMS_PER_UNIT.g;
-  const weightG = parseFloat(numberText.replace(',', '.')) * gramsPerUnit;
-  // No empty spool weighs a few grams, so such a value is in kilograms.
-  return weightG >= MIN_FULL_SPOOL_WEIGHT_G || weightG <= 5;
+  return estimateGrams(cell) >= MIN_FULL_SPOOL_WEIGHT_G;
+}
+
+/** Spools are sold in round sizes. */
+function isWeighedValue(cell: string): boolean {
+  return estimateGrams(cell) % SPOOL_SIZE_STEP_G > 0;
+}
+
+/** Good enough to classify a column. The import itself asks about unclear units. */
+function estimateGrams(cell: string): number {
+  const value = parseFloat(splitWeightCell(cell).numberText.replace(',', '.'));
+  return Math.round(value <= MAX_KILOGRAM_VALUE ? value * GRAMS_PER_UNIT.kg : value);
 }

@@ -9,6 +9,9 @@ import {
 import { createSpoolRowReader, type SpoolRow } from './readSpoolRow';
 import { getCell, type InventoryTable } from './table/InventoryTable';
 
+/** Bounds the spools that quantities add to the one spool of each row. */
+const MAX_COPY_COUNT = 10_000;
+
 export interface RowError {
   line: number;
   /** The row's brand, material and colour, as typed. */
@@ -35,10 +38,18 @@ export function parseInventory(
   const labelIndexes = [mapping.brand, mapping.material, mapping.colorName];
   const rows: SpoolRow[] = [];
   const rowErrors: RowError[] = [];
+  let copyCount = 0;
 
   for (const row of table.rows) {
     try {
-      rows.push(readRow(row));
+      const spoolRow = readRow(row);
+      copyCount += spoolRow.quantity - 1;
+      if (spoolRow.quantity > 1 && copyCount > MAX_COPY_COUNT) {
+        throw new ImportError(
+          'Quantity: this column adds over 10,000 spools. Is it the right one?',
+        );
+      }
+      rows.push(spoolRow);
     } catch (error) {
       if (!(error instanceof ImportError)) {
         throw error;

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { findMaterial } from '@/domain/materialNames';
 import {
   DEFAULT_LOW_THRESHOLD_G,
@@ -46,6 +47,7 @@ export interface SpoolRow {
 /** Returns a function that reads one row, or throws `ImportError` with the row's problem. */
 export function createSpoolRowReader(context: ImportContext): (row: TableRow) => SpoolRow {
   const { table, mapping } = context;
+  const fieldsSchema = z.compile(importedFieldsSchema);
   const readStock = createStockReader(context);
   const readLowThreshold = createWeightReader(context, 'lowThresholdG');
   const readPrice = createPriceReader(context);
@@ -77,7 +79,7 @@ export function createSpoolRowReader(context: ImportContext): (row: TableRow) =>
       unreadableDate && `Bought: ${unreadableDate}`,
     ];
 
-    const fields = validateFields({
+    const fields = validateFields(fieldsSchema, {
       spoolNumber,
       brand: getText('brand') || UNKNOWN_BRAND,
       ...parseMaterial(materialText ?? '', getText('materialVariant')),
@@ -128,8 +130,8 @@ function createPriceReader(
   };
 }
 
-function validateFields(fields: SpoolRow['fields']): SpoolRow['fields'] {
-  const issue = importedFieldsSchema.safeParse(fields).error?.issues[0];
+function validateFields(schema: z.ZodType, fields: SpoolRow['fields']): SpoolRow['fields'] {
+  const issue = schema.safeParse(fields).error?.issues[0];
   if (issue) {
     throw new ImportError(`${ISSUE_LABELS[issue.path[0] ?? '']}: ${issue.message}.`);
   }

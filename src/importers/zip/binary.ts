@@ -1,6 +1,10 @@
 import { ZipPassThrough } from 'fflate';
 import type { ReadableFile } from '@/services/FilePicker';
+import { yieldToEventLoop } from '@/utils/progress';
+import { BYTES_PER_MEGABYTE } from '@/utils/units';
 import { ZipError } from './ZipError';
+
+const CRC_CHUNK_BYTES = BYTES_PER_MEGABYTE;
 
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -12,10 +16,27 @@ export function getUint64(view: DataView, offset: number): number {
 }
 
 /** fflate exposes its CRC-32 only through its ZIP streams. */
-export function calculateCrc32(bytes: Uint8Array): number {
+function createCrc32Stream(): ZipPassThrough {
   const stream = new ZipPassThrough('');
   stream.ondata = () => {};
+  return stream;
+}
+
+export function calculateCrc32(bytes: Uint8Array): number {
+  const stream = createCrc32Stream();
   stream.push(bytes, true);
+  return stream.crc >>> 0;
+}
+
+/** Like `calculateCrc32`, for input that is large enough to block the UI on Hermes. */
+export async function calculateCrc32InChunks(bytes: Uint8Array): Promise<number> {
+  const stream = createCrc32Stream();
+  let offset = 0;
+  for (; offset + CRC_CHUNK_BYTES < bytes.length; offset += CRC_CHUNK_BYTES) {
+    stream.push(bytes.subarray(offset, offset + CRC_CHUNK_BYTES));
+    await yieldToEventLoop();
+  }
+  stream.push(bytes.subarray(offset), true);
   return stream.crc >>> 0;
 }
 

@@ -1,5 +1,5 @@
 import type { ReadableFile } from '@/services/FilePicker';
-import { calculateCrc32, createDataView, readExactRange } from './binary';
+import { calculateCrc32InChunks, createDataView, readExactRange } from './binary';
 import { inflatePrefix } from './inflatePrefix';
 import { LOCAL_HEADER_SIGNATURE, type ZipEntry } from './readZipDirectory';
 import { ZipError } from './ZipError';
@@ -21,7 +21,7 @@ export async function readZipEntry(
     );
   }
   const bytes = await readZipEntryPrefix(file, entry, entry.sizeBytes);
-  if (calculateCrc32(bytes) !== entry.crc32) {
+  if ((await calculateCrc32InChunks(bytes)) !== entry.crc32) {
     throw new ZipError('corrupted', `${entry.name} does not match its CRC-32.`);
   }
   return bytes;

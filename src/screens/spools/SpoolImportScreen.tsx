@@ -16,7 +16,6 @@ export function SpoolImportScreen(): ReactNode {
   const inventoryFile = useInventoryFile();
   const [summary, setSummary] = useState<ImportSummary | null>(null);
   const existingQuery = useDatabaseQuery(['existingSpools'], readExistingSpools, {
-    isUncached: true,
     isEnabled: inventoryFile.isSuccess && summary === null,
   });
   const chooseFile = useFileInput(file => {

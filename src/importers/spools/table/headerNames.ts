@@ -1,6 +1,8 @@
 import type { WeightUnit } from '../cells/numberCell';
 import { IMPORT_FIELDS, type ImportField } from '../importFields';
 
+const MAX_HEADER_LENGTH = 100;
+
 /**
  * Regular expression sources that match a whole normalised header, best match first.
  * They cover Spoolman, this app, and spreadsheets in English, German, French, Spanish and Dutch.
@@ -21,7 +23,7 @@ const HEADER_PATTERN_SOURCES: Record<ImportField, string[]> = {
     'filamenttype?|typeoffilament',
     'type?|tipo|art',
   ],
-  materialVariant: ['(material)?(variant|subtype)|finish', '(filament|material)?type?'],
+  materialVariant: ['(material)?(variant|subtype)', 'finish', '(filament|material)?type?'],
   colorName: [
     '(filament)?colou?r(name)?|farbe|farbname|couleur|kleur|colore',
     '(filament|product|spool)?name|nom|nombre|bezeichnung',
@@ -94,6 +96,7 @@ export interface HeaderMatch {
 /** Returns `header` in lower case, without accents, punctuation or a remark in brackets. */
 export function normalizeHeader(header: string): string {
   return header
+    .slice(0, MAX_HEADER_LENGTH)
     .replace(/#/g, 'number')
     .replace(/[([].*?[)\]]/g, '')
     .normalize('NFD')

@@ -2,11 +2,11 @@ import Papa from 'papaparse';
 import { findMaterial } from '@/domain/materialNames';
 import { ImportError } from '@/importers/ImportError';
 import { matchHeader } from './headerNames';
-import type { Table, TableRow } from './InventoryTable';
+import { MAX_COLUMN_COUNT, type Table, type TableRow } from './InventoryTable';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
-const MAX_HEADER_LENGTH = 100;
+const HEADER_SEARCH_LENGTH = 50_000;
 const MIN_KNOWN_HEADER_COUNT = 2;
 const TOTAL_LABEL_PATTERN = /^((grand |sub)?totals?|sum(me)?|gesamt)\s*:?$/i;
 const RULE_LINE_PATTERN = /^([-=_*~]*|```\w*)$/;
@@ -25,7 +25,10 @@ interface HeaderCandidate {
 /** Finds the delimiter and the header row, below any title rows, and returns the data rows. */
 export function parseCsvTable(fileText: string): Table {
   const text = fileText.replace(/\r\n?/g, '\n');
-  const header = findHeaderCandidate(text);
+  const header = findHeaderCandidate(text.slice(0, HEADER_SEARCH_LENGTH));
+  if (header.filledCellCount > MAX_COLUMN_COUNT) {
+    throw new ImportError(`This file has more than ${MAX_COLUMN_COUNT} columns.`);
+  }
   const rows = parseRows(text, header.delimiter);
 
   const isDataRow =
@@ -59,7 +62,7 @@ function findHeaderCandidate(text: string): HeaderCandidate {
         delimiter,
         rowIndex,
         cells,
-        knownHeaderCount: cells.filter(isKnownHeader).length,
+        knownHeaderCount: cells.filter(cell => matchHeader(cell).length > 0).length,
         filledCellCount: cells.filter(cell => cell !== '').length,
       })),
   ).filter(candidate => candidate.filledCellCount > 1);
@@ -80,10 +83,6 @@ function findHeaderCandidate(text: string): HeaderCandidate {
 function findFirstMaximum<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
   const maxScore = Math.max(...items.map(getScore));
   return items.find(item => getScore(item) === maxScore);
-}
-
-function isKnownHeader(cell: string): boolean {
-  return cell.length <= MAX_HEADER_LENGTH && matchHeader(cell).length > 0;
 }
 
 function parseRows(text: string, delimiter: string): TableRow[] {

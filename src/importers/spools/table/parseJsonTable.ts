@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { ImportError } from '@/importers/ImportError';
-import type { Table } from './InventoryTable';
+import { MAX_COLUMN_COUNT, type Table } from './InventoryTable';
 
-const MAX_COLUMN_COUNT = 500;
 /** Spoolman's deepest key is `filament.vendor.extra.<name>`. */
 const MAX_NESTING_DEPTH = 3;
 

@@ -35,7 +35,7 @@ export function resolveSpoolmanTable(table: Table): Table {
       cells[targetIndex] = sourceIndexes.map(index => getCell(row, index)).find(Boolean) ?? '';
     }
     const lotNumber = getCell(row, lotIndex);
-    const comments = [getCell(row, commentIndex), getCell(row, filamentCommentIndex)];
+    const comments = [row.cells[commentIndex], row.cells[filamentCommentIndex]];
     cells[commentIndex] = [...comments, lotNumber && `Lot ${lotNumber}`].filter(Boolean).join('\n');
     return { line: row.line, cells };
   });
