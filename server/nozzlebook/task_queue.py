@@ -24,8 +24,8 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
         broker_url=settings.redis_url or "memory://",
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:tasks:",
-            "socket_connect_timeout": REDIS_TIMEOUT_OPTIONS["socket_connect_timeout"],
             "max_retries": 0,
+            **REDIS_TIMEOUT_OPTIONS,
         },
         task_always_eager=settings.redis_url is None,
         task_ignore_result=True,

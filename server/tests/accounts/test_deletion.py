@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from celery.contrib.testing.worker import start_worker
 
@@ -52,6 +54,13 @@ def test_the_schedule_removes_the_media_after_a_redis_outage(
     backend.run_scheduled_tasks()
 
     assert list_object_keys(s3_storage) == []
+
+
+def test_deletion_succeeds_while_redis_is_unresponsive(start_backend):
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        backend = start_backend(redis_url=f"redis://127.0.0.1:{listener.getsockname()[1]}")
+
+        assert backend.create_pro_device().send_request("DELETE", "/account").status_code == 204
 
 
 def test_the_schedule_removes_the_media_after_an_s3_outage(
