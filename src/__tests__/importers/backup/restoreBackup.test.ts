@@ -12,6 +12,8 @@ import {
 } from '../../../../test/files/exportLogbook';
 import { PHOTO_BYTES, seedPrintWithPhoto } from '../../../../test/seedPrintWithPhoto';
 
+import version1Export from './version1.json';
+
 async function openBackedUpLogbook() {
   const logbook = await openLogbook();
   const records = await seedPrintWithPhoto(logbook);
@@ -32,6 +34,15 @@ it('brings back the same data and photo once after export, delete all and two re
     { name: 'Würfel, "190°C"', notes: 'First line\nSecond line' },
   ]);
   expect([...logbook.photoStorage.photos]).toEqual([[logbook.photo.id, PHOTO_BYTES]]);
+});
+
+it('restores a file of format version 1', async () => {
+  const logbook = await openLogbook();
+
+  await restoreFile(logbook, JSON.stringify(version1Export));
+
+  const { formatVersion, ...expected } = version1Export;
+  expect(await exportJson(logbook)).toMatchObject(expected);
 });
 
 describe('the merge', () => {

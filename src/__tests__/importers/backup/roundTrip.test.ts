@@ -22,24 +22,24 @@ const textArbitrary = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 12 
 
 /** Each edit is a function of the database and of the records that it started with. */
 const editArbitrary = fc.oneof(
-  fc
-    .tuple(fc.constantFrom(...DELETABLE_TYPES), fc.nat())
-    .map(([type, index]) => (database, records) =>
-      deleteRecord(database, type, pickRecord(records[type], index).id),
-    ),
-  fc
-    .tuple(fc.nat(), fc.nat(100_000))
-    .map(([index, centigrams]) => (database, records) =>
-      adjustSpoolWeight(database, pickRecord(records.spool, index).id, {
-        remainingG: centigrams / 100,
-        reason: 'weighed',
-      }),
-    ),
-  fc
-    .tuple(fc.nat(), textArbitrary, textArbitrary)
-    .map(([index, name, notes]) => (database, records) =>
-      updatePrintJob(database, pickRecord(records.printJob, index).id, { name, notes }),
-    ),
+  fc.tuple(fc.constantFrom(...DELETABLE_TYPES), fc.nat()).map(
+    ([type, index]) =>
+      (database, records) =>
+        deleteRecord(database, type, pickRecord(records[type], index).id),
+  ),
+  fc.tuple(fc.nat(), fc.nat(100_000)).map(
+    ([index, centigrams]) =>
+      (database, records) =>
+        adjustSpoolWeight(database, pickRecord(records.spool, index).id, {
+          remainingG: centigrams / 100,
+          reason: 'weighed',
+        }),
+  ),
+  fc.tuple(fc.nat(), textArbitrary, textArbitrary).map(
+    ([index, name, notes]) =>
+      (database, records) =>
+        updatePrintJob(database, pickRecord(records.printJob, index).id, { name, notes }),
+  ),
   fc
     .double({ min: 0, max: 100, noNaN: true })
     .map(kwhPrice => database => updateCostSettings(database, { kwhPrice })),
@@ -62,16 +62,20 @@ it('returns any logbook unchanged, stock and photos included', async () => {
     .map(printCount => ({ ...SCENARIO_SIZES['free-limit'], printerCount: 2, printCount }));
 
   await fc.assert(
-    fc.asyncProperty(sizeArbitrary, fc.array(editArbitrary, { size: '+1', maxLength: 25 }), async (size, edits) => {
-      const source = await buildLogbook(size, edits);
-      const target = await openLogbook();
+    fc.asyncProperty(
+      sizeArbitrary,
+      fc.array(editArbitrary, { size: '+1', maxLength: 25 }),
+      async (size, edits) => {
+        const source = await buildLogbook(size, edits);
+        const target = await openLogbook();
 
-      await restoreFile(target, await exportBytes(source, 'backup'));
+        await restoreFile(target, await exportBytes(source, 'backup'));
 
-      expect(await exportJson(target)).toEqual(await exportJson(source));
-      expect(await listAllSpools(target.database)).toEqual(await listAllSpools(source.database));
-      expect(target.photoStorage.photos).toEqual(source.photoStorage.photos);
-    }),
+        expect(await exportJson(target)).toEqual(await exportJson(source));
+        expect(await listAllSpools(target.database)).toEqual(await listAllSpools(source.database));
+        expect(target.photoStorage.photos).toEqual(source.photoStorage.photos);
+      },
+    ),
     { seed: 1, numRuns: 20 },
   );
 });
