@@ -1,0 +1,134 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getLiveRecord } from '@/database/records/readRecords';
+import { seedPrinter, seedPrintJob, seedProject, seedSpool, seedTodo } from '../../../../test/factories';
+import { renderApp } from '../../../../test/renderApp';
+
+type User = Awaited<ReturnType<typeof renderApp>>['user'];
+
+async function pressButton(user: User, name: string | RegExp) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+async function chooseDate(user: User, label: string, day: string) {
+  await pressButton(user, new RegExp(`^${label}:`));
+  await pressButton(user, day);
+}
+
+/** Shows a project with a budget of 10, and prints that cost 4 and 7. */
+function renderProjectDetail() {
+  return renderApp({
+    seed: async database => {
+      const { id: projectId } = await seedProject(database, { budget: 10 });
+      const { id: todoId } = await seedTodo(database, { projectId, agreedPrice: 30 });
+      const printer = await seedPrinter(database);
+      const spool = await seedSpool(database);
+      await seedPrintJob(database, { printer, spool, projectId, todoId, grams: 200 });
+      await seedPrintJob(database, { printer, spool, projectId, name: 'Seed tray', grams: 350 });
+      return { projectId, todoId };
+    },
+    route: ({ projectId }) => ['ProjectDetail', { projectId }],
+  });
+}
+
+describe('project detail', () => {
+  it('acceptance check 7: prints costing 4 and 7 show as 11 of 10, over budget', async () => {
+    await renderProjectDetail();
+
+    expect(await screen.findByText('$11.00 of $10.00')).toBeOnTheScreen();
+    expect(screen.getByText('Over budget')).toBeOnTheScreen();
+  });
+
+  it("lists the project's prints and to-dos", async () => {
+    await renderProjectDetail();
+
+    expect(await screen.findByText('Seed tray')).toBeOnTheScreen();
+    expect(await screen.findByText('Dice tower')).toBeOnTheScreen();
+  });
+
+  it('totals the commissions against their own prints', async () => {
+    await renderProjectDetail();
+
+    expect(await screen.findByLabelText('Profit so far: $26.00')).toBeOnTheScreen();
+  });
+
+  it('starts a new to-do in the project', async () => {
+    const { user } = await renderProjectDetail();
+
+    await pressButton(user, 'Add to-do');
+
+    expect(await screen.findByRole('button', { name: 'Project: Spring market' })).toBeOnTheScreen();
+  });
+
+  it('brings a deleted project back with its total on Undo', async () => {
+    const { user } = await renderProjectDetail();
+    await pressButton(user, 'More actions');
+    await pressButton(user, 'Delete');
+    await screen.findByText('Delete “Spring market”?');
+    await pressButton(user, 'Delete');
+    await screen.findByText('Start a project');
+
+    await pressButton(user, 'Undo');
+
+    expect(await screen.findByText('$11.00 of $10.00')).toBeOnTheScreen();
+  });
+
+  it('archives the project from its menu', async () => {
+    const { user, database, seeded } = await renderProjectDetail();
+    await pressButton(user, 'More actions');
+
+    await pressButton(user, 'Archive');
+
+    await waitFor(async () =>
+      expect(await getLiveRecord(database, 'project', seeded.projectId)).toMatchObject({ status: 'archived' }),
+    );
+  });
+});
+
+describe('project editor', () => {
+  async function enterEndBeforeStart() {
+    const { user } = await renderApp({ route: ['ProjectEditor'] });
+    await user.paste(await screen.findByLabelText('Name'), 'Spring market');
+    await chooseDate(user, 'Start date', 'Tomorrow');
+    await chooseDate(user, 'End date', 'Today');
+    return user;
+  }
+
+  it('acceptance check 11: an end date before the start date disables Save and shows an error', async () => {
+    await enterEndBeforeStart();
+
+    expect(await screen.findByText('Can’t be before the start date')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('clears the date error when the start date moves back', async () => {
+    const user = await enterEndBeforeStart();
+
+    await chooseDate(user, 'Start date', 'Today');
+
+    await waitFor(() => expect(screen.queryByText('Can’t be before the start date')).toBeNull());
+  });
+
+  it('saves a budget typed with a decimal comma', async () => {
+    const { user } = await renderApp({ route: ['ProjectEditor'] });
+    await user.paste(await screen.findByLabelText('Name'), 'Spring market');
+    await user.paste(screen.getByLabelText('Budget'), '24,99');
+
+    await pressButton(user, 'Save');
+
+    expect(await screen.findByText('$0.00 of $24.99')).toBeOnTheScreen();
+  });
+});
+
+it('offers Pro at the free cap of 2 projects, archived ones included', async () => {
+  const { user } = await renderApp({
+    seed: async database => {
+      await seedProject(database);
+      await seedProject(database, { name: 'Cosplay', status: 'archived' });
+    },
+    route: ['ProjectList'],
+  });
+
+  await pressButton(user, 'Add project');
+
+  expect(await screen.findByText('Upgrade to Pro')).toBeOnTheScreen();
+});
