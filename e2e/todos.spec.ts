@@ -1,4 +1,4 @@
-import { addPrinterAndSpool, clickButton, fillFields, saveEditor } from './support/logbookActions';
+import { addPrinterAndSpool, clickButton, fillFields, saveEditor, swipeLeft } from './support/logbookActions';
 import { openPreview } from './support/openPreview';
 import { expect, test } from './support/test';
 
@@ -22,10 +22,7 @@ test('a swipe reveals the next status of a to-do', async ({ page }) => {
   await saveEditor(page);
   await clickButton(page, 'Back');
 
-  await page.getByRole('button', { name: /^Dice tower/ }).hover({ position: { x: 320, y: 30 } });
-  await page.mouse.down();
-  await page.mouse.move(80, 260, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(page, page.getByRole('button', { name: /^Dice tower/ }));
   await clickButton(page, 'Mark printing');
 
   await expect(page.getByRole('button', { name: 'Status of Dice tower: Printing' })).toBeVisible();

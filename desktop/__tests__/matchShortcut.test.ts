@@ -22,6 +22,10 @@ it('matches save while typing', () => {
   expect(matchShortcut({ ...NO_MODIFIERS, key: 's', ctrlKey: true }, true)).toBe('save');
 });
 
+it('matches close while typing', () => {
+  expect(matchShortcut({ ...NO_MODIFIERS, key: 'Escape' }, true)).toBe('close');
+});
+
 it('leaves AltGr combinations to the text field', () => {
   const altGrS = { key: 's', ctrlKey: true, altKey: true, metaKey: false };
 

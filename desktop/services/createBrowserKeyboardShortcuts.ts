@@ -2,7 +2,7 @@ import type { KeyboardShortcuts, Shortcut } from '@/services/KeyboardShortcuts';
 import { ListenerList } from './ListenerList';
 import { matchShortcut } from './matchShortcut';
 
-/** react-native-web renders each `Modal` outside the root element. */
+/** react-native-web renders each `Modal` outside the root element, and closes it on Escape. */
 function isModalOpen(): boolean {
   return document.querySelector('body > :not(#root) [aria-modal]') !== null;
 }
@@ -21,7 +21,7 @@ export function createBrowserKeyboardShortcuts(): KeyboardShortcuts {
 
   function handleKeyDown(event: KeyboardEvent): void {
     // Autofill fires keydown events that are not KeyboardEvents and have no key.
-    if (!(event instanceof KeyboardEvent) || event.repeat) {
+    if (!(event instanceof KeyboardEvent) || event.repeat || event.isComposing) {
       return;
     }
     const shortcut = matchShortcut(event, isTextInput(event.target));
@@ -33,18 +33,8 @@ export function createBrowserKeyboardShortcuts(): KeyboardShortcuts {
     listeners[shortcut].notifyLatest();
   }
 
-  // A Modal closes itself when Escape is released. A dialog that a `close` listener opened on
-  // keydown would therefore be dismissed by the same key press.
-  function handleKeyUp(event: KeyboardEvent): void {
-    if (event.key === 'Escape' && !isModalOpen()) {
-      event.stopPropagation();
-      listeners.close.notifyLatest();
-    }
-  }
-
-  // TextInput stops the propagation of key events, so these listen in the capture phase.
+  // TextInput stops the propagation of key events, so this listens in the capture phase.
   window.addEventListener('keydown', handleKeyDown, { capture: true });
-  window.addEventListener('keyup', handleKeyUp, { capture: true });
 
   return { subscribe: (shortcut, listener) => listeners[shortcut].subscribe(listener) };
 }

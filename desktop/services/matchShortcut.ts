@@ -21,6 +21,9 @@ export function matchShortcut(keyPress: KeyPress, isTyping: boolean): Shortcut |
   if (keyPress.altKey) {
     return undefined;
   }
+  if (key === 'escape') {
+    return 'close';
+  }
   if (keyPress.ctrlKey || keyPress.metaKey) {
     return MODIFIER_SHORTCUTS.get(key);
   }

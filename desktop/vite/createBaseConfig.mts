@@ -44,7 +44,7 @@ export function createBaseConfig({ mode, apiBaseUrl }: BaseConfigOptions): UserC
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: 3000,
       // Libraries mark modules with 'use client', which has no meaning in this build.
-      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false, bundlerTimings: false } },
+      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false } },
     },
   };
 }

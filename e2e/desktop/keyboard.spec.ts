@@ -58,10 +58,10 @@ test('Escape asks before it discards a draft, and a second Escape keeps the draf
   await startTodoDraft(page);
 
   await page.keyboard.press('Escape');
-  await expect(page.getByRole('button', { name: /^Discard/ })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'Discard changes?' })).toBeVisible();
   await page.keyboard.press('Escape');
 
-  await expect(page.getByRole('button', { name: /^Discard/ })).toBeHidden();
+  await expect(page.getByRole('dialog', { name: 'Discard changes?' })).toBeHidden();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Spinning top');
 });
 
@@ -72,4 +72,15 @@ test('closing the window with a draft asks first', async ({ page }) => {
 
   expect(dialog.type()).toBe('beforeunload');
   await dialog.dismiss();
+});
+
+test('Escape closes a sheet, and leaves the editor under it open', async ({ page }) => {
+  await page.goto('/to-dos/edit');
+  await page.getByRole('button', { name: 'Project: None' }).click();
+  await page.getByRole('dialog', { name: 'Choose a project' }).waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog', { name: 'Choose a project' })).toBeHidden();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 export function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -27,4 +27,12 @@ export async function addPrinterAndSpool(page: Page) {
   await fillFields(page, { Brand: 'Sunlu', 'Spool price': '20' });
   await page.getByRole('radio', { name: 'Orange' }).click();
   await saveEditor(page);
+}
+
+export async function swipeLeft(page: Page, row: Locator) {
+  await row.hover();
+  const { x, y, height } = await row.evaluate(element => element.getBoundingClientRect().toJSON());
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2, { steps: 12 });
+  await page.mouse.up();
 }

@@ -11,7 +11,7 @@ import {
 const STARTUP_TIMEOUT_MS = 180_000;
 
 function createViteServer(name: 'preview' | 'desktop', configPath: string, url: string) {
-  const options = `--config ${configPath} --outDir "${BUILD_DIRECTORY}/${name}" --logLevel warn`;
+  const options = `--config ${configPath} --outDir "${BUILD_DIRECTORY}/${name}" --logLevel error`;
   return {
     command: `npx vite build ${options} && npx vite preview ${options} --port ${PORTS[name]} --strictPort`,
     url,
