@@ -10,7 +10,9 @@ async function logProjectPrint(page: Page, name: string, grams: string) {
   await clickButton(page, 'Back');
 }
 
-test('acceptance check 7: prints costing 4 and 7 show as 11 of 10, over budget', async ({ page }) => {
+test('acceptance check 7: prints costing 4 and 7 show as 11 of 10, over budget', async ({
+  page,
+}) => {
   await addPrinterAndSpool(page);
   await openPreview(page, '/projects/edit');
   await fillFields(page, { Name: 'Spring market', Budget: '10' });

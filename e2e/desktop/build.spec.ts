@@ -11,12 +11,17 @@ function readScripts() {
 }
 
 test('the build has no stand-in and no sample data', () => {
-  const matches = readScripts().flatMap(script => script.match(/dev-receipt|FaultySqlDriver|Chess club/g) ?? []);
+  const matches = readScripts().flatMap(
+    script => script.match(/dev-receipt|FaultySqlDriver|Chess club/g) ?? [],
+  );
 
   expect(matches).toEqual([]);
 });
 
-test('the content security policy blocks a request to another origin', async ({ page, allowConsoleErrors }) => {
+test('the content security policy blocks a request to another origin', async ({
+  page,
+  allowConsoleErrors,
+}) => {
   allowConsoleErrors(/Content Security Policy/);
   await page.goto('/');
 

@@ -26,7 +26,10 @@ async function startTodoDraft(page: Page) {
   await typeInField(page, 'Title', 'Spinning top');
 }
 
-test('a print is logged by keyboard alone, and is there after an offline reload', async ({ page, context }) => {
+test('a print is logged by keyboard alone, and is there after an offline reload', async ({
+  page,
+  context,
+}) => {
   await addPrinterAndSpool(page);
   await openList(page, '/prints', 'Prints');
 
@@ -54,7 +57,9 @@ test('the slash key focuses the search field', async ({ page }) => {
   await expect(page.getByRole('searchbox')).toBeFocused();
 });
 
-test('Escape asks before it discards a draft, and a second Escape keeps the draft', async ({ page }) => {
+test('Escape asks before it discards a draft, and a second Escape keeps the draft', async ({
+  page,
+}) => {
   await startTodoDraft(page);
 
   await page.keyboard.press('Escape');
@@ -68,7 +73,10 @@ test('Escape asks before it discards a draft, and a second Escape keeps the draf
 test('closing the window with a draft asks first', async ({ page }) => {
   await startTodoDraft(page);
 
-  const [dialog] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+  const [dialog] = await Promise.all([
+    page.waitForEvent('dialog'),
+    page.close({ runBeforeUnload: true }),
+  ]);
 
   expect(dialog.type()).toBe('beforeunload');
   await dialog.dismiss();

@@ -10,7 +10,11 @@ const test = baseTest.extend<{ site: { url: string; directory: string } }>({
     const directory = testInfo.outputPath(browserName, 'site');
     await cp(join(BUILD_DIRECTORY, 'desktop'), directory, { recursive: true });
     const { preview } = await import('vite');
-    const server = await preview({ configFile: false, build: { outDir: directory }, preview: { port: 0 } });
+    const server = await preview({
+      configFile: false,
+      build: { outDir: directory },
+      preview: { port: 0 },
+    });
     await provide({ url: server.resolvedUrls?.local[0] ?? '', directory });
     await server.close();
   },
@@ -24,7 +28,9 @@ test('an update waits for the open draft, and keeps the logbook', async ({ page,
 
   await appendFile(join(site.directory, 'sw.js'), '\n// next version');
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-  await expect.poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state)).toBe('installed');
+  await expect
+    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+    .toBe('installed');
   await expect(page.getByText('A new version is ready')).toBeHidden();
   await saveEditor(page);
   await Promise.all([page.waitForEvent('load'), clickButton(page, 'Update now')]);

@@ -18,7 +18,9 @@ export function ProjectCommissions({ totals }: { totals: CommissionTotals }): Re
       <Card>
         <FigurePair
           leading={{ label: 'Agreed', value: formatMoney(paidAmount + unpaidAmount, currency) }}
-          trailing={printCost > 0 ? buildProfitFigure('Profit so far', profit, currency) : undefined}
+          trailing={
+            printCost > 0 ? buildProfitFigure('Profit so far', profit, currency) : undefined
+          }
         />
         <LegendRow label="Paid" value={formatMoney(paidAmount, currency)} />
         <LegendRow label="Unpaid" value={formatMoney(unpaidAmount, currency)} />

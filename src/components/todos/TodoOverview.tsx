@@ -30,7 +30,8 @@ export function TodoOverview({ detail }: { detail: TodoDetail }): ReactNode {
   const { navigate, goBack } = useAppNavigation();
   const { setAgreedPrice, deleteTodo } = useTodoActions(todo);
   const estimate = calculateTodoEstimate(detail);
-  const isEstimateRelevant = isTodoOpen(todo) || (estimate !== null && printTotals.printCount === 0);
+  const isEstimateRelevant =
+    isTodoOpen(todo) || (estimate !== null && printTotals.printCount === 0);
   const quotePrice = getQuotePrice(todo, estimate);
 
   const actions: MenuAction[] = [

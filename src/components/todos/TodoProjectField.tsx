@@ -8,6 +8,14 @@ import type { TodoFormControl } from './todoFormSchema';
 export function TodoProjectField({ control }: { control: TodoFormControl }): ReactNode {
   const project = useLiveRecord('project', useWatch({ control, name: 'projectId' }));
   return (
-    <RecordField control={control} name="projectId" label="Project" picker={ProjectPickerSheet} valueText={project?.name} editorName="ProjectEditor" isOptional />
+    <RecordField
+      control={control}
+      name="projectId"
+      label="Project"
+      picker={ProjectPickerSheet}
+      valueText={project?.name}
+      editorName="ProjectEditor"
+      isOptional
+    />
   );
 }

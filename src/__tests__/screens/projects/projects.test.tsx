@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getLiveRecord } from '@/database/records/readRecords';
-import { seedPrinter, seedPrintJob, seedProject, seedSpool, seedTodo } from '../../../../test/factories';
+import {
+  seedPrinter,
+  seedPrintJob,
+  seedProject,
+  seedSpool,
+  seedTodo,
+} from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
 
 type User = Awaited<ReturnType<typeof renderApp>>['user'];
@@ -79,7 +85,9 @@ describe('project detail', () => {
     await pressButton(user, 'Archive');
 
     await waitFor(async () =>
-      expect(await getLiveRecord(database, 'project', seeded.projectId)).toMatchObject({ status: 'archived' }),
+      expect(await getLiveRecord(database, 'project', seeded.projectId)).toMatchObject({
+        status: 'archived',
+      }),
     );
   });
 });

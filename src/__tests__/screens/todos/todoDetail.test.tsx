@@ -17,7 +17,13 @@ async function renderTodoDetail(fields: Partial<TodoFields> = {}, failedPrintGra
       const estimates = { quantity: 4, estimatedWeightG: 50, estimatedDurationMin: 60 };
       const todo = await seedTodo(database, { spoolId: spool.id, ...estimates, ...fields });
       if (failedPrintGrams) {
-        await seedPrintJob(database, { printer, spool, todoId: todo.id, outcome: 'failed', grams: failedPrintGrams });
+        await seedPrintJob(database, {
+          printer,
+          spool,
+          todoId: todo.id,
+          outcome: 'failed',
+          grams: failedPrintGrams,
+        });
       }
       return { todoId: todo.id, spoolId: spool.id };
     },
@@ -27,7 +33,8 @@ async function renderTodoDetail(fields: Partial<TodoFields> = {}, failedPrintGra
   return {
     ...app,
     readTodo: () => getLiveRecord(app.database, 'todo', app.seeded.todoId),
-    pressButton: async (name: string) => app.user.press(await screen.findByRole('button', { name })),
+    pressButton: async (name: string) =>
+      app.user.press(await screen.findByRole('button', { name })),
   };
 }
 

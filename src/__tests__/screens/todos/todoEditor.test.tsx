@@ -19,7 +19,8 @@ async function renderNewTodoEditor() {
   return {
     ...app,
     enterText: (label: string, text: string) => app.user.paste(screen.getByLabelText(label), text),
-    pressButton: async (name: string) => app.user.press(await screen.findByRole('button', { name })),
+    pressButton: async (name: string) =>
+      app.user.press(await screen.findByRole('button', { name })),
   };
 }
 
@@ -96,6 +97,9 @@ it('keeps a change that was synced while the editor was open', async () => {
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
   await waitFor(async () =>
-    expect(await getLiveRecord(database, 'todo', seeded.id)).toMatchObject({ recipient: 'Chess club', status: 'done' }),
+    expect(await getLiveRecord(database, 'todo', seeded.id)).toMatchObject({
+      recipient: 'Chess club',
+      status: 'done',
+    }),
   );
 });

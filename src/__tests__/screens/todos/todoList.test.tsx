@@ -9,9 +9,18 @@ async function renderTodoList() {
     services: createTestServices({ clock: new FakeClock('2027-01-15T12:00:00') }),
     seed: async database => {
       await seedTodo(database, { title: 'Wall hook' });
-      await seedTodo(database, { title: 'Dice tower', dueDate: '2027-01-15', recipient: 'Chess club' });
+      await seedTodo(database, {
+        title: 'Dice tower',
+        dueDate: '2027-01-15',
+        recipient: 'Chess club',
+      });
       await seedTodo(database, { title: 'Bike mount', dueDate: '2027-01-13' });
-      await seedTodo(database, { title: 'Lamp shade', status: 'delivered', recipient: 'Bookshop', agreedPrice: 35 });
+      await seedTodo(database, {
+        title: 'Lamp shade',
+        status: 'delivered',
+        recipient: 'Bookshop',
+        agreedPrice: 35,
+      });
     },
     route: ['TodoList'],
   });
@@ -75,7 +84,9 @@ it('changes a status from the row', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Printing' }));
 
-  expect(await screen.findByRole('button', { name: 'Status of Dice tower: Printing' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Status of Dice tower: Printing' }),
+  ).toBeOnTheScreen();
 });
 
 it('brings a to-do that was marked done back on Undo', async () => {
@@ -86,7 +97,9 @@ it('brings a to-do that was marked done back on Undo', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Undo' }));
 
-  expect(await screen.findByRole('button', { name: 'Status of Dice tower: Planned' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Status of Dice tower: Planned' }),
+  ).toBeOnTheScreen();
 });
 
 it("marks a delivered commission as paid from the row's actions", async () => {
