@@ -1,14 +1,13 @@
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDialog } from '@/contexts/DialogContext';
-import { useUpgrade } from '@/contexts/UpgradeContext';
 import { listStockReturns } from '@/database/printJobs/listStockReturns';
 import { deletePrintJob } from '@/database/printJobs/writePrintJobs';
 import { getRecordOrThrow } from '@/database/records/readRecords';
 import type { StockReturn } from '@/domain/printStock';
 import type { PrintEditorParams } from '@/navigation/types';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatGrams } from '@/utils/formatNumber';
 import { useDeleteRecord } from './useDeleteRecord';
+import { useOpenEditor } from './useOpenEditor';
 import { useRunAction } from './useRunAction';
 
 interface PrintActions {
@@ -34,8 +33,7 @@ function describeStockReturn({
 
 export function usePrintActions(): PrintActions {
   const database = useDatabase();
-  const { navigate } = useAppNavigation();
-  const { checkLimit } = useUpgrade();
+  const openEditor = useOpenEditor();
   const { choose } = useDialog();
   const deleteRecord = useDeleteRecord();
   const runAction = useRunAction();
@@ -71,12 +69,7 @@ export function usePrintActions(): PrintActions {
   }
 
   return {
-    logPrint: params =>
-      runAction(async () => {
-        if (await checkLimit('printJob')) {
-          navigate('PrintEditor', params);
-        }
-      }),
+    logPrint: params => openEditor('printJob', 'PrintEditor', params),
     deletePrint: (printJobId, onDeleted) =>
       runAction(async () => {
         if (await confirmAndDelete(printJobId)) {

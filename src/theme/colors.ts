@@ -72,5 +72,5 @@ export function createTint(colorHex: string, opacity = TINT_OPACITY): string {
 export function isLowContrast(colorHex: string, isDark: boolean): boolean {
   const readChannel = (offset: number): number => parseInt(colorHex.slice(offset, offset + 2), 16);
   const luma = (0.299 * readChannel(1) + 0.587 * readChannel(3) + 0.114 * readChannel(5)) / 255;
-  return isDark ? luma < 0.26 : luma > 0.82;
+  return isDark ? luma < 0.3 : luma > 0.82;
 }

@@ -8,7 +8,6 @@ interface EditorHeaderProps {
   title: string;
 }
 
-/** Pass it to the `QueryBoundary` that loads an editor's record, so that every state has Cancel. */
 export function EditorHeader({ title }: EditorHeaderProps): ReactNode {
   const { goBack } = useAppNavigation();
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { FigurePair } from '@/components/common/FigurePair';
 import { LegendRow } from '@/components/common/LegendRow';
 import { calculatePriceBreakdown, type PrintCostInput } from '@/domain/cost';
 import type { PrintCost } from '@/domain/records/printJob';
@@ -31,26 +31,7 @@ export function CostBreakdown({ print, onOpenCostSettings }: CostBreakdownProps)
 
   return (
     <View style={styles.breakdown}>
-      <View style={styles.totals}>
-        <View accessible role="group" aria-label={`Cost: ${formatAmount(print.costTotal)}`}>
-          <AppText variant="caption" color="textSecondary">
-            Cost
-          </AppText>
-          <AppText variant="title">{formatAmount(print.costTotal)}</AppText>
-        </View>
-        <View
-          accessible
-          role="group"
-          aria-label={`Suggested price: ${formatAmount(print.suggestedPrice)}`}
-        >
-          <AppText variant="caption" color="textSecondary" align="right">
-            Suggested price
-          </AppText>
-          <AppText variant="title" color="accent" align="right">
-            {formatAmount(print.suggestedPrice)}
-          </AppText>
-        </View>
-      </View>
+<FigurePair leading={{ label: 'Cost', value: formatAmount(print.costTotal) }} trailing={{ label: 'Suggested price', value: formatAmount(print.suggestedPrice), color: 'accent' }} />
       <View style={[styles.bar, print.costTotal === 0 && styles.emptyBar]}>
         {COST_PARTS.filter(({ field }) => print[field] > 0).map(({ field, tone }) => (
           <View
@@ -98,12 +79,6 @@ export function CostBreakdown({ print, onOpenCostSettings }: CostBreakdownProps)
 
 const useStyles = createThemedStyles(({ colors }) => ({
   breakdown: { gap: SPACING.sm },
-  totals: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
   bar: { flexDirection: 'row', gap: 2, height: 8, overflow: 'hidden', borderRadius: RADIUS.pill },
   emptyBar: { backgroundColor: colors.elevated },
   lines: { gap: SPACING.xs },

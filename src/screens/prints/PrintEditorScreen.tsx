@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { EditorHeader } from '@/components/form/EditorHeader';
+import { EditorBoundary } from '@/components/form/EditorBoundary';
 import { PrintEditor } from '@/components/prints/editor/PrintEditor';
 import { usePrintEditorData } from '@/hooks/usePrints';
 import type { ScreenProps } from '@/navigation/types';
@@ -11,8 +10,8 @@ export function PrintEditorScreen({
   const dataQuery = usePrintEditorData(params);
   const title = params.printJobId === undefined ? 'Log print' : 'Edit print';
   return (
-    <QueryBoundary query={dataQuery} recordName="print" header={<EditorHeader title={title} />}>
+    <EditorBoundary query={dataQuery} recordName="print" title={title}>
       {data => <PrintEditor title={title} data={data} />}
-    </QueryBoundary>
+    </EditorBoundary>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Card } from '@/components/common/Card';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { DurationField } from '@/components/form/DurationField';
@@ -28,9 +28,7 @@ interface PrintEditorProps {
   data: PrintEditorData;
 }
 
-export function PrintEditor({ title, data: latestData }: PrintEditorProps): ReactNode {
-  // Changes are measured against the data that the editor opened with.
-  const [data] = useState(latestData);
+export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
   const form = useEditorForm(printFormSchema, buildPrintInput(data));
   const links = useDraftLinks(form);
   const usageRows = useUsageRows(form);

@@ -1,0 +1,78 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { enterPrint, enterText, getRemainingGrams, pressButton, savePrint, seedEquipment, waitForPrintDetail } from '../../../../test/printScreens';
+import { renderApp } from '../../../../test/renderApp';
+
+function openEditor() {
+  return renderApp({ seed: seedEquipment, route: ['PrintEditor'] });
+}
+
+it('names the field that keeps Save disabled', async () => {
+  await openEditor();
+
+  expect(await screen.findByText('Name: fill this in')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('shows an error beside a touched field', async () => {
+  await openEditor();
+
+  await enterText('Grams of Forest Green', '1,000');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Write 1000 or 1');
+});
+
+it('saves once on a double tap', async () => {
+  const { database, seeded } = await openEditor();
+  await enterPrint({ grams: '50' });
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await waitForPrintDetail();
+
+  expect(await getRemainingGrams(database, seeded.spool.id)).toBe(950);
+});
+
+it('keeps the input for Retry after a failed save', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const { services } = await openEditor();
+  await enterPrint();
+  services.sqlDriver.shouldFail = sql => sql.startsWith('insert');
+  await pressButton('Save');
+  await screen.findByText('Couldn’t save');
+  services.sqlDriver.shouldFail = null;
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('heading', { name: 'Vase' })).toBeOnTheScreen();
+});
+
+it('keeps the input when the user declines to discard it', async () => {
+  await openEditor();
+  await enterPrint();
+
+  await pressButton('Cancel');
+  await pressButton('Keep editing');
+  await savePrint();
+
+  expect(screen.getByRole('heading', { name: 'Vase' })).toBeOnTheScreen();
+});
+
+it('closes when the user discards the input', async () => {
+  await openEditor();
+  await enterPrint();
+
+  await pressButton('Cancel');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('No prints yet')).toBeOnTheScreen();
+});
+
+it('closes without a question when nothing changed', async () => {
+  await openEditor();
+  await screen.findByLabelText('Grams of Forest Green');
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByText('No prints yet')).toBeOnTheScreen();
+});
