@@ -12,10 +12,27 @@ async function seedLogbook() {
   const otherPrinter = await seedPrinter(database, { name: 'Voron' });
   const otherSpool = await seedSpool(database, { material: 'PETG' });
   const project = await seedProject(database);
-  const hook = await seedPrintJob(database, { printer, spool, name: 'Hook', grams: 10, startedAt: new Date(2026, 11, 31, 23, 59).toISOString() });
-  await seedPrintJob(database, { printer, spool, name: 'Vase', grams: 20, startedAt: new Date(2027, 0, 1).toISOString() });
+  const hook = await seedPrintJob(database, {
+    printer,
+    spool,
+    name: 'Hook',
+    grams: 10,
+    startedAt: new Date(2026, 11, 31, 23, 59).toISOString(),
+  });
   await seedPrintJob(database, {
-    printer: otherPrinter, spool: otherSpool, name: 'Würfel', grams: 40, outcome: 'failed', projectId: project.id,
+    printer,
+    spool,
+    name: 'Vase',
+    grams: 20,
+    startedAt: new Date(2027, 0, 1).toISOString(),
+  });
+  await seedPrintJob(database, {
+    printer: otherPrinter,
+    spool: otherSpool,
+    name: 'Würfel',
+    grams: 40,
+    outcome: 'failed',
+    projectId: project.id,
     startedAt: new Date(2027, 0, 31, 23, 59).toISOString(),
   });
   return { database, printer, otherPrinter, otherSpool, project, hook };
@@ -47,7 +64,10 @@ it.each([
 it('includes both local days at the ends of a date range', async () => {
   const { database } = await seedLogbook();
 
-  expect(await listNames(database, { fromDate: '2027-01-01', toDate: '2027-01-31' })).toEqual(['Würfel', 'Vase']);
+  expect(await listNames(database, { fromDate: '2027-01-01', toDate: '2027-01-31' })).toEqual([
+    'Würfel',
+    'Vase',
+  ]);
 });
 
 it('leaves out a deleted print', async () => {
@@ -61,7 +81,9 @@ it('shows the current name of a renamed printer', async () => {
   const { database, printer } = await seedLogbook();
   await updateRecord(database, 'printer', printer.id, { name: 'Core One' });
 
-  expect(await listPrintJobs(database, { searchText: 'Hook' }, FIRST_PAGE)).toMatchObject([{ printerName: 'Core One' }]);
+  expect(await listPrintJobs(database, { searchText: 'Hook' }, FIRST_PAGE)).toMatchObject([
+    { printerName: 'Core One' },
+  ]);
 });
 
 it('totals each local month, including its prints on other pages', async () => {

@@ -1,4 +1,10 @@
-import { formatDate, formatDateTime, formatMonth, toCalendarDate, toLocalDate } from '@/utils/formatDate';
+import {
+  formatDate,
+  formatDateTime,
+  formatMonth,
+  toCalendarDate,
+  toLocalDate,
+} from '@/utils/formatDate';
 
 const NOW_MS = new Date(2027, 0, 15, 0, 5).getTime();
 

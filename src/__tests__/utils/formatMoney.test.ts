@@ -10,10 +10,18 @@ it.each([
   expect(formatMoney(amount, currency)).toBe(expected);
 });
 
-it.each([[0.2845, 'EUR', '€0.2845'], [0.3, 'EUR', '€0.30'], [27.5, 'JPY', '¥27.5']])('keeps the digits of the rate %d %s', (rate, currency, expected) => {
+it.each([
+  [0.2845, 'EUR', '€0.2845'],
+  [0.3, 'EUR', '€0.30'],
+  [27.5, 'JPY', '¥27.5'],
+])('keeps the digits of the rate %d %s', (rate, currency, expected) => {
   expect(formatMoneyRate(rate, currency)).toBe(expected);
 });
 
-it.each([['EUR', '€'], ['JPY', '¥'], ['CHF', 'CHF']])('gives %s the symbol %s', (currency, expected) => {
+it.each([
+  ['EUR', '€'],
+  ['JPY', '¥'],
+  ['CHF', 'CHF'],
+])('gives %s the symbol %s', (currency, expected) => {
   expect(getCurrencySymbol(currency)).toBe(expected);
 });

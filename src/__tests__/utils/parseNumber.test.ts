@@ -19,9 +19,12 @@ it.each([
   expect(parseNumber(text)).toEqual({ status: 'valid', value });
 });
 
-it.each(['1.2.3', '12abc', '', '.', '1e3', '0x10', 'Infinity', '1,000,5', '1 2'])('rejects "%s"', text => {
-  expect(parseNumber(text)).toEqual({ status: 'invalid' });
-});
+it.each(['1.2.3', '12abc', '', '.', '1e3', '0x10', 'Infinity', '1,000,5', '1 2'])(
+  'rejects "%s"',
+  text => {
+    expect(parseNumber(text)).toEqual({ status: 'invalid' });
+  },
+);
 
 it.each([
   ['1,000', 1000, 1],

@@ -25,13 +25,31 @@ export function LayerStack({ layerWidths, colorHexes, size }: LayerStackProps): 
   const layerHeight = layerPitch - LAYER_GAP;
 
   return (
-    <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor: createTint(tileColorHex, 0.2) }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.tile,
+        { width: size, height: size, backgroundColor: createTint(tileColorHex, 0.2) },
+      ]}
+    >
       <Svg width={size} height={size} viewBox="0 0 100 100">
-{layerWidths.map((width, index) => {
-  const colorHex = colorHexes[Math.floor((index * colorHexes.length) / layerWidths.length)] ?? firstColorHex;
-  return <Rect key={index} x={(100 - width) / 2} y={STACK_TOP + index * layerPitch} width={width} height={layerHeight} rx={layerHeight / 2} fill={colorHex}
-   stroke={isLowContrast(colorHex, isDark) ? createTint(colors.text, 0.45) : undefined} />;
-})}
+        {layerWidths.map((width, index) => {
+          const colorHex =
+            colorHexes[Math.floor((index * colorHexes.length) / layerWidths.length)] ??
+            firstColorHex;
+          return (
+            <Rect
+              key={index}
+              x={(100 - width) / 2}
+              y={STACK_TOP + index * layerPitch}
+              width={width}
+              height={layerHeight}
+              rx={layerHeight / 2}
+              fill={colorHex}
+              stroke={isLowContrast(colorHex, isDark) ? createTint(colors.text, 0.45) : undefined}
+            />
+          );
+        })}
       </Svg>
     </View>
   );

@@ -2,7 +2,7 @@ import { set } from 'date-fns/set';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TimePicker } from 'react-native-paper-dates';
 import { Button } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/ChipGroup';
@@ -15,8 +15,11 @@ interface DateTimePickerProps {
   onConfirm: (date: Date) => void;
 }
 
-/** A calendar, then a clock face. */
+/** A calendar, then the time. */
 export function DateTimePicker({ initialDate, onConfirm }: DateTimePickerProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  // In landscape the library puts the clock face beside the digits, which is wider than a sheet.
+  const hasClockFace = width <= height;
   const [date, setDate] = useState(initialDate);
   const [step, setStep] = useState<'day' | 'hours' | 'minutes'>('day');
 
@@ -48,11 +51,11 @@ export function DateTimePicker({ initialDate, onConfirm }: DateTimePickerProps):
       {step === 'day' ? (
         <DayCalendar date={date} onSelect={selectDay} />
       ) : (
-        <View style={styles.clock}>
+        <View style={[styles.time, hasClockFace && styles.clockFace]}>
           <TimePicker
             locale={PICKER_LOCALE}
             use24HourClock
-            inputType="picker"
+            inputType={hasClockFace ? 'picker' : 'keyboard'}
             focused={step}
             hours={date.getHours()}
             minutes={date.getMinutes()}
@@ -71,5 +74,6 @@ export function DateTimePicker({ initialDate, onConfirm }: DateTimePickerProps):
 }
 
 const styles = StyleSheet.create({
-  clock: { alignItems: 'center', justifyContent: 'center', minHeight: CALENDAR_HEIGHT },
+  time: { alignItems: 'center', justifyContent: 'center' },
+  clockFace: { minHeight: CALENDAR_HEIGHT },
 });

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 export const PICKER_LOCALE = 'en-GB';
-export const CALENDAR_HEIGHT = 400;
+/** Fits a month of six weeks. */
+export const CALENDAR_HEIGHT = 436;
 
 registerTranslation(PICKER_LOCALE, enGB);
 
@@ -13,8 +15,15 @@ interface DayCalendarProps {
 }
 
 export function DayCalendar({ date, onSelect }: DayCalendarProps): ReactNode {
+  const paperTheme = useTheme();
+  // The calendar draws its days in `bodySmall`, and fades its month label below 4.5:1 contrast.
+  const calendarTheme = useMemo(() => {
+    const { colors, fonts } = paperTheme;
+    return { ...paperTheme, colors: { ...colors, onSurfaceVariant: colors.onSurface }, fonts: { ...fonts, bodySmall: fonts.bodyMedium } };
+  }, [paperTheme]);
+
   return (
-    <View style={styles.calendar}>
+    <View style={styles.calendar}><ThemeProvider theme={calendarTheme}>
       <Calendar
         mode="single"
         locale={PICKER_LOCALE}
@@ -22,7 +31,7 @@ export function DayCalendar({ date, onSelect }: DayCalendarProps): ReactNode {
         date={date}
         onChange={change => change.date && onSelect(change.date)}
       />
-    </View>
+</ThemeProvider></View>
   );
 }
 

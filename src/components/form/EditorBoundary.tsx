@@ -13,7 +13,12 @@ interface EditorBoundaryProps<Data> {
  * A `QueryBoundary` that keeps its first data, so that a sync which changes or deletes the record
  * does not close the form and lose its input.
  */
-export function EditorBoundary<Data>({ query, title, recordName, children }: EditorBoundaryProps<Data>): ReactNode {
+export function EditorBoundary<Data>({
+  query,
+  title,
+  recordName,
+  children,
+}: EditorBoundaryProps<Data>): ReactNode {
   const [firstData, setFirstData] = useState(query.data);
   if (firstData === undefined && query.data !== undefined) {
     setFirstData(query.data);

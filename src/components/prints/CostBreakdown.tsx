@@ -31,7 +31,14 @@ export function CostBreakdown({ print, onOpenCostSettings }: CostBreakdownProps)
 
   return (
     <View style={styles.breakdown}>
-<FigurePair leading={{ label: 'Cost', value: formatAmount(print.costTotal) }} trailing={{ label: 'Suggested price', value: formatAmount(print.suggestedPrice), color: 'accent' }} />
+      <FigurePair
+        leading={{ label: 'Cost', value: formatAmount(print.costTotal) }}
+        trailing={{
+          label: 'Suggested price',
+          value: formatAmount(print.suggestedPrice),
+          color: 'accent',
+        }}
+      />
       <View style={[styles.bar, print.costTotal === 0 && styles.emptyBar]}>
         {COST_PARTS.filter(({ field }) => print[field] > 0).map(({ field, tone }) => (
           <View

@@ -1,5 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { enterPrint, enterText, getRemainingGrams, pressButton, savePrint, seedEquipment, waitForPrintDetail } from '../../../../test/printScreens';
+import {
+  enterPrint,
+  enterText,
+  getRemainingGrams,
+  pressButton,
+  savePrint,
+  seedEquipment,
+  waitForPrintDetail,
+} from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 
 function openEditor() {

@@ -1,5 +1,16 @@
-import { acceptChoice, acceptDuration, acceptNumber, acceptText } from '@/components/form/inputSchemas';
-import { durationSchema, idSchema, moneySchema, nameSchema, usageWeightSchema } from '@/domain/records/fields';
+import {
+  acceptChoice,
+  acceptDuration,
+  acceptNumber,
+  acceptText,
+} from '@/components/form/inputSchemas';
+import {
+  durationSchema,
+  idSchema,
+  moneySchema,
+  nameSchema,
+  usageWeightSchema,
+} from '@/domain/records/fields';
 
 it('trims text', () => {
   expect(acceptText(nameSchema).parse('  Vase ')).toBe('Vase');
@@ -31,9 +42,13 @@ it.each([
 });
 
 it('rejects negative minutes even when the total is positive', () => {
-  expect(acceptDuration(durationSchema).safeParse({ hours: '2', minutes: '-5' }).success).toBe(false);
+  expect(acceptDuration(durationSchema).safeParse({ hours: '2', minutes: '-5' }).success).toBe(
+    false,
+  );
 });
 
 it('asks for a required choice', () => {
-  expect(acceptChoice(idSchema).safeParse(null).error.issues).toMatchObject([{ message: 'Choose one' }]);
+  expect(acceptChoice(idSchema).safeParse(null).error.issues).toMatchObject([
+    { message: 'Choose one' },
+  ]);
 });

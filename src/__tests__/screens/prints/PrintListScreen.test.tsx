@@ -10,8 +10,18 @@ function openList(params = {}) {
     services: createTestServices({ clock: new FakeClock('2027-01-15T12:00:00.000Z') }),
     seed: async database => {
       const equipment = await seedEquipment(database);
-      await seedPrintJob(database, { ...equipment, name: 'Vase', startedAt: '2027-01-10T12:00:00.000Z' });
-      await seedPrintJob(database, { ...equipment, name: 'Hook', grams: 12, outcome: 'failed', startedAt: '2026-12-10T12:00:00.000Z' });
+      await seedPrintJob(database, {
+        ...equipment,
+        name: 'Vase',
+        startedAt: '2027-01-10T12:00:00.000Z',
+      });
+      await seedPrintJob(database, {
+        ...equipment,
+        name: 'Hook',
+        grams: 12,
+        outcome: 'failed',
+        startedAt: '2026-12-10T12:00:00.000Z',
+      });
     },
     route: ['PrintList', params],
   });
@@ -55,7 +65,9 @@ it('removes a linked date range by its chip', async () => {
 it('offers the swipe actions to a screen reader', async () => {
   await openList();
 
-  fireEvent(await screen.findByRole('button', { name: /Vase/ }), 'accessibilityAction', { nativeEvent: { actionName: 'Delete' } });
+  fireEvent(await screen.findByRole('button', { name: /Vase/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Delete' },
+  });
 
   expect(await screen.findByText('Delete “Vase”?')).toBeOnTheScreen();
 });

@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { updatePrintJob } from '@/database/printJobs/writePrintJobs';
 import { getLiveRecord } from '@/database/records/readRecords';
 import { deleteRecord, updateRecord } from '@/database/records/writeRecords';
-import { enterText, getRemainingGrams, pressButton, pressRadio, savePrint, seedLoggedPrint, waitForPrintDetail } from '../../../../test/printScreens';
+import {
+  enterText,
+  getRemainingGrams,
+  pressButton,
+  pressRadio,
+  savePrint,
+  seedLoggedPrint,
+  waitForPrintDetail,
+} from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 
 function openEditor(seed = seedLoggedPrint) {
@@ -25,7 +33,10 @@ it('reverses the old usage and applies the new one', async () => {
 });
 
 it('keeps the cost of a print when the price of its spool changes', async () => {
-  await renderApp({ seed: seedPriceChange, route: ({ printJob }) => ['PrintDetail', { printJobId: printJob.id }] });
+  await renderApp({
+    seed: seedPriceChange,
+    route: ({ printJob }) => ['PrintDetail', { printJobId: printJob.id }],
+  });
 
   expect(await screen.findByLabelText('Cost: €1.00')).toBeOnTheScreen();
 });
@@ -60,18 +71,29 @@ it('prices a deleted spool from the print’s own copy', async () => {
 it('keeps a change that arrived while the editor was open', async () => {
   const { database, seeded } = await openEditor();
   await pressRadio('5 stars');
-  await updatePrintJob(database, seeded.printJob.id, { name: 'Renamed elsewhere', durationMin: 90 });
+  await updatePrintJob(database, seeded.printJob.id, {
+    name: 'Renamed elsewhere',
+    durationMin: 90,
+  });
 
   await savePrint();
 
-  expect(await getLiveRecord(database, 'printJob', seeded.printJob.id)).toMatchObject({ name: 'Renamed elsewhere', durationMin: 90, rating: 5 });
+  expect(await getLiveRecord(database, 'printJob', seeded.printJob.id)).toMatchObject({
+    name: 'Renamed elsewhere',
+    durationMin: 90,
+    rating: 5,
+  });
 });
 
 it('drops the failure note of a print that is changed to a success', async () => {
-  const { database, seeded } = await openEditor(seedDatabase => seedLoggedPrint(seedDatabase, { outcome: 'failed', failureNote: 'Warped' }));
+  const { database, seeded } = await openEditor(seedDatabase =>
+    seedLoggedPrint(seedDatabase, { outcome: 'failed', failureNote: 'Warped' }),
+  );
 
   await pressRadio('Success');
   await savePrint();
 
-  expect(await getLiveRecord(database, 'printJob', seeded.printJob.id)).toMatchObject({ failureNote: null });
+  expect(await getLiveRecord(database, 'printJob', seeded.printJob.id)).toMatchObject({
+    failureNote: null,
+  });
 });

@@ -2,7 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { updateCostSettings } from '@/database/costSettings';
 import { listPrintJobs } from '@/database/printJobs/listPrintJobs';
 import { seedPrintJob, seedTodo } from '../../../../test/factories';
-import { enterPrint, enterText, pressButton, pressRadio, savePrint, seedEquipment, seedLoggedPrint, waitForPrintDetail } from '../../../../test/printScreens';
+import {
+  enterPrint,
+  enterText,
+  pressButton,
+  pressRadio,
+  savePrint,
+  seedEquipment,
+  seedLoggedPrint,
+  waitForPrintDetail,
+} from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 
 const FIRST_PAGE = { offset: 0, limit: 30 };
@@ -35,7 +44,10 @@ it('acceptance check 3: two hours at 200 W and 0.30 a kWh cost 0.12 in power', a
 });
 
 it('shows the stock and the cost while a decimal comma is typed', async () => {
-  await renderApp({ seed: database => seedEquipment(database, { spool: { price: 24.99 } }), route: ['PrintEditor'] });
+  await renderApp({
+    seed: database => seedEquipment(database, { spool: { price: 24.99 } }),
+    route: ['PrintEditor'],
+  });
 
   await enterText('Grams of Forest Green', '12,5');
 
@@ -75,7 +87,9 @@ describe('Stopped at', () => {
 
     await savePrint();
 
-    expect(await listPrintJobs(database, {}, FIRST_PAGE)).toMatchObject([{ totalGrams: 50, durationMin: 150, outcome: 'failed' }]);
+    expect(await listPrintJobs(database, {}, FIRST_PAGE)).toMatchObject([
+      { totalGrams: 50, durationMin: 150, outcome: 'failed' },
+    ]);
   });
 
   it('restores the full amounts when the outcome returns to success', async () => {
@@ -84,7 +98,9 @@ describe('Stopped at', () => {
     await pressRadio('Success');
     await savePrint();
 
-    expect(await listPrintJobs(database, {}, FIRST_PAGE)).toMatchObject([{ totalGrams: 200, durationMin: 600 }]);
+    expect(await listPrintJobs(database, {}, FIRST_PAGE)).toMatchObject([
+      { totalGrams: 200, durationMin: 600 },
+    ]);
   });
 });
 
@@ -105,7 +121,11 @@ it('links a print started from a to-do', async () => {
   await renderApp({
     seed: async database => {
       await seedEquipment(database);
-      return seedTodo(database, { recipient: 'Chess club', estimatedWeightG: 60, estimatedDurationMin: 45 });
+      return seedTodo(database, {
+        recipient: 'Chess club',
+        estimatedWeightG: 60,
+        estimatedDurationMin: 45,
+      });
     },
     route: todo => ['PrintEditor', { todoId: todo.id }],
   });
@@ -116,7 +136,10 @@ it('links a print started from a to-do', async () => {
 });
 
 it('fills in the settings that worked', async () => {
-  await renderApp({ seed: database => seedLoggedPrint(database, { rating: 5, nozzleC: 215 }), route: ['PrintEditor'] });
+  await renderApp({
+    seed: database => seedLoggedPrint(database, { rating: 5, nozzleC: 215 }),
+    route: ['PrintEditor'],
+  });
 
   await pressButton('Use');
 
@@ -142,7 +165,9 @@ it('saves the draft that the free cap blocked once Pro is bought', async () => {
   await renderApp({
     seed: async database => {
       const equipment = await seedEquipment(database);
-      await Promise.all(Array.from({ length: 25 }, () => seedPrintJob(database, { ...equipment, grams: 1 })));
+      await Promise.all(
+        Array.from({ length: 25 }, () => seedPrintJob(database, { ...equipment, grams: 1 })),
+      );
     },
     route: ['PrintEditor'],
   });

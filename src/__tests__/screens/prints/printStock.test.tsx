@@ -3,11 +3,24 @@ import { adjustSpoolWeight } from '@/database/spools/writeSpools';
 import { createTestServices } from '../../../../test/createTestServices';
 import { seedPrintJob, seedSpool } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
-import { enterPrint, enterText, getRemainingGrams, pressButton, pressRadio, savePrint, seedEquipment, seedLoggedPrint, waitForPrintDetail } from '../../../../test/printScreens';
+import {
+  enterPrint,
+  enterText,
+  getRemainingGrams,
+  pressButton,
+  pressRadio,
+  savePrint,
+  seedEquipment,
+  seedLoggedPrint,
+  waitForPrintDetail,
+} from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 
 async function startDelete(seed) {
-  const app = await renderApp({ seed, route: ({ printJob }) => ['PrintDetail', { printJobId: printJob.id }] });
+  const app = await renderApp({
+    seed,
+    route: ({ printJob }) => ['PrintDetail', { printJobId: printJob.id }],
+  });
   await pressButton('More actions');
   await pressButton('Delete');
   await screen.findByText('Delete “Spiral planter”?');
@@ -46,7 +59,10 @@ describe('deleting a print', () => {
   ])('after a weigh-in, "%s" leaves %d g', async (choice, expectedG) => {
     const { database, seeded } = await startDelete(async seedDatabase => {
       const logged = await seedLoggedPrint(seedDatabase, { grams: 100 });
-      await adjustSpoolWeight(seedDatabase, logged.spool.id, { remainingG: 880, reason: 'weighed' });
+      await adjustSpoolWeight(seedDatabase, logged.spool.id, {
+        remainingG: 880,
+        reason: 'weighed',
+      });
       return logged;
     });
 
@@ -105,7 +121,8 @@ describe('a print of 200 g from a spool with 50 g', () => {
 
 it('does not ask about stock again when an edit keeps the grams of an overdrawn spool', async () => {
   await renderApp({
-    seed: async database => seedPrintJob(database, await seedEquipment(database, { spool: { initialWeightG: 30 } })),
+    seed: async database =>
+      seedPrintJob(database, await seedEquipment(database, { spool: { initialWeightG: 30 } })),
     route: printJob => ['PrintEditor', { printJobId: printJob.id }],
   });
 
@@ -118,23 +135,29 @@ it('does not ask about stock again when an edit keeps the grams of an overdrawn 
 it.each([
   ['Keep the weight', 880],
   ['Apply the grams anyway', 780],
-])('for a print that ended before the last weigh-in, "%s" leaves %d g', async (choice, expectedG) => {
-  const clock = new FakeClock('2027-01-15T12:00:00.000Z');
-  const { database, seeded } = await renderApp({
-    services: createTestServices({ clock }),
-    seed: async seedDatabase => {
-      const equipment = await seedEquipment(seedDatabase);
-      await adjustSpoolWeight(seedDatabase, equipment.spool.id, { remainingG: 880, reason: 'weighed' });
-      clock.setTime('2027-01-14T12:00:00.000Z');
-      return equipment;
-    },
-    route: ['PrintEditor'],
-  });
-  await enterPrint({ grams: '100' });
+])(
+  'for a print that ended before the last weigh-in, "%s" leaves %d g',
+  async (choice, expectedG) => {
+    const clock = new FakeClock('2027-01-15T12:00:00.000Z');
+    const { database, seeded } = await renderApp({
+      services: createTestServices({ clock }),
+      seed: async seedDatabase => {
+        const equipment = await seedEquipment(seedDatabase);
+        await adjustSpoolWeight(seedDatabase, equipment.spool.id, {
+          remainingG: 880,
+          reason: 'weighed',
+        });
+        clock.setTime('2027-01-14T12:00:00.000Z');
+        return equipment;
+      },
+      route: ['PrintEditor'],
+    });
+    await enterPrint({ grams: '100' });
 
-  await pressButton('Save');
-  await pressButton(choice);
-  await waitForPrintDetail();
+    await pressButton('Save');
+    await pressButton(choice);
+    await waitForPrintDetail();
 
-  expect(await getRemainingGrams(database, seeded.spool.id)).toBe(expectedG);
-});
+    expect(await getRemainingGrams(database, seeded.spool.id)).toBe(expectedG);
+  },
+);

@@ -1,4 +1,3 @@
-import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '@/components/common/Banner';
@@ -34,7 +33,7 @@ export function BestSettingsOffer({ form, printerId, spoolId }: BestSettingsOffe
   return (
     <Banner
       tone="accent"
-      icon={Star}
+      
       title="Settings that worked"
       message={`${source}\n${values}`}
       action={{ label: 'Use', onPress: () => applySettings(form, best) }}
