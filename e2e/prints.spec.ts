@@ -37,7 +37,9 @@ async function savePrint(page: Page) {
   await expect(page.getByRole('heading', { name: 'Vase' })).toBeVisible();
 }
 
-test('acceptance check 2: a 50 g print leaves 950 g and costs 1.00 in filament', async ({ page }) => {
+test('acceptance check 2: a 50 g print leaves 950 g and costs 1.00 in filament', async ({
+  page,
+}) => {
   await openPreview(page, '/prints');
 
   await logFirstPrint(page);
@@ -48,7 +50,9 @@ test('acceptance check 2: a 50 g print leaves 950 g and costs 1.00 in filament',
   await expect(page.getByRole('button', { name: /Forest Green/ })).toContainText('950 g');
 });
 
-test('acceptance check 3: two hours at 200 W and 0.30 a kWh cost 0.12 in power', async ({ page }) => {
+test('acceptance check 3: two hours at 200 W and 0.30 a kWh cost 0.12 in power', async ({
+  page,
+}) => {
   await openPreview(page, '/prints');
   await logFirstPrint(page);
 
@@ -79,7 +83,10 @@ test('acceptance check 4: deleting a 50 g print returns the spool to 1000 g', as
 
 test('a swipe reveals the actions of a print', async ({ page }) => {
   await openPreview(page, '/prints', { scenario: 'sample' });
-  const row = await page.getByRole('button', { name: /Success/ }).first().boundingBox();
+  const row = await page
+    .getByRole('button', { name: /Success/ })
+    .first()
+    .boundingBox();
 
   await page.mouse.move(row.x + 300, row.y + 40);
   await page.mouse.down();

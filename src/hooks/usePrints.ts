@@ -19,7 +19,7 @@ import {
   type PrintFilter,
   type PrintListItem,
 } from '@/database/printJobs/listPrintJobs';
-import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+import { useDatabaseQuery, useEditorQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
 
 export function usePrintList(filter: PrintFilter): UseInfiniteQueryResult<MonthlyPrintListItem[]> {
   return usePagedDatabaseQuery(['printList', filter], (database, range) =>
@@ -46,10 +46,8 @@ export function usePrintEditorData(
   request: PrintEditorRequest,
 ): UseQueryResult<PrintEditorData | null> {
   const { clock } = useServices();
-  return useDatabaseQuery(
-    ['printEditorData', request],
-    database => getPrintEditorData(database, request, new Date(clock.getTime()).toISOString()),
-    { isUncached: true },
+  return useEditorQuery(['printEditorData', request], database =>
+    getPrintEditorData(database, request, new Date(clock.getTime()).toISOString()),
   );
 }
 

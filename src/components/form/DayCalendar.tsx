@@ -19,19 +19,25 @@ export function DayCalendar({ date, onSelect }: DayCalendarProps): ReactNode {
   // The calendar draws its days in `bodySmall`, and fades its month label below 4.5:1 contrast.
   const calendarTheme = useMemo(() => {
     const { colors, fonts } = paperTheme;
-    return { ...paperTheme, colors: { ...colors, onSurfaceVariant: colors.onSurface }, fonts: { ...fonts, bodySmall: fonts.bodyMedium } };
+    return {
+      ...paperTheme,
+      colors: { ...colors, onSurfaceVariant: colors.onSurface },
+      fonts: { ...fonts, bodySmall: fonts.bodyMedium },
+    };
   }, [paperTheme]);
 
   return (
-    <View style={styles.calendar}><ThemeProvider theme={calendarTheme}>
-      <Calendar
-        mode="single"
-        locale={PICKER_LOCALE}
-        startWeekOnMonday
-        date={date}
-        onChange={change => change.date && onSelect(change.date)}
-      />
-</ThemeProvider></View>
+    <View style={styles.calendar}>
+      <ThemeProvider theme={calendarTheme}>
+        <Calendar
+          mode="single"
+          locale={PICKER_LOCALE}
+          startWeekOnMonday
+          date={date}
+          onChange={change => change.date && onSelect(change.date)}
+        />
+      </ThemeProvider>
+    </View>
   );
 }
 

@@ -23,7 +23,7 @@ export function DurationField<Input extends FieldValues, Output>(
   const field = useField<Input, Output, DurationInput>(props);
   const sharedProps = {
     isInvalid: field.error !== undefined,
-    
+
     selectTextOnFocus: true,
   };
 

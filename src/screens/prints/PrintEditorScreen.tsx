@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { EditorBoundary } from '@/components/form/EditorBoundary';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { EditorHeader } from '@/components/form/EditorHeader';
 import { PrintEditor } from '@/components/prints/editor/PrintEditor';
 import { usePrintEditorData } from '@/hooks/usePrints';
 import type { ScreenProps } from '@/navigation/types';
@@ -10,8 +11,8 @@ export function PrintEditorScreen({
   const dataQuery = usePrintEditorData(params);
   const title = params.printJobId === undefined ? 'Log print' : 'Edit print';
   return (
-    <EditorBoundary query={dataQuery} recordName="print" title={title}>
+    <QueryBoundary query={dataQuery} recordName="print" header={<EditorHeader title={title} />}>
       {data => <PrintEditor title={title} data={data} />}
-    </EditorBoundary>
+    </QueryBoundary>
   );
 }

@@ -33,7 +33,7 @@ export function BestSettingsOffer({ form, printerId, spoolId }: BestSettingsOffe
   return (
     <Banner
       tone="accent"
-      
+
       title="Settings that worked"
       message={`${source}\n${values}`}
       action={{ label: 'Use', onPress: () => applySettings(form, best) }}
