@@ -24,6 +24,7 @@ async function logFirstPrint(page: Page) {
   await pressButton(page, 'Spool: Choose');
   await pressButton(page, 'New spool');
   await enterText(page, 'Brand', 'Polymaker');
+  await enterText(page, 'Colour hex', '#2E9E5B');
   await enterText(page, 'Colour name', 'Forest Green');
   await enterText(page, 'Spool price', '20');
   await pressButton(page, 'Save');

@@ -174,7 +174,7 @@ it('saves the draft that the free cap blocked once Pro is bought', async () => {
   await enterPrint();
 
   await pressButton('Save');
-  await pressButton(/^(Buy|Unlock|Get) Pro/);
+  await pressButton(/^Get Pro for/);
   await waitForPrintDetail();
 
   expect(screen.getByRole('heading', { name: 'Vase' })).toBeOnTheScreen();

@@ -6,8 +6,11 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
+import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
 import { calculatePrintCost } from '@/domain/cost';
-import { buildPrintPricing, describeCost, type PricingSources } from '@/domain/printPricing';
+import { buildPrintPricing, describeCost } from '@/domain/printPricing';
+import type { PrintJob } from '@/domain/records/printJob';
+import { useCostSettings } from '@/hooks/useCostSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme';
 import { formatMoney } from '@/utils/formatMoney';
@@ -18,26 +21,31 @@ import type { PrintForm } from './printForm';
 
 interface LiveCostProps {
   form: PrintForm;
-  sources: PricingSources;
+  links: PrintLinks;
+  storedPrint: PrintJob | null;
 }
 
 /** The cost of what is entered so far. An amount that is blank or invalid counts as 0. */
-export function LiveCost({ form: { control }, sources }: LiveCostProps): ReactNode {
+export function LiveCost({ form: { control }, links, storedPrint }: LiveCostProps): ReactNode {
   const { navigate } = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const [duration, labourDuration, usageInputs] = useWatch({
     control,
     name: ['durationMin', 'labourDurationMin', 'usages'],
   });
-  const { currency } = sources.costSettings;
+  const costSettings = useCostSettings().data;
+  if (costSettings === undefined) {
+    return null;
+  }
 
+  const { currency } = costSettings;
   const usages = usageInputs.flatMap(({ spoolId, grams }) =>
     spoolId ? [{ spoolId, grams: Math.max(0, parseNumberOrNull(grams) ?? 0) }] : [],
   );
   const costInput = {
     durationMin: parseDurationOrNull(duration) ?? 0,
     labourDurationMin: parseDurationOrNull(labourDuration),
-    ...buildPrintPricing(usages, sources, 'original'),
+    ...buildPrintPricing(usages, { ...links, costSettings, storedPrint }, 'original'),
   };
   const cost = calculatePrintCost(costInput);
 

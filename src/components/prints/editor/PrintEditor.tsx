@@ -9,7 +9,6 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { PrinterPickerSheet } from '@/components/printers/PrinterPickerSheet';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
-import { useCostSettings } from '@/hooks/useCostSettings';
 import { FilamentSection } from './FilamentSection';
 import { LinksSection } from './LinksSection';
 import { LiveCost } from './LiveCost';
@@ -33,7 +32,6 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
   const links = useDraftLinks(form);
   const usageRows = useUsageRows(form);
   const savePrint = useSavePrint(form, data, usageRows);
-  const costSettings = useCostSettings().data;
   useInitialFocus(form);
 
   const { control } = form;
@@ -45,9 +43,7 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
       title={title}
       form={form}
       onSave={savePrint}
-      footer={
-        costSettings && <LiveCost form={form} sources={{ ...links, costSettings, storedPrint }} />
-      }
+      footer={<LiveCost form={form} links={links} storedPrint={storedPrint} />}
     >
       <SlicerSection form={form} usageRows={usageRows} />
       <Card>
