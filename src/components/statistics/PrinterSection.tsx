@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ListCard } from '@/components/common/ListCard';
 import { Section } from '@/components/common/Section';
-import type { PrinterStatistics } from '@/database/statistics/getStatistics';
+import type { PrinterTotals } from '@/database/statistics/queryPrintTotals';
 import { useCurrency } from '@/hooks/useCostSettings';
 import type { PrintListParams } from '@/navigation/types';
 import { formatMoney } from '@/utils/formatMoney';
@@ -9,7 +9,7 @@ import { formatCount, formatHours, formatPercent } from '@/utils/formatNumber';
 import { ComparisonRow, type ComparedFigure } from './ComparisonRow';
 
 interface PrinterSectionProps {
-  printers: PrinterStatistics[];
+  printers: PrinterTotals[];
   onOpenPrints: (filter: PrintListParams) => void;
 }
 
@@ -18,7 +18,7 @@ export function PrinterSection({ printers, onOpenPrints }: PrinterSectionProps):
   const maxHours = Math.max(...printers.map(printer => printer.hours));
   const maxCostPerHour = Math.max(...printers.map(printer => printer.costPerHour));
 
-  function listFigures({ successRate, hours, costPerHour }: PrinterStatistics): ComparedFigure[] {
+  function listFigures({ successRate, hours, costPerHour }: PrinterTotals): ComparedFigure[] {
     return [
       { label: 'Success', value: formatPercent(successRate), ratio: successRate, tone: 'success' },
       { label: 'Print time', value: formatHours(hours), ratio: hours / maxHours, tone: 'accent' },

@@ -78,7 +78,9 @@ const INDEXES = [
   `create index printJobsByDate on printJobs
     (startedAt, id, outcome, printerId, durationMin, totalGrams, costTotal, searchText, deletedAt)
     where deletedAt is null`,
-  'create index printJobsByPrinter on printJobs (printerId, startedAt, id) where deletedAt is null',
+  `create index printJobsByPrinter on printJobs
+    (printerId, startedAt, id, outcome, durationMin, costTotal, deletedAt)
+    where deletedAt is null`,
   `create index printJobsByProject on printJobs (projectId, startedAt, id, costTotal, deletedAt)
     where deletedAt is null`,
   'create index printJobsByTodo on printJobs (todoId, startedAt, id) where deletedAt is null',

@@ -6,12 +6,7 @@ import {
   type DateRange,
   type Period,
 } from '@/domain/statistics/periods';
-import {
-  calculatePrinterFigures,
-  type OutcomeTotals,
-  type PrinterFigures,
-} from '@/domain/statistics/printTotals';
-import { groupBy } from '@/utils/collections';
+import type { OutcomeTotals } from '@/domain/statistics/printTotals';
 import type { DatabaseReader } from '../Database';
 import { selectCommissions } from '../todos/selectCommissions';
 import {
@@ -20,15 +15,11 @@ import {
   listMaterialTotals,
   listPrinterTotals,
   type MaterialTotal,
+  type PrinterTotals,
 } from './queryPrintTotals';
 
 export interface BucketStatistics extends Bucket {
   outcomeTotals: OutcomeTotals[];
-}
-
-export interface PrinterStatistics extends PrinterFigures {
-  printerId: string;
-  printerName: string;
 }
 
 export interface IncomeStatistics {
@@ -46,8 +37,7 @@ export interface Statistics {
   outcomeTotals: OutcomeTotals[];
   buckets: BucketStatistics[];
   materials: MaterialTotal[];
-  /** The printers used in the period, with the most hours first. */
-  printers: PrinterStatistics[];
+  printers: PrinterTotals[];
   income: IncomeStatistics;
 }
 
@@ -61,7 +51,7 @@ export async function getStatistics(
   const printDateRange = await getPrintDateRange(reader);
   const chartRange = range ?? printDateRange ?? { fromDate: today, toDate: today };
   const buckets = splitIntoBuckets(chartRange);
-  const [bucketTotals, printerTotals, materials, income] = await Promise.all([
+  const [bucketTotals, printers, materials, income] = await Promise.all([
     listBucketTotals(reader, buckets),
     listPrinterTotals(reader, chartRange),
     listMaterialTotals(reader, chartRange),
@@ -71,19 +61,13 @@ export async function getStatistics(
   return {
     hasAnyPrint: printDateRange !== null,
     range,
-    outcomeTotals: printerTotals,
+    outcomeTotals: bucketTotals,
     buckets: buckets.map((bucket, index) => ({
       ...bucket,
       outcomeTotals: bucketTotals.filter(row => row.bucketIndex === index),
     })),
     materials,
-    printers: [...groupBy(printerTotals, row => row.printerId)]
-      .map(([printerId, rows]) => ({
-        printerId,
-        printerName: rows[0]?.printerName ?? '',
-        ...calculatePrinterFigures(rows),
-      }))
-      .sort((a, b) => b.hours - a.hours),
+    printers,
     income,
   };
 }

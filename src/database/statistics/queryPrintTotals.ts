@@ -4,6 +4,7 @@ import type { Material } from '@/domain/records/spool';
 import type { Bucket, DateRange } from '@/domain/statistics/periods';
 import type { OutcomeTotals } from '@/domain/statistics/printTotals';
 import { toCalendarDate, toLocalDate } from '@/utils/formatDate';
+import { MINUTES_PER_HOUR } from '@/utils/units';
 import type { DatabaseReader } from '../Database';
 
 export interface MaterialTotal {
@@ -11,9 +12,14 @@ export interface MaterialTotal {
   grams: number;
 }
 
-// The printJobsByDate index holds every column here, so no print's row is read.
-const TOTAL_COLUMNS = sql`outcome, count(*) as printCount, total(durationMin) as durationMin,
-  total(totalGrams) as grams, total(costTotal) as cost`;
+export interface PrinterTotals {
+  printerId: string;
+  printerName: string;
+  printCount: number;
+  successRate: number;
+  hours: number;
+  costPerHour: number;
+}
 
 /** Returns the UTC instants of the local midnights that begin and end `range`. */
 function getInstantBounds({ fromDate, toDate }: DateRange): [start: string, end: string] {
@@ -45,7 +51,8 @@ export async function listBucketTotals(
     (bucket, index) => sql`(${sql.lit(index)}, ${sql.join(getInstantBounds(bucket))})`,
   );
   const { rows } = await sql<OutcomeTotals & { bucketIndex: number }>`
-    select buckets.column1 as bucketIndex, ${TOTAL_COLUMNS}
+    select buckets.column1 as bucketIndex, outcome, count(*) as printCount,
+      total(durationMin) as durationMin, total(totalGrams) as grams, total(costTotal) as cost
     from (values ${sql.join(bucketRows)}) as buckets
     cross join printJobs indexed by printJobsByDate
     where startedAt >= buckets.column2 and startedAt < buckets.column3 and deletedAt is null
@@ -53,21 +60,28 @@ export async function listBucketTotals(
   return rows;
 }
 
-/** A printer that another device deleted is named from the snapshot in one of its prints. */
+/**
+ * Returns the printers used in `range`, with the most hours first. A printer that another device
+ * deleted is named from the snapshot in one of its prints.
+ */
 export async function listPrinterTotals(
   reader: DatabaseReader,
   range: DateRange,
-): Promise<(OutcomeTotals & { printerId: string; printerName: string })[]> {
-  const { rows } = await sql<OutcomeTotals & { printerId: string; printerName: string }>`
-    select totals.*, coalesce(
+): Promise<PrinterTotals[]> {
+  // Scanning the index that is ordered by printer is faster than sorting a long period's prints.
+  const { rows } = await sql<PrinterTotals>`
+    select printerId, printCount, successRate, hours, cost / hours as costPerHour, coalesce(
       (select name from printers where id = totals.printerId),
       (select printerName from printJobs where printerId = totals.printerId and deletedAt is null)
     ) as printerName
     from (
-      select printerId, ${TOTAL_COLUMNS} from printJobs indexed by printJobsByDate
+      select printerId, count(*) as printCount, avg(outcome = 'success') as successRate,
+        total(durationMin) / ${sql.lit(MINUTES_PER_HOUR)} as hours, total(costTotal) as cost
+      from printJobs indexed by printJobsByPrinter
       where ${buildRangeCondition(range)} and deletedAt is null
-      group by printerId, outcome
-    ) as totals`.execute(reader.sql);
+      group by printerId
+    ) as totals
+    order by hours desc`.execute(reader.sql);
   return rows;
 }
 

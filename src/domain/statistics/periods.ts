@@ -73,9 +73,13 @@ export function splitIntoBuckets({ fromDate, toDate }: DateRange): Bucket[] {
       ...createDateRange(month, endOfMonth(month)),
     }));
   }
+  // The first bucket includes any earlier years, such as that of a mistyped date.
   return eachYearOfInterval(interval)
     .slice(-MAX_BUCKET_COUNT)
-    .map(year => ({ unit: 'year', ...createDateRange(year, endOfYear(year)) }));
+    .map((year, index) => ({
+      unit: 'year',
+      ...createDateRange(index === 0 ? startOfYear(interval.start) : year, endOfYear(year)),
+    }));
 }
 
 /** Weeks count from the 1st, so that none spans two months. */

@@ -1,7 +1,6 @@
 import { sumBy } from '@/utils/collections';
 import { MINUTES_PER_HOUR } from '@/utils/units';
 import type { Outcome } from '../records/printJob';
-import { calculateSuccessRate } from '../successRate';
 
 export const METRICS = ['printCount', 'hours', 'grams', 'cost'] as const;
 
@@ -29,23 +28,4 @@ export function sumPrintTotals(
     grams: sumBy(included, group => group.grams),
     cost: sumBy(included, group => group.cost),
   };
-}
-
-export interface PrinterFigures {
-  printCount: number;
-  hours: number;
-  successRate: number;
-  costPerHour: number;
-}
-
-/** `groups` must hold at least one print. */
-export function calculatePrinterFigures(groups: readonly OutcomeTotals[]): PrinterFigures {
-  const { printCount, hours, cost } = sumPrintTotals(groups);
-  const countPrints = (outcome: Outcome): number => sumPrintTotals(groups, [outcome]).printCount;
-  const successRate = calculateSuccessRate({
-    success: countPrints('success'),
-    partial: countPrints('partial'),
-    failed: countPrints('failed'),
-  });
-  return { printCount, hours, successRate: successRate ?? 0, costPerHour: cost / hours };
 }

@@ -1,7 +1,8 @@
 import { Inflate } from 'fflate';
 
-/** DEFLATE expands at most 1032 times, so one step produces at most about 4 MB. */
-const INPUT_STEP_BYTES = 4096;
+const MIN_STEP_BYTES = 256;
+const MAX_STEP_BYTES = 8192;
+const OUTPUT_BYTES_PER_STEP_BYTE = 64;
 
 /**
  * Inflates raw DEFLATE data and stops at `maxLength` bytes of output. Input that ends early gives a
@@ -16,9 +17,14 @@ export function inflatePrefix(compressed: Uint8Array, maxLength: number): Uint8A
     outputLength += keptBytes.length;
   });
 
+  // DEFLATE expands up to 1032 times, so the size of a step bounds the output past `maxLength`.
+  const stepLength = Math.min(
+    MAX_STEP_BYTES,
+    Math.max(MIN_STEP_BYTES, Math.floor(maxLength / OUTPUT_BYTES_PER_STEP_BYTE)),
+  );
   try {
-    for (let offset = 0; offset < compressed.length; offset += INPUT_STEP_BYTES) {
-      inflater.push(compressed.subarray(offset, offset + INPUT_STEP_BYTES));
+    for (let offset = 0; offset < compressed.length; offset += stepLength) {
+      inflater.push(compressed.subarray(offset, offset + stepLength));
       if (outputLength === maxLength) break;
     }
   } catch {

@@ -30,6 +30,12 @@ describe('splitIntoBuckets', () => {
     ]);
   });
 
+  it('puts the years before the last 24 into the first bucket', () => {
+    const [firstBucket] = splitIntoBuckets({ fromDate: '1970-05-01', toDate: '2027-01-03' });
+
+    expect(firstBucket).toEqual({ unit: 'year', fromDate: '1970-01-01', toDate: '2004-12-31' });
+  });
+
   it('splits over 24 months into years', () => {
     expect(splitIntoBuckets({ fromDate: '2025-01-20', toDate: '2027-01-03' })).toEqual([
       { unit: 'year', fromDate: '2025-01-01', toDate: '2025-12-31' },
