@@ -68,7 +68,7 @@ export function CodeStep({ email, isOnline, onChangeEmail, onComplete }: CodeSte
   return (
     <>
       <StatusHeading icon={MailOpen} title="Check your email">
-        {`We sent ${codeRequest.isSuccess ? 'a new' : 'a 6-digit'} code to `}
+        {`We sent ${codeRequest.isSuccess ? 'a new' : 'a 6-digit'} code to\n`}
         <AppText variant="bodyStrong">{email}</AppText>
       </StatusHeading>
       <View>

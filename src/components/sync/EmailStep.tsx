@@ -53,6 +53,7 @@ export function EmailStep({ initialEmail, isOnline, onCodeSent }: EmailStepProps
         control={form.control}
         name="email"
         label="Email"
+        placeholder="name@example.com"
         autoFocus
         autoCapitalize="none"
         autoComplete="email"
