@@ -20,12 +20,20 @@ export interface CommitEvent {
   hasLocalChanges: boolean;
 }
 
+export interface WriteOptions {
+  /** Notifies no subscriber. For one of a series of transactions, whose last one does. */
+  isSilent?: boolean;
+}
+
 export interface Database extends DatabaseReader {
   /**
    * Runs `work` in one transaction and then notifies subscribers. There is one connection, so
    * `work` must read through its `transaction`: a query on `Database.sql` would wait for ever.
    */
-  write<Result>(work: (transaction: WriteTransaction) => Promise<Result>): Promise<Result>;
+  write<Result>(
+    work: (transaction: WriteTransaction) => Promise<Result>,
+    options?: WriteOptions,
+  ): Promise<Result>;
   subscribe(listener: (event: CommitEvent) => void): Unsubscribe;
   /** Stores the server's time minus the device's, which corrects `WriteTransaction.now`. */
   setClockOffset(clockOffsetMs: number): Promise<void>;

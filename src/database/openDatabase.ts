@@ -39,7 +39,7 @@ function createDatabase(
   return {
     sql,
 
-    async write(work) {
+    async write(work, { isSilent = false } = {}) {
       const outboxRows: OutboxRow[] = [];
       const result = await sql.transaction().execute(async transactionSql => {
         const transaction: WriteTransaction = {
@@ -53,7 +53,9 @@ function createDatabase(
         await refreshStaleStock(transaction);
         return workResult;
       });
-      listeners.forEach(listener => listener({ hasLocalChanges: outboxRows.length > 0 }));
+      if (!isSilent) {
+        listeners.forEach(listener => listener({ hasLocalChanges: outboxRows.length > 0 }));
+      }
       return result;
     },
 

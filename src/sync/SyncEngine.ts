@@ -5,7 +5,7 @@ import { createApiClient, type ApiClient, type ServerAddress } from '@/api/clien
 import { networkTransport } from '@/api/networkTransport';
 import type { Database } from '@/database/Database';
 import { clearFailures } from '@/database/sync/outbox';
-import { recoverUnreadableRecords } from '@/database/sync/pulledPages';
+import { recoverUnreadableRecords } from '@/database/sync/pulledRecords';
 import { getSyncState, updateSyncState } from '@/database/sync/syncState';
 import type { AppServices } from '@/services/AppServices';
 import { purgeLogbook } from './purgeLogbook';

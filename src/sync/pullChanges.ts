@@ -1,14 +1,13 @@
 import { pullRecords, type PullResponse } from '@/api/sync';
-import { storePulledPage, type PulledPage } from '@/database/sync/pulledPages';
+import { storePulledRecords } from '@/database/sync/pulledRecords';
 import { updateSyncState } from '@/database/sync/syncState';
-import { parseSyncRecord } from '@/domain/records/syncRecord';
 import { splitIntoChunks } from '@/utils/collections';
 import { yieldToEventLoop } from '@/utils/progress';
 import { requestWithClockCheck } from './clockOffset';
 import type { SyncRun } from './SyncRun';
 
-/** Validating this many records between yields keeps taps responsive without a JIT. */
-const VALIDATION_CHUNK_SIZE = 200;
+/** A screen's reads wait for the one connection, so a page is stored in several transactions. */
+const RECORDS_PER_TRANSACTION = 250;
 
 /** Pulls and stores the pages after `storedCursor`. A pull without changes commits nothing. */
 export async function pullChanges(
@@ -20,33 +19,28 @@ export async function pullChanges(
   let cursor = storedCursor;
   let hasMore = true;
   while (hasMore) {
-    const response = await requestWithClockCheck(run, () => pullRecords(client, datasetId, cursor));
-    if (response.hasMore) {
-      run.onProgress('pull', response.remainingCount + response.records.length);
+    const page = await requestWithClockCheck(run, () => pullRecords(client, datasetId, cursor));
+    if (page.hasMore) {
+      run.onProgress('pull', page.remainingCount + page.records.length);
     }
-    if (response.records.length === 0) {
-      break;
-    }
-    cursor = await storePulledPage(database, await validatePage(response));
-    hasMore = response.hasMore || cursor < response.cursor;
+    cursor = await storePage(run, page);
+    hasMore = page.hasMore || cursor < page.cursor;
   }
   await updateSyncState(database, { lastPulledAt: new Date(clock.getTime()).toISOString() });
 }
 
-async function validatePage({ records, cursor }: PullResponse): Promise<PulledPage> {
-  const page: PulledPage = { records: [], unreadableRecords: [], cursor };
-  for (const [index, chunk] of splitIntoChunks(records, VALIDATION_CHUNK_SIZE).entries()) {
-    if (index > 0) {
+/** Returns the stored cursor. It moves with the last transaction, so a crash repeats the page. */
+async function storePage({ database }: SyncRun, page: PullResponse): Promise<number> {
+  const chunks = splitIntoChunks(page.records, RECORDS_PER_TRANSACTION);
+  for (const [index, chunk] of chunks.entries()) {
+    const cursor = index === chunks.length - 1 ? page.cursor : null;
+    const { hasMissingChildren } = await storePulledRecords(database, chunk, cursor);
+    if (hasMissingChildren) {
+      return 0;
+    }
+    if (cursor === null) {
       await yieldToEventLoop();
     }
-    for (const value of chunk) {
-      const record = parseSyncRecord(value);
-      if (record === null) {
-        page.unreadableRecords.push(value);
-      } else {
-        page.records.push(record);
-      }
-    }
   }
-  return page;
+  return page.cursor;
 }

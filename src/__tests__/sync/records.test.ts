@@ -1,17 +1,24 @@
+import { getLimitUsage } from '@/database/limits';
 import { updatePrintJob } from '@/database/printJobs/writePrintJobs';
 import { getLiveRecord, getRecordOrThrow } from '@/database/records/readRecords';
 import { deleteRecord, updateRecord } from '@/database/records/writeRecords';
 import { adjustSpoolWeight } from '@/database/spools/writeSpools';
 import { listFailedRecords } from '@/database/sync/listFailedRecords';
 import { clearFailures } from '@/database/sync/outbox';
-import { recoverUnreadableRecords } from '@/database/sync/pulledPages';
+import { recoverUnreadableRecords } from '@/database/sync/pulledRecords';
 import { getSyncState } from '@/database/sync/syncState';
 import { convertToSyncRecord, type SyncRecord } from '@/domain/records/syncRecord';
 import { createId } from '@/utils/ids';
 import { MS_PER_DAY } from '@/utils/units';
+import type { InMemoryDataset } from '../../../dev/shared/inMemoryServer/InMemoryDataset';
 import { generateLogbook } from '../../../dev/shared/sampleLogbook/generateLogbook';
 import { SCENARIO_SIZES, storeLogbook } from '../../../dev/shared/sampleLogbook/seedScenario';
-import { seedMaintenance, seedPrintJob, seedProject } from '../../../test/factories';
+import {
+  buildProjectFields,
+  seedMaintenance,
+  seedPrintJob,
+  seedProject,
+} from '../../../test/factories';
 import {
   createSyncedDevices,
   dropResponses,
@@ -19,6 +26,14 @@ import {
   syncInOrder,
 } from '../../../test/sync/createSyncedDevices';
 import { createProSession, TestDevice } from '../../../test/sync/TestDevice';
+
+function storeProjects(dataset: InMemoryDataset, count: number) {
+  const instant = '2027-01-01T00:00:00.000Z';
+  const metadata = { createdAt: instant, updatedAt: instant, writeId: createId(), deletedAt: null };
+  Array.from({ length: count }, () => createId()).forEach(id =>
+    dataset.storeRecord({ ...metadata, type: 'project', id, data: buildProjectFields() }),
+  );
+}
 
 describe('stock', () => {
   it('deducts both prints when two offline devices use one spool', async () => {
@@ -208,6 +223,29 @@ describe('pull', () => {
     await phone.sync();
 
     expect(onCommit).not.toHaveBeenCalled();
+  });
+
+  it('notifies subscribers once for a page of several transactions', async () => {
+    const { account, phone } = await createSyncedDevices();
+    storeProjects(account.dataset, 600);
+    const onCommit = jest.fn();
+    phone.database.subscribe(onCommit);
+
+    await phone.sync();
+
+    expect(onCommit).toHaveBeenCalledTimes(1);
+  });
+
+  it('completes a page that failed after its first transaction', async () => {
+    const { account, phone } = await createSyncedDevices();
+    storeProjects(account.dataset, 600);
+    let commitCount = 0;
+    phone.sqlDriver.shouldFail = sql => sql === 'commit' && ++commitCount === 2;
+    await expect(phone.sync()).rejects.toThrow('disk I/O error');
+
+    await phone.sync();
+
+    expect(await getLimitUsage(phone.database)).toMatchObject({ project: 600 });
   });
 
   it('keeps the previous cursor when storing a page fails', async () => {

@@ -29,7 +29,7 @@ const TYPE_LABELS: Record<RecordType, string> = {
 
 const DEFAULT_REASON = 'The server didn’t accept it. Edit and save it, or update the app.';
 const REASONS: Record<string, string> = {
-  quota_exceeded: 'Your cloud storage is full. Delete photos you no longer need.',
+  quota_exceeded: 'Your cloud storage is full. Deleted photos free their space after 30 days.',
   record_too_large: 'It is too large to sync.',
   payload_too_large: 'The photo is too large to sync.',
   unsupported_media_type: 'The photo’s file is damaged. Remove it and add it again.',

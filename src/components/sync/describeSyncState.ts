@@ -17,7 +17,7 @@ export interface SyncDescription {
   icon: LucideIcon;
 }
 
-const PROBLEM_DESCRIPTIONS: Record<SyncProblem, SyncDescription> = {
+export const PROBLEM_DESCRIPTIONS: Record<SyncProblem, SyncDescription> = {
   offline: {
     label: 'Offline',
     message: 'Carry on as usual. Your changes are saved here and sync when you’re back online.',

@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { Dashboard } from '@/components/home/Dashboard';
 import { Welcome } from '@/components/home/Welcome';
+import { SyncProblemBanner } from '@/components/sync/SyncProblemBanner';
 import { useHomeSummary } from '@/hooks/useHomeSummary';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useShortcut } from '@/hooks/useShortcut';
@@ -28,6 +29,7 @@ export function HomeScreen(): ReactNode {
         </ScreenHeader>
       }
     >
+      <SyncProblemBanner />
       <QueryBoundary query={summaryQuery}>
         {summary =>
           Object.values(summary.recordCounts).some(count => count > 0) ? (

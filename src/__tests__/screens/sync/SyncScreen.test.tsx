@@ -64,6 +64,15 @@ it('asks to sign in again after a refused token, and keeps the logbook', async (
   expect(await getLiveRecord(database, 'project', seeded.id)).toEqual(seeded);
 });
 
+it('shows a refused token on Home', async () => {
+  const server = new InMemoryServer();
+  server.isUnauthorized = true;
+
+  await renderSignedInApp(server, { route: ['Home'] });
+
+  expect(await screen.findByRole('button', { name: /^Sign in again/ })).toBeOnTheScreen();
+});
+
 it('lists a rejected record with its reason until Retry succeeds', async () => {
   const { server, account } = await createSyncedDevices();
   account.dataset.rejectionCode = 'quota_exceeded';
