@@ -1,15 +1,35 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import Bug from 'lucide-react-native/icons/bug';
 
 import { App } from '@/App';
 
 import { createTestServices } from '../../test/createTestServices';
 import { renderApp } from '../../test/renderApp';
 
+function BrokenScreen(): never {
+  throw new Error('BrokenScreen always throws.');
+}
+
 describe('App', () => {
   it('starts at Home', async () => {
     await renderApp();
 
     expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('leads back from a screen that fails to render', async () => {
+    // React logs each error that a boundary catches.
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const extraScreen = { title: 'Broken', icon: Bug, component: BrokenScreen };
+    render(<App services={createTestServices()} extraScreen={extraScreen} />);
+    await userEvent.press(await screen.findByLabelText('More'));
+    await userEvent.press(await screen.findByText('Broken'));
+    await screen.findByText('Couldn’t show this screen');
+    consoleError.mockRestore();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByRole('heading', { name: 'More' })).toBeOnTheScreen();
   });
 
   it('opens the logbook on Retry after the database failed to open', async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, DIALOG_WIDTH, RADIUS, SPACING } from '@/theme';
@@ -30,42 +30,44 @@ export function DialogPane({ topRoute, isWide, children }: DialogPaneProps): Rea
     outputRange: [isWide ? 12 : 96, 0],
   });
   const margins = {
-    paddingTop: insets.top + SPACING.xl,
-    paddingBottom: insets.bottom + SPACING.xl,
+    marginTop: insets.top + SPACING.xl,
+    marginBottom: insets.bottom + SPACING.xl,
   };
 
   return (
-    <Animated.View
-      style={[StyleSheet.absoluteFill, isCard && [styles.centered, margins], { opacity: progress }]}
-    >
-      {isCard && (
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={goBack}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
-      )}
-      <Animated.View
-        // Not `main` on a phone: a browser would swap the element on resize, and lose the draft.
-        role={isWide ? 'dialog' : undefined}
-        aria-label={isWide ? title : undefined}
-        style={[
-          styles.panel,
-          isCard && [styles.card, { maxHeight: dialogHeight }],
-          { transform: [{ translateY }] },
-        ]}
-      >
-        {children}
-      </Animated.View>
+    <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+      {/* A card shrinks to stay above a tablet's keyboard. */}
+      <KeyboardAvoidingView behavior="padding" enabled={isCard} style={styles.window}>
+        {isCard && (
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={goBack}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+        )}
+        <Animated.View
+          // Not `main` on a phone: a browser would swap the element on resize, and lose the draft.
+          role={isWide ? 'dialog' : undefined}
+          aria-label={isWide ? title : undefined}
+          style={[
+            styles.panel,
+            isCard && [styles.card, margins, { maxHeight: dialogHeight }],
+            { transform: [{ translateY }] },
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  centered: { alignItems: 'center', justifyContent: 'center' },
+  window: { flex: 1, justifyContent: 'center' },
   backdrop: { backgroundColor: colors.backdrop },
   panel: { flex: 1, backgroundColor: colors.background },
   card: {
+    alignSelf: 'center',
     width: DIALOG_WIDTH,
     overflow: 'hidden',
     borderWidth: 1,

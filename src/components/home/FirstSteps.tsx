@@ -23,7 +23,7 @@ const STEPS = [
     editorName: 'SpoolEditor',
     icon: SECTION_ICONS.SpoolList,
     title: 'Add spool',
-    hint: 'Its weight counts down as you print',
+    hint: 'Counts down as you print',
     noun: 'spool',
   },
   {

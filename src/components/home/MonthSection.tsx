@@ -23,7 +23,7 @@ export function MonthSection({ month }: { month: MonthSummary }): ReactNode {
           unit="h"
           onPress={openPrints}
         />
-        <StatTile label="Filament" {...formatWeightParts(grams)} onPress={openPrints} />
+        <StatTile label="Filament" {...formatWeightParts(Math.round(grams))} onPress={openPrints} />
       </TileRow>
     </Section>
   );

@@ -13,12 +13,12 @@ const BENEFITS = [
   {
     icon: InfinityIcon,
     title: 'No limits',
-    subtitle: 'Prints, spools, printers, projects and to-dos',
+    subtitle: 'Add as much as you like',
   },
   {
     icon: RefreshCw,
     title: 'Sync across devices',
-    subtitle: 'One purchase covers phone and desktop',
+    subtitle: 'One price for phone and desktop',
   },
   { icon: BellRing, title: 'Smarter stock alerts', subtitle: 'Know before a spool runs out' },
   { icon: Wrench, title: 'Full maintenance history', subtitle: 'Every entry for every printer' },

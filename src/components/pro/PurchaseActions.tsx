@@ -76,9 +76,6 @@ export function PurchaseActions({ onClose }: { onClose: () => void }): ReactNode
           onPress={() => void unlockPro('purchase')}
         />
       )}
-      <AppText variant="caption" color="textSecondary" align="center">
-        Pay once. No subscription.
-      </AppText>
       <View style={styles.links}>
         <Button
           variant="text"

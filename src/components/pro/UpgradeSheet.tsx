@@ -15,6 +15,9 @@ interface UpgradeSheetProps {
 }
 
 export function UpgradeSheet({ blockedAddition, onClose }: UpgradeSheetProps): ReactNode {
+  const reason = blockedAddition
+    ? describeBlockedAddition(blockedAddition)
+    : 'Room for everything you print, on every device.';
   return (
     <Sheet
       isOpen
@@ -22,11 +25,7 @@ export function UpgradeSheet({ blockedAddition, onClose }: UpgradeSheetProps): R
       onClose={onClose}
       footer={<PurchaseActions onClose={onClose} />}
     >
-      <AppText color="textSecondary">
-        {blockedAddition
-          ? describeBlockedAddition(blockedAddition)
-          : 'Room for everything you print, on every device you use.'}
-      </AppText>
+      <AppText color="textSecondary">{`${reason} Pay once, no subscription.`}</AppText>
       <LimitUsageList blockedType={blockedAddition?.type} />
       <ProBenefitList />
     </Sheet>

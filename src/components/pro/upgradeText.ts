@@ -22,6 +22,6 @@ const LIMIT_DESCRIPTIONS: Record<LimitedType, string> = {
 };
 
 export function describeBlockedAddition({ type, addCount }: BlockedAddition): string {
-  const addition = addCount === 1 ? 'another' : `${addCount} more`;
-  return `The free logbook holds ${LIMIT_DESCRIPTIONS[type]}. Get Pro to add ${addition}.`;
+  const addition = addCount === 1 ? '' : `, so ${addCount} more won’t fit`;
+  return `The free logbook holds ${LIMIT_DESCRIPTIONS[type]}${addition}.`;
 }

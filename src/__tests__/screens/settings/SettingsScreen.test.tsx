@@ -8,12 +8,16 @@ import { seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories
 import { renderApp } from '../../../../test/renderApp';
 
 async function seedLogbook(database: Database) {
-  await seedPrintJob(database, { printer: await seedPrinter(database), spool: await seedSpool(database) });
+  await seedPrintJob(database, {
+    printer: await seedPrinter(database),
+    spool: await seedSpool(database),
+  });
 }
 
 async function renderSettings(options: { isPro?: boolean } = {}) {
   const app = await renderApp({ route: ['Settings'], seed: seedLogbook, ...options });
-  const pressButton = async (name: string | RegExp) => app.user.press(await screen.findByRole('button', { name }));
+  const pressButton = async (name: string | RegExp) =>
+    app.user.press(await screen.findByRole('button', { name }));
   const deleteAllData = async () => {
     await pressButton(/^Delete all data/);
     await pressButton('Delete everything');
@@ -66,7 +70,9 @@ describe('Delete all data', () => {
 
     await pressButton(/^Delete all data/);
 
-    expect(await screen.findByText(/1 print, 1 spool, 1 printer, 0 projects and 0 to-dos/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/1 print, 1 spool, 1 printer, 0 projects and 0 to-dos/),
+    ).toBeOnTheScreen();
   });
 
   it('erases nothing when cancelled', async () => {
@@ -93,6 +99,20 @@ describe('Delete all data', () => {
     await deleteAllData();
 
     expect(await services.photoStorage.listPhotoIds()).toEqual([]);
+  });
+
+  it('signs out', async () => {
+    const { database, services, restartApp, deleteAllData } = await renderSettings({ isPro: true });
+    await database.sql
+      .updateTable('syncState')
+      .set({ accountEmail: 'maker@example.com' })
+      .execute();
+    await services.secureStorage.setToken('token');
+    await restartApp(['Settings']);
+
+    await deleteAllData();
+
+    expect(await services.secureStorage.getToken()).toBeNull();
   });
 
   it('keeps Pro', async () => {
