@@ -25,7 +25,7 @@ export function UpgradeSheet({ blockedAddition, onClose }: UpgradeSheetProps): R
       onClose={onClose}
       footer={<PurchaseActions onClose={onClose} />}
     >
-      <AppText color="textSecondary">{`${reason} Pay once, no subscription.`}</AppText>
+      <AppText color="textSecondary">{`${reason} Pro is one payment, with no subscription.`}</AppText>
       <LimitUsageList blockedType={blockedAddition?.type} />
       <ProBenefitList />
     </Sheet>
