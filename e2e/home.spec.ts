@@ -1,32 +1,17 @@
 import type { Page } from '@playwright/test';
+import { addPrinterAndSpool, clickButton, fillFields, saveEditor } from './support/logbookActions';
 import { openPreview } from './support/openPreview';
 import { expect, test } from './support/test';
 
-async function saveAndGoBack(page: Page) {
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
-}
-
-async function addPrinterAndSpool(page: Page) {
-  await page.getByRole('button', { name: 'Add printer' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('MK4S');
-  await saveAndGoBack(page);
-  await page.getByRole('button', { name: 'Add spool' }).click();
-  await page.getByRole('textbox', { name: 'Brand' }).fill('Sunlu');
-  await page.getByRole('radio', { name: 'Orange' }).click();
-  await page.getByRole('textbox', { name: 'Spool price' }).fill('20');
-  await saveAndGoBack(page);
-}
-
 async function saveNewPrint(page: Page, outcome: string) {
-  await page.getByRole('textbox', { name: 'Name' }).fill('Benchy');
-  await page.getByRole('textbox', { name: 'Print time, hours' }).fill('1');
+  await fillFields(page, { Name: 'Benchy', 'Print time, hours': '1' });
   await page
     .getByRole('textbox', { name: /^Grams of/ })
     .first()
     .fill('15');
   await page.getByRole('radio', { name: outcome }).click();
-  await saveAndGoBack(page);
+  await saveEditor(page);
+  await clickButton(page, 'Back');
 }
 
 async function logPrint(page: Page, outcome: string) {
@@ -39,6 +24,7 @@ test('acceptance check 5: 3 successes, 1 failure and 1 partial print show 60%', 
 }) => {
   await openPreview(page, '/', { scenario: 'empty' });
   await addPrinterAndSpool(page);
+  await openPreview(page, '/', { scenario: 'empty' });
 
   await logPrint(page, 'Success');
   await logPrint(page, 'Success');
