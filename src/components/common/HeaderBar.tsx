@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, SPACING, useIsWideLayout } from '@/theme';
+import { createThemedStyles, MAX_CONTENT_WIDTH, SPACING, useIsWideLayout } from '@/theme';
 import { AppText } from './AppText';
 
 interface HeaderBarProps {
@@ -48,7 +48,15 @@ export function HeaderBar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   raised: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: SPACING.xs },
+  bar: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: SPACING.xs,
+  },
   leading: { flexDirection: 'row' },
   trailing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   balanced: { flexGrow: 1, flexBasis: 0, minWidth: 88 },

@@ -91,7 +91,7 @@ export function PickerList<Value extends string>({
       value={option.detail}
       leading={option.renderLeading?.()}
       trailing={option.value === selectedValue && checkMark}
-      accessibilityState={{ selected: option.value === selectedValue }}
+      accessibilityHint={option.value === selectedValue ? 'Selected' : undefined}
       onPress={() => onSelect(option.value)}
     />
   );

@@ -3,7 +3,7 @@ import type { TouchableProps } from './Touchable';
 
 export type RowActionProps = Pick<
   TouchableProps,
-  'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress'
+  'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress' | 'disabled'
 >;
 
 /** Passes a `SwipeableRow`'s actions to the row's own control, where screen readers find them. */

@@ -37,28 +37,41 @@ export function SwipeableRow({ recordId, title, actions, children }: SwipeableRo
     onAccessibilityAction: ({ nativeEvent }) =>
       actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
     onLongPress: () => setIsMenuOpen(true),
+    // A browser ends a mouse drag with a click on the row.
+    disabled: isRevealed,
   };
 
   return (
-    <View onPointerEnter={() => setIsHovered(true)} onPointerLeave={() => setIsHovered(false)} style={styles.row}>
+    <View
+      onPointerEnter={() => setIsHovered(true)}
+      onPointerLeave={() => setIsHovered(false)}
+      style={styles.row}
+    >
       {isRevealed && (
-<Animated.View style={[styles.actions, { transform: [{ translateX }] }]}>
-            {actions.map(action => (
-              <SwipeActionButton
-                key={action.label}
-                {...action}
-                onPress={() => {
-                  closeRow();
-                  action.onPress();
-                }}
-              />
-            ))}
-</Animated.View>
+        <Animated.View style={[styles.actions, { transform: [{ translateX }] }]}>
+          {actions.map(action => (
+            <SwipeActionButton
+              key={action.label}
+              {...action}
+              onPress={() => {
+                closeRow();
+                action.onPress();
+              }}
+            />
+          ))}
+        </Animated.View>
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX }] }}>
           <RowActionsContext value={rowActionProps}>{children}</RowActionsContext>
-          {isRevealed && <Pressable role="button" aria-label="Hide actions" onPress={closeRow} style={StyleSheet.absoluteFill} />}
+          {isRevealed && (
+            <Pressable
+              role="button"
+              aria-label="Hide actions"
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </Animated.View>
       </GestureDetector>
       {isWide && !isRevealed && (
@@ -72,7 +85,12 @@ export function SwipeableRow({ recordId, title, actions, children }: SwipeableRo
           style={[styles.menuButton, !isHovered && !isButtonFocused && styles.hidden]}
         />
       )}
-      <ActionSheet isOpen={isMenuOpen} title={title} actions={actions} onClose={() => setIsMenuOpen(false)} />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        title={title}
+        actions={actions}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </View>
   );
 }

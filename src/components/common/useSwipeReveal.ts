@@ -11,7 +11,7 @@ const PROJECTION_SECONDS = 0.1;
 interface SwipeReveal {
   gesture: PanGesture;
   translateX: Animated.Value;
-  /** True from the start of a swipe until the row is closed again. */
+  /** True from the start of a swipe until the row has slid closed again. */
   isRevealed: boolean;
   closeRow: () => void;
 }
@@ -31,8 +31,11 @@ export function useSwipeReveal(recordId: string, revealWidth: number): SwipeReve
 
   function settleRow(isOpen: boolean): void {
     restingOffset.current = isOpen ? -revealWidth : 0;
-    animateValue(translateX, restingOffset.current);
-    setRevealedRecordId(isOpen ? recordId : null);
+    animateValue(
+      translateX,
+      restingOffset.current,
+      isOpen ? undefined : () => setRevealedRecordId(null),
+    );
   }
 
   const gesture = usePanGesture({
@@ -41,7 +44,9 @@ export function useSwipeReveal(recordId: string, revealWidth: number): SwipeReve
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => setRevealedRecordId(recordId),
     onUpdate: ({ translationX }) => {
-      translateX.setValue(Math.min(0, Math.max(-revealWidth, restingOffset.current + translationX)));
+      translateX.setValue(
+        Math.min(0, Math.max(-revealWidth, restingOffset.current + translationX)),
+      );
     },
     onDeactivate: ({ translationX, velocityX }) => {
       const projectedOffset = restingOffset.current + translationX + velocityX * PROJECTION_SECONDS;
@@ -53,5 +58,10 @@ export function useSwipeReveal(recordId: string, revealWidth: number): SwipeReve
     },
   });
 
-  return { gesture, translateX, isRevealed: revealedRecordId === recordId, closeRow: () => settleRow(false) };
+  return {
+    gesture,
+    translateX,
+    isRevealed: revealedRecordId === recordId,
+    closeRow: () => settleRow(false),
+  };
 }

@@ -1,13 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { FilterChip } from '@/components/common/FilterChip';
 import { SPACING } from '@/theme';
 import { FieldMessage } from './FieldMessage';
 import { useField, type FieldProps } from './useField';
+
+/** In a narrower window the chips drop their icons, so that three fit on a line. */
+const ICON_MIN_WINDOW_WIDTH = 370;
 
 interface ChoiceFieldProps<Input extends FieldValues, Output> extends FieldProps<
   Input,
@@ -25,6 +28,7 @@ export function ChoiceField<Input extends FieldValues, Output>(
 ): ReactNode {
   const { label, hint, options, isLabelHidden = false } = props;
   const field = useField<Input, Output, string>(props);
+  const hasIcons = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
 
   return (
     <View>
@@ -39,7 +43,7 @@ export function ChoiceField<Input extends FieldValues, Output>(
             key={option.value}
             role="radio"
             label={option.label}
-            icon={option.icon}
+            icon={hasIcons ? option.icon : undefined}
             isSelected={option.value === field.value}
             onPress={() => field.commitValue(option.value)}
           />

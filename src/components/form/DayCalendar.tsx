@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+import { SPACING } from '@/theme';
 
 export const PICKER_LOCALE = 'en-GB';
 /** Fits a month of six weeks. */
@@ -41,4 +42,7 @@ export function DayCalendar({ date, onSelect }: DayCalendarProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: CALENDAR_HEIGHT } });
+const styles = StyleSheet.create({
+  // Seven days need the sheet's whole width on a 320 px screen.
+  calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -SPACING.lg },
+});

@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionMenu } from '@/components/common/ActionMenu';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
@@ -16,6 +17,7 @@ import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
 import type { PrintDetail } from '@/database/printJobs/getPrintDetail';
 import { usePrintActions } from '@/hooks/usePrintActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { SPACING, useIsWideLayout } from '@/theme';
 import { CostBreakdown } from './CostBreakdown';
 import { OUTCOME_STYLES } from './outcomeStyles';
 import { PrintLinkSection } from './PrintLinkSection';
@@ -30,9 +32,13 @@ interface PrintDetailViewProps {
 export function PrintDetailView({ detail }: PrintDetailViewProps): ReactNode {
   const { navigate, goBack } = useAppNavigation();
   const { logPrint, deletePrint } = usePrintActions();
+  const isWide = useIsWideLayout();
   const { printJob } = detail;
   const { tone, icon } = OUTCOME_STYLES[printJob.outcome];
   const settingEntries = listSettingEntries(printJob);
+  const settingsGrid = settingEntries.length > 0 && (
+    <KeyValueGrid entries={settingEntries} columnCount={isWide ? 2 : 3} />
+  );
   const duplicatePrint = (): void => logPrint({ duplicateOfId: printJob.id });
 
   const header = (
@@ -64,15 +70,23 @@ export function PrintDetailView({ detail }: PrintDetailViewProps): ReactNode {
       {printJob.failureNote !== null && (
         <Banner tone={tone} icon={icon} title="What went wrong" message={printJob.failureNote} />
       )}
-      <Card>
-        <CostBreakdown print={printJob} onOpenCostSettings={() => navigate('CostSettings')} />
-      </Card>
-      <PrintUsageSection detail={detail} />
-      {settingEntries.length > 0 && (
-        <Section title="Settings">
-          <Card>
-            <KeyValueGrid entries={settingEntries} />
+      <View style={styles.cardRow}>
+        <Card style={styles.costCard}>
+          <CostBreakdown print={printJob} onOpenCostSettings={() => navigate('CostSettings')} />
+        </Card>
+        {isWide && settingsGrid && (
+          <Card style={styles.settingsCard}>
+            <AppText role="heading" aria-level={2} variant="overline" color="textSecondary">
+              Settings
+            </AppText>
+            {settingsGrid}
           </Card>
+        )}
+      </View>
+      <PrintUsageSection detail={detail} />
+      {!isWide && settingsGrid && (
+        <Section title="Settings">
+          <Card>{settingsGrid}</Card>
         </Section>
       )}
       {printJob.notes !== null && (
@@ -92,3 +106,9 @@ export function PrintDetailView({ detail }: PrintDetailViewProps): ReactNode {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  cardRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  costCard: { flexGrow: 3, flexShrink: 1, flexBasis: 300 },
+  settingsCard: { flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: SPACING.md },
+});

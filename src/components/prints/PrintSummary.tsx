@@ -13,6 +13,8 @@ import { formatDuration } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 import { OUTCOME_STYLES } from './outcomeStyles';
 
+const LONG_NAME_LENGTH = 32;
+
 interface PrintSummaryProps {
   detail: PrintDetail;
 }
@@ -27,7 +29,11 @@ export function PrintSummary({ detail: { printJob, printer } }: PrintSummaryProp
         size={88}
       />
       <View style={styles.text}>
-        <AppText role="heading" aria-level={2} variant="title">
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant={printJob.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+        >
           {printJob.name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
