@@ -11,7 +11,12 @@ interface CardListCellProps {
 }
 
 /** One row's slice of a card's border, so that recycled rows together look like one card. */
-export function CardListCell({ isFirst, isLast, isSelected, children }: CardListCellProps): ReactNode {
+export function CardListCell({
+  isFirst,
+  isLast,
+  isSelected,
+  children,
+}: CardListCellProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
@@ -36,5 +41,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  selected: { backgroundColor: createTint(colors.accent, 0.1) },
+  selected: { backgroundColor: createTint(colors.accent, 0.07) },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldMessage } from './FieldMessage';
@@ -24,6 +24,16 @@ export function TextField<Input extends FieldValues, Output>({
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactNode {
   const field = useField<Input, Output, string>({ control, name, label, deps });
+  const isAutoFocused = useRef(inputProps.autoFocus === true);
+
+  /** Leaving a blank field that the app focused does not count as touching it. */
+  function handleBlur(): void {
+    if (!isAutoFocused.current || field.value !== '') {
+      field.onBlur();
+    }
+    isAutoFocused.current = false;
+  }
+
   return (
     <View>
       <InputBox
@@ -32,7 +42,7 @@ export function TextField<Input extends FieldValues, Output>({
         value={field.value}
         isInvalid={field.error !== undefined}
         onChangeText={field.onChange}
-        onBlur={field.onBlur}
+        onBlur={handleBlur}
         {...inputProps}
       />
       <FieldMessage error={field.error} hint={hint} />

@@ -45,7 +45,7 @@ export const PrintRow = memo(function PrintRow({ print }: PrintRowProps): ReactN
         <AppText variant="bodyStrong" numberOfLines={2}>
           {print.name}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {joinDetails([formatDate(print.startedAt, clock.getTime()), print.printerName])}
         </AppText>
         <AppText variant="caption" color="textSecondary">

@@ -8,7 +8,7 @@ import {
   seedEquipment,
   waitForPrintDetail,
 } from '../../../../test/printScreens';
-import { renderApp } from '../../../../test/renderApp';
+import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp';
 
 function openEditor() {
   return renderApp({ seed: seedEquipment, route: ['PrintEditor'] });
@@ -27,6 +27,16 @@ it('shows an error beside a touched field', async () => {
   await enterText('Grams of Forest Green', '1,000');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Write 1000 or 1');
+});
+
+it('shows no error for leaving a blank field that was focused automatically', async () => {
+  await renderApp({ seed: seedEquipment, route: ['PrintEditor'], windowWidth: DESKTOP_WIDTH });
+
+  await enterText('Name', '');
+  await enterText('Grams of Forest Green', '12abc');
+
+  expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
+  expect(screen.queryByText('Fill this in')).not.toBeOnTheScreen();
 });
 
 it('saves once on a double tap', async () => {

@@ -9,6 +9,7 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { PrinterPickerSheet } from '@/components/printers/PrinterPickerSheet';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
+import { useIsWideLayout } from '@/theme';
 import { FilamentSection } from './FilamentSection';
 import { LinksSection } from './LinksSection';
 import { LiveCost } from './LiveCost';
@@ -32,6 +33,7 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
   const links = useDraftLinks(form);
   const usageRows = useUsageRows(form);
   const savePrint = useSavePrint(form, data, usageRows);
+  const isWide = useIsWideLayout();
   useInitialFocus(form);
 
   const { control } = form;
@@ -47,7 +49,13 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
     >
       <SlicerSection form={form} usageRows={usageRows} />
       <Card>
-        <TextField control={control} name="name" label="Name" placeholder="What did you print?" />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="What did you print?"
+          autoFocus={isWide && data.draft.name === ''}
+        />
         <FormRow>
           <RecordField
             control={control}

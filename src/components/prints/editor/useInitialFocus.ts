@@ -1,16 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldPath } from 'react-hook-form';
-import { useIsWideLayout } from '@/theme';
 import type { PrintForm, PrintInput } from './printForm';
 
-/** Focuses the first required field that is empty, after "Start print" or in the wide layout. */
+/** Focuses the first required field that is empty, after "Start print". */
 export function useInitialFocus(form: PrintForm): void {
-  const isWide = useIsWideLayout();
-
   const focusFirstInvalidField = useEffectEvent(() => {
     const input = form.getValues();
     const path = form.schema.safeParse(input).error?.issues[0]?.path;
-    if (path && (isWide || input.todoId !== null)) {
+    if (path && input.todoId !== null) {
       form.setFocus(path.join('.') as FieldPath<PrintInput>);
     }
   });
