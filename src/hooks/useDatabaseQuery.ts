@@ -3,22 +3,28 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useId } from 'react';
-import { DATABASE_QUERY_KEY, useDatabase } from '@/contexts/DatabaseContext';
+import { DATABASE_QUERY_KEY, PAGED_QUERY_KEY, useDatabase } from '@/contexts/DatabaseContext';
 import { usePane } from '@/contexts/PaneContext';
 import type { Database } from '@/database/Database';
 import type { PageRange } from '@/database/PageRange';
 
 export const PAGE_SIZE = 30;
 
+export interface PagedQuery<Item> {
+  /** The items of all loaded pages. */
+  data: Item[] | undefined;
+  isError: boolean;
+  isPlaceholderData: boolean;
+  refetch: () => unknown;
+  loadNextPage: () => void;
+}
+
 interface DatabaseQueryOptions {
   /** Shows the previous key's data while the new key loads, as a search or a filter should. */
   keepsPreviousData?: boolean;
-  /** Drops the data on unmount. An editor needs this, so that it never starts from stale data. */
-  isUncached?: boolean;
   isEnabled?: boolean;
 }
 
@@ -32,13 +38,12 @@ const LOCAL_QUERY_OPTIONS = { staleTime: Infinity, networkMode: 'always', retry:
 export function useDatabaseQuery<Data>(
   key: readonly unknown[],
   read: (database: Database) => Promise<Data>,
-  { keepsPreviousData = false, isUncached = false, isEnabled = true }: DatabaseQueryOptions = {},
+  { keepsPreviousData = false, isEnabled = true }: DatabaseQueryOptions = {},
 ): UseQueryResult<Data> {
   const database = useDatabase();
   const { isActive } = usePane();
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
-    ...(isUncached && { gcTime: 0 }),
     queryKey: [DATABASE_QUERY_KEY, ...key],
     queryFn: () => read(database),
     enabled: query => isEnabled && (isActive || query.state.data === undefined),
@@ -68,20 +73,25 @@ export function useEditorQuery<Data>(
 export function usePagedDatabaseQuery<Item>(
   key: readonly unknown[],
   readPage: (database: Database, range: PageRange) => Promise<Item[]>,
-): UseInfiniteQueryResult<Item[]> {
+): PagedQuery<Item> {
   const database = useDatabase();
   const { isActive } = usePane();
-  return useInfiniteQuery({
+  const { data, isError, isPlaceholderData, refetch, fetchNextPage } = useInfiniteQuery({
     ...LOCAL_QUERY_OPTIONS,
-    queryKey: [DATABASE_QUERY_KEY, ...key],
-    queryFn: ({ pageParam }) => readPage(database, { offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.length < PAGE_SIZE ? undefined : pages.length * PAGE_SIZE,
+    queryKey: [...PAGED_QUERY_KEY, ...key],
+    queryFn: ({ pageParam }) => readPage(database, pageParam),
+    initialPageParam: { offset: 0, limit: PAGE_SIZE },
+    getNextPageParam: (lastPage, _pages, { offset, limit }) =>
+      lastPage.length < limit ? undefined : { offset: offset + limit, limit: PAGE_SIZE },
     select: flattenPages,
     enabled: query => isActive || query.state.data === undefined,
     placeholderData: keepPreviousData,
+    // A list that was left would otherwise reopen with every page that it had loaded.
+    gcTime: 0,
   });
+  // By default this would cancel a read that follows a commit, and keep the stale pages.
+  const loadNextPage = (): void => void fetchNextPage({ cancelRefetch: false });
+  return { data, isError, isPlaceholderData, refetch, loadNextPage };
 }
 
 function flattenPages<Item>(data: InfiniteData<Item[]>): Item[] {

@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { getPrintDetail, type PrintDetail } from '@/database/printJobs/getPrintDetail';
 import {
@@ -19,9 +19,14 @@ import {
   type PrintFilter,
   type PrintListItem,
 } from '@/database/printJobs/listPrintJobs';
-import { useDatabaseQuery, useEditorQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+import {
+  useDatabaseQuery,
+  useEditorQuery,
+  usePagedDatabaseQuery,
+  type PagedQuery,
+} from './useDatabaseQuery';
 
-export function usePrintList(filter: PrintFilter): UseInfiniteQueryResult<MonthlyPrintListItem[]> {
+export function usePrintList(filter: PrintFilter): PagedQuery<MonthlyPrintListItem> {
   return usePagedDatabaseQuery(['printList', filter], (database, range) =>
     listPrintJobsByMonth(database, filter, range),
   );

@@ -1,12 +1,17 @@
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { ALL_ROWS } from '@/database/PageRange';
 import { getProjectDetail, type ProjectDetail } from '@/database/projects/getProjectDetail';
 import { listProjects, type ProjectListItem } from '@/database/projects/listProjects';
 import { getLiveRecord } from '@/database/records/readRecords';
 import type { ProjectFields } from '@/domain/records/project';
-import { useDatabaseQuery, useEditorQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+import {
+  useDatabaseQuery,
+  useEditorQuery,
+  usePagedDatabaseQuery,
+  type PagedQuery,
+} from './useDatabaseQuery';
 
-export function useProjectList(search: string): UseInfiniteQueryResult<ProjectListItem[]> {
+export function useProjectList(search: string): PagedQuery<ProjectListItem> {
   return usePagedDatabaseQuery(['projectList', search], (database, range) =>
     listProjects(database, { search }, range),
   );

@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { getSpoolDetail, type SpoolDetail } from '@/database/spools/getSpoolDetail';
 import {
   getSpoolTabTotals,
@@ -11,9 +11,14 @@ import {
 } from '@/database/spools/listSpools';
 import { getSpool } from '@/database/spools/readSpools';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { useDatabaseQuery, useEditorQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+import {
+  useDatabaseQuery,
+  useEditorQuery,
+  usePagedDatabaseQuery,
+  type PagedQuery,
+} from './useDatabaseQuery';
 
-export function useSpoolList(filter: SpoolFilter): UseInfiniteQueryResult<SpoolListItem[]> {
+export function useSpoolList(filter: SpoolFilter): PagedQuery<SpoolListItem> {
   return usePagedDatabaseQuery(['spoolList', filter], (database, range) =>
     listSpools(database, filter, range),
   );

@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { ALL_ROWS } from '@/database/PageRange';
 import { getTodoDetail, type TodoDetail } from '@/database/todos/getTodoDetail';
 import {
@@ -8,9 +8,9 @@ import {
   type TodoFilter,
   type TodoListItem,
 } from '@/database/todos/listTodos';
-import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+import { useDatabaseQuery, usePagedDatabaseQuery, type PagedQuery } from './useDatabaseQuery';
 
-export function useTodoList(filter: TodoFilter): UseInfiniteQueryResult<TodoListItem[]> {
+export function useTodoList(filter: TodoFilter): PagedQuery<TodoListItem> {
   return usePagedDatabaseQuery(['todoList', filter], (database, range) =>
     listTodos(database, filter, range),
   );

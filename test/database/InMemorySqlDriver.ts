@@ -46,9 +46,13 @@ export class InMemorySqlDriver implements SqlDriver {
     const statement = database.prepare(sql);
     try {
       statement.bind(bindLikeAndroid(sql, parameters));
+      const columnNames = statement.getColumnNames();
       const rows: SqlRow[] = [];
       while (statement.step()) {
-        rows.push(statement.getAsObject() as SqlRow);
+        const values = statement.get() as SqlValue[];
+        const row: SqlRow = {};
+        columnNames.forEach((name, index) => (row[name] = values[index] ?? null));
+        rows.push(row);
       }
       return rows;
     } finally {

@@ -81,7 +81,7 @@ export function PrintListScreen({
           renderItem={print => <SwipeablePrintRow print={print} />}
           header={controls}
           empty={<QueryBoundary query={printsQuery}>{() => noResults}</QueryBoundary>}
-          onEndReached={() => void printsQuery.fetchNextPage({ cancelRefetch: false })}
+          onEndReached={printsQuery.loadNextPage}
         />
       )}
     </Screen>

@@ -43,7 +43,7 @@ export function ProjectListScreen(): ReactNode {
       <CardList
         sections={sections}
         renderItem={project => <ProjectRow project={project} />}
-        onEndReached={() => projectsQuery.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={projectsQuery.loadNextPage}
         header={
           !hasNoProjects && (
             <SearchField placeholder="Search projects" value={search} onChangeText={setSearch} />

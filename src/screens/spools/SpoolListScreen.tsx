@@ -50,7 +50,7 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
       <CardList
         sections={sections}
         renderItem={spool => <SwipeableSpoolRow spool={spool} />}
-        onEndReached={() => spoolsQuery.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={spoolsQuery.loadNextPage}
         header={
           <>
             <SearchField

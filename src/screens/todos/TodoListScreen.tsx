@@ -46,7 +46,7 @@ export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
       <CardList
         sections={sections}
         renderItem={todo => <TodoRow todo={todo} />}
-        onEndReached={() => todosQuery.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={todosQuery.loadNextPage}
         header={
           counts?.totalCount !== 0 && (
             <>
