@@ -3,7 +3,7 @@ import { submitEmailAndCode } from '../support/sync';
 import { test } from '../support/syncDevices';
 import { expect } from '../support/test';
 
-test('the desktop gets Pro by signing in, and syncs both ways with a phone', async ({
+test('the desktop gets Pro by signing in, and syncs with a phone', async ({
   page: desktop,
   phone,
   email,

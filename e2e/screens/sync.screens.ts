@@ -113,6 +113,14 @@ describeScreens('sync', [
   createSyncedState('delete-account', 'deleted for good', page =>
     page.getByRole('button', { name: 'Delete account and cloud copy' }).click(),
   ),
+  createSyncedState('merge', 'Merge into this account?', async page => {
+    await page.goto(SIGN_IN.path);
+    await submitEmailAndCode(page, createTestEmail());
+  }),
+  createSyncedState('home-banner', 'Sync has stopped', async page => {
+    await failNextPull(page, 400, 'unsupported_schema_version');
+    await page.getByRole('tab', { name: 'Home' }).click();
+  }),
   {
     ...SIGN_IN,
     name: 'progress',

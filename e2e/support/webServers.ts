@@ -25,6 +25,8 @@ function getDatabaseUrl() {
   return url.replace(/\/[^/?]*(\?.*)?$/, `/nozzlebook_e2e_${PORT_BASE}$1`);
 }
 
+export const API_SERVER_ENVIRONMENT = { PORT: String(PORTS.api), DATABASE_URL: getDatabaseUrl() };
+
 const WEB_SERVERS = {
   preview: {
     ...createViteServer('preview', 'dev/browser/vite.config.mts', PREVIEW_URL),
@@ -34,7 +36,7 @@ const WEB_SERVERS = {
   api: {
     command: 'poetry -C server run python -m dev',
     url: `${API_URL}/health`,
-    env: { PORT: String(PORTS.api), DATABASE_URL: getDatabaseUrl() },
+    env: API_SERVER_ENVIRONMENT,
     stderr: 'ignore' as const,
   },
 };

@@ -1,3 +1,4 @@
+import { sql as rawSql } from 'kysely';
 import type { UploadState } from '@/domain/records/photo';
 import { splitIntoChunks } from '@/utils/collections';
 import { ID_CHUNK_SIZE, upsertRows } from '../batchStatements';
@@ -62,14 +63,10 @@ export async function markUploadRefused(
   photoId: string,
   errorCode: string,
 ): Promise<void> {
-  const photos = await getRecords(reader, 'photo', [photoId]);
-  const rows = photos.map(({ id, writeId }) => ({
-    type: 'photo' as const,
-    id,
-    writeId,
-    errorCode,
-  }));
-  await upsertRows(reader, 'outbox', ['type', 'id'], rows);
+  // One statement, so that an edit cannot come between reading `writeId` and storing it.
+  await rawSql`insert into outbox (type, id, writeId, errorCode)
+    select 'photo', id, writeId, ${errorCode} from photos where id = ${photoId}
+    on conflict (type, id) do update set errorCode = excluded.errorCode`.execute(reader.sql);
 }
 
 /** Records that each of `transfers` now has its file on both the device and the server. */
