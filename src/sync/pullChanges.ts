@@ -16,15 +16,19 @@ export async function pullChanges(
   storedCursor: number,
 ): Promise<void> {
   const { database, client, clock } = run;
-  let cursor = storedCursor;
-  let hasMore = true;
-  while (hasMore) {
-    const page = await requestWithClockCheck(run, () => pullRecords(client, datasetId, cursor));
+  const pullPage = (cursor: number): Promise<PullResponse> =>
+    pullRecords(client, datasetId, cursor);
+
+  let page: PullResponse | null = await requestWithClockCheck(run, () => pullPage(storedCursor));
+  while (page !== null) {
     if (page.hasMore) {
       run.onProgress('pull', page.remainingCount + page.records.length);
     }
-    cursor = await storePage(run, page);
-    hasMore = page.hasMore || cursor < page.cursor;
+    // The next page downloads while this one is stored. Its failure is thrown when it is awaited.
+    const nextPage: Promise<PullResponse> | null = page.hasMore ? pullPage(page.cursor) : null;
+    nextPage?.catch(() => {});
+    const cursor = await storePage(run, page);
+    page = await (cursor === page.cursor ? nextPage : pullPage(cursor));
   }
   await updateSyncState(database, { lastPulledAt: new Date(clock.getTime()).toISOString() });
 }

@@ -61,7 +61,7 @@ const LOCAL_TABLES = [
     photoId text primary key not null, uploadState text not null) without rowid`,
   `create table outbox (
     type text not null, id text not null, writeId text not null, errorCode text,
-    primary key (type, id)) without rowid`,
+    primary key (type, id))`,
   `create table purgedRecords (
     type text not null, id text not null, createdAt text not null, updatedAt text not null,
     writeId text not null, deletedAt text not null, primary key (type, id)) without rowid`,

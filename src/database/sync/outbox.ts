@@ -1,6 +1,7 @@
+import { sql as rawSql } from 'kysely';
 import type { RecordType } from '@/domain/records/recordTypes';
 import { convertToSyncRecord, type SyncRecord } from '@/domain/records/syncRecord';
-import { groupBy, splitIntoChunks } from '@/utils/collections';
+import { groupBy, indexById, splitIntoChunks } from '@/utils/collections';
 import { ID_CHUNK_SIZE } from '../batchStatements';
 import type { DatabaseReader } from '../Database';
 import { getRecords } from '../records/readRecords';
@@ -35,7 +36,7 @@ export function getSyncCounts({ sql }: DatabaseReader): Promise<SyncCounts> {
     .executeTakeFirstOrThrow();
 }
 
-/** Returns up to `limit` queued records, without failed ones and live photos awaiting upload. */
+/** Returns the first `limit` queued records, without failed ones and live photos awaiting upload. */
 export async function listPushableRecords(
   reader: DatabaseReader,
   limit: number,
@@ -56,6 +57,7 @@ export async function listPushableRecords(
         ),
       ),
     )
+    .orderBy(rawSql`outbox.rowid`)
     .limit(limit)
     .execute();
 
@@ -68,7 +70,8 @@ export async function listPushableRecords(
       records.push(...(await getPurgedRecords(reader, type, ids)));
     }
   }
-  return records;
+  const recordsById = indexById(records);
+  return rows.flatMap(row => recordsById.get(row.id) ?? []);
 }
 
 /** Clears the rows of `writes`. A record that was edited since has another `writeId` and stays. */

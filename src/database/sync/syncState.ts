@@ -20,9 +20,12 @@ export async function updateSyncState(
 export function adoptDataset(database: Database, datasetId: string): Promise<void> {
   return database.write(async transaction => {
     await transaction.sql.deleteFrom('outbox').execute();
-    for (const type of RECORD_TYPES) {
+    // Other devices pull in this order. With spools after prints they derive each stock once, and
+    // in date order each of their transactions changes few index pages.
+    for (const type of [...RECORD_TYPES].reverse()) {
       await sql`insert into outbox (type, id, writeId)
-        select ${type}, id, writeId from ${sql.table(TABLE_NAMES[type])}`.execute(transaction.sql);
+        select ${type}, id, writeId from ${sql.table(TABLE_NAMES[type])}
+        order by createdAt`.execute(transaction.sql);
     }
     await sql`insert into outbox (type, id, writeId)
       select type, id, writeId from purgedRecords`.execute(transaction.sql);
