@@ -1,4 +1,10 @@
-import { addPrinterAndSpool, clickButton, fillFields, saveEditor } from './support/logbookActions';
+import {
+  addPrinterAndSpool,
+  clickButton,
+  fillFields,
+  saveEditor,
+  swipeLeft,
+} from './support/logbookActions';
 import { openPreview } from './support/openPreview';
 import { expect, test } from './support/test';
 
@@ -21,6 +27,18 @@ test('acceptance check 8: saving a started print links it and sets the to-do to 
 
   await expect(page.getByRole('button', { name: 'Status: Printing' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Dice tower.*50 g/ })).toBeVisible();
+});
+
+test('a swipe reveals the next status of a to-do', async ({ page }) => {
+  await openPreview(page, '/to-dos/edit');
+  await fillFields(page, { Title: 'Dice tower' });
+  await saveEditor(page);
+  await clickButton(page, 'Back');
+
+  await swipeLeft(page, page.getByRole('button', { name: /^Dice tower/ }));
+  await clickButton(page, 'Mark printing');
+
+  await expect(page.getByRole('button', { name: 'Status of Dice tower: Printing' })).toBeVisible();
 });
 
 test('Share quote copies the quote where the browser has no share sheet', async ({

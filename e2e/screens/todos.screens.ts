@@ -1,15 +1,14 @@
 import type { Page } from '@playwright/test';
 import { describeScreens } from '../support/describeScreens';
+import { fillFields, saveEditor } from '../support/logbookActions';
 
 function openTodo(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
 }
 
 async function addTodo(page: Page, fields: Record<string, string>) {
-  for (const [name, value] of Object.entries(fields)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
-  }
-  await page.getByRole('button', { name: 'Save' }).click();
+  await fillFields(page, fields);
+  await saveEditor(page);
 }
 
 describeScreens('todos', [

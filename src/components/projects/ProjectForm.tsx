@@ -43,19 +43,15 @@ export function ProjectForm({ title, projectId, initialFields }: ProjectFormProp
           control={control}
           name="budget"
           label="Budget"
-          hint="Optional. Every print counts, failed ones too."
+          hint="Failed prints count too"
           currency={currency}
         />
-      </Card>
-      <Card>
         <ChoiceField
           control={control}
           name="status"
           label="Status"
           options={PROJECT_STATUS_OPTIONS}
         />
-      </Card>
-      <Card>
         <TextField control={control} name="notes" label="Notes" multiline />
       </Card>
     </EditorScreen>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import {
   calculateTodoEstimate,
@@ -8,6 +8,7 @@ import {
   type TodoEstimateInput,
 } from '@/domain/todoEstimate';
 import { useLiveRecord } from '@/hooks/useLiveRecord';
+import { SPACING } from '@/theme';
 import { formatMoney } from '@/utils/formatMoney';
 import { MISSING_VALUE } from '@/utils/formatNumber';
 import { todoEstimateSchema, type TodoFormControl } from './todoFormSchema';
@@ -30,15 +31,25 @@ export function LiveEstimate({ control, printer, costSettings }: LiveEstimatePro
       <AppText variant="caption" color="textSecondary">
         {estimate?.missingInputs.length ? 'Costs at least' : 'Estimated cost'}
       </AppText>
-      <AppText variant="subtitle" isTabular>
-        {estimate ? formatMoney(estimate.allPieces.costTotal, currency) : MISSING_VALUE}
+      <View style={styles.amounts}>
+        <AppText variant="title" isTabular maxFontSizeMultiplier={1.3}>
+          {estimate ? formatMoney(estimate.allPieces.costTotal, currency) : MISSING_VALUE}
+        </AppText>
         {suggestedPrice !== null && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-          >{`  sell for ${formatMoney(suggestedPrice, currency)}`}</AppText>
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {`sell for ${formatMoney(suggestedPrice, currency)}`}
+          </AppText>
         )}
-      </AppText>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+});

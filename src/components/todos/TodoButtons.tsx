@@ -21,7 +21,7 @@ export function TodoButtons({ detail, estimate }: TodoButtonsProps): ReactNode {
   const price = getQuotePrice(todo, estimate);
 
   return (
-    <FormRow>
+    <FormRow minFieldWidth={152}>
       <Button
         label="Start print"
         icon={Play}

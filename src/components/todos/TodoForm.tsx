@@ -54,7 +54,7 @@ export function TodoForm({
           autoCapitalize="words"
           suggestions={recipients}
         />
-        <FormRow minFieldWidth={120}>
+        <FormRow>
           <DateField control={control} name="dueDate" label="Due date" isClearable />
           <NumberField control={control} name="quantity" label="Quantity" isInteger />
         </FormRow>

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ShortagePill } from '@/components/alerts/ShortagePill';
 import type { MenuAction } from '@/components/common/ActionSheet';
+import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import { SwipeableRow } from '@/components/common/SwipeableRow';
 import { Touchable } from '@/components/common/Touchable';
@@ -63,11 +64,17 @@ export function TodoRow({ todo, isProjectHidden = false }: TodoRowProps): ReactN
       </View>
       <ListRow
         title={formatTodoTitle(todo)}
-        subtitle={joinDetails([
-          formatRecipient(todo) ?? (!isProjectHidden && todo.projectName),
-          todo.agreedPrice !== null && formatMoney(todo.agreedPrice, currency),
-        ])}
-        trailing={<TodoPill todo={todo} />}
+        subtitle={joinDetails([formatRecipient(todo), !isProjectHidden && todo.projectName])}
+        trailing={
+          <View style={styles.trailing}>
+            {todo.agreedPrice !== null && (
+              <AppText variant="bodyStrong" align="right" isTabular>
+                {formatMoney(todo.agreedPrice, currency)}
+              </AppText>
+            )}
+            <TodoPill todo={todo} />
+          </View>
+        }
         onPress={() => navigate('TodoDetail', { todoId: todo.id })}
         style={styles.row}
       >
@@ -86,6 +93,7 @@ export function TodoRow({ todo, isProjectHidden = false }: TodoRowProps): ReactN
 
 const styles = StyleSheet.create({
   row: { minHeight: 62, paddingLeft: MIN_TARGET_SIZE + SPACING.sm },
+  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
   statusColumn: {
     position: 'absolute',
     zIndex: 1,

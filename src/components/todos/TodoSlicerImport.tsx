@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { formatDurationInput } from '@/components/form/inputSchemas';
 import type { EditorForm } from '@/components/form/useEditorForm';
+import { AS_USER_EDIT } from '@/components/prints/editor/printForm';
 import { SlicerFileImport } from '@/components/slicer/SlicerFileImport';
 import type { TodoFields } from '@/domain/records/todo';
 import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
 import { formatNumberInput } from '@/utils/formatNumber';
 import type { TodoFormInput } from './todoFormSchema';
-
-const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
 
 /** Takes the file's plate as one piece. It keeps a typed title, and whatever the file omits. */
 export function TodoSlicerImport({
@@ -18,16 +17,16 @@ export function TodoSlicerImport({
   function applyFill({ name, totalGrams, durationMin, usages }: SlicerFill): void {
     const spool = usages.find(usage => usage.spool !== null)?.spool;
     if (form.getValues('title').trim() === '') {
-      form.setValue('title', name, AS_USER_INPUT);
+      form.setValue('title', name, AS_USER_EDIT);
     }
     if (totalGrams !== null) {
-      form.setValue('estimatedWeightG', formatNumberInput(totalGrams), AS_USER_INPUT);
+      form.setValue('estimatedWeightG', formatNumberInput(totalGrams), AS_USER_EDIT);
     }
     if (durationMin !== null) {
-      form.setValue('estimatedDurationMin', formatDurationInput(durationMin), AS_USER_INPUT);
+      form.setValue('estimatedDurationMin', formatDurationInput(durationMin), AS_USER_EDIT);
     }
     if (spool) {
-      form.setValue('spoolId', spool.id, AS_USER_INPUT);
+      form.setValue('spoolId', spool.id, AS_USER_EDIT);
     }
   }
 
