@@ -50,16 +50,14 @@ it.each(['lightest', 'color'])('sorts by %s', async sort => {
   expect(await listNames({ sort })).toEqual(['Amber', 'Grün']);
 });
 
-it('counts each tab and the stock of the active spools', async () => {
+it('totals the spools and the stock of each tab', async () => {
   const totals = await getSpoolTabTotals(await openInventory(), '');
 
   expect(totals).toEqual({
-    active: 2,
-    low: 1,
-    empty: 1,
-    archived: 1,
-    stockG: 1150,
-    lowStockG: 150,
+    active: { spoolCount: 2, stockG: 1150 },
+    low: { spoolCount: 1, stockG: 150 },
+    empty: { spoolCount: 1, stockG: 0 },
+    archived: { spoolCount: 1, stockG: 20 },
   });
 });
 

@@ -88,10 +88,13 @@ const INDEXES = [
   'create index spoolUsagesByDate on spoolUsages (startedAt, spoolId, material, grams)',
   'create index spoolAdjustmentsBySpool on spoolAdjustments (spoolId, at, id)',
   `create index spoolsByStock on spools
-    (remainingG, spoolNumber, id, archived, lowThresholdG, deletedAt) where deletedAt is null`,
+    (archived, remainingG, spoolNumber, id, lowThresholdG, deletedAt) where deletedAt is null`,
   `create index spoolsByRecentUse on spools
-    (coalesce(lastUsedAt, createdAt) desc, spoolNumber, id) where deletedAt is null`,
-  'create index spoolsByColor on spools (searchText, id) where deletedAt is null',
+    (archived, coalesce(lastUsedAt, createdAt) desc, spoolNumber, id) where deletedAt is null`,
+  'create index spoolsByColor on spools (archived, searchText, id) where deletedAt is null',
+  `create index spoolsByBrand on spools (archived, filamentKey, spoolNumber, id)
+    where deletedAt is null`,
+  'create index spoolsByTabAndNumber on spools (archived, spoolNumber, id) where deletedAt is null',
   'create index spoolsByFilament on spools (filamentKey, spoolNumber, id) where deletedAt is null',
   `create index fullSpools on spools (filamentKey, archived, id, remainingG, netWeightG, deletedAt)
     where deletedAt is null and remainingG >= netWeightG`,
@@ -99,7 +102,13 @@ const INDEXES = [
   'create index staleSpools on spools (isStockStale) where isStockStale = 1',
   'create index photosByPrintJob on photos (printJobId, sortIndex)',
   'create index maintenancesByPrinter on maintenances (printerId, date)',
-  'create index todosByDueDate on todos (status, dueDate) where deletedAt is null',
+  `create index todosByPayment on todos (paidOn, agreedPrice, status, deletedAt)
+    where deletedAt is null`,
+  // The expressions repeat LIST_ORDER in listTodos.ts.
+  `create index todosInListOrder on todos (
+    case status when 'done' then 1 when 'delivered' then 2 when 'cancelled' then 3 else 0 end,
+    case when status in ('planned', 'printing') then coalesce(dueDate, '9999') || createdAt end,
+    coalesce(dueDate, createdAt) desc, id) where deletedAt is null`,
   'create index todosByProject on todos (projectId) where deletedAt is null',
 ];
 

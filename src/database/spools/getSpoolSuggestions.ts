@@ -1,25 +1,29 @@
 import { sql } from 'kysely';
 import type { DatabaseReader } from '../Database';
 
-const MAX_SUGGESTION_COUNT = 50;
+const RECENT_SPOOL_COUNT = 200;
 
 type SuggestedField = 'brand' | 'materialVariant' | 'location';
 export type SpoolSuggestions = Record<SuggestedField, string[]>;
 
 async function listUsedValues(reader: DatabaseReader, field: SuggestedField): Promise<string[]> {
-  const rows = await reader.sql
+  const recentSpools = reader.sql
     .selectFrom('spools')
     .select(sql<string>`${sql.ref(field)}`.as('value'))
     .where('deletedAt', 'is', null)
-    .where(field, 'is not', null)
-    .groupBy(field)
+    .orderBy('spoolNumber', 'desc')
+    .limit(RECENT_SPOOL_COUNT);
+  const rows = await reader.sql
+    .selectFrom(recentSpools.as('recent'))
+    .select('value')
+    .where('value', 'is not', null)
+    .groupBy('value')
     .orderBy(sql`count(*) desc, value`)
-    .limit(MAX_SUGGESTION_COUNT)
     .execute();
   return rows.map(row => row.value);
 }
 
-/** Returns the values that other spools have in the editor's free-text fields, commonest first. */
+/** Returns the values that recent spools have in the editor's free-text fields, commonest first. */
 export async function getSpoolSuggestions(reader: DatabaseReader): Promise<SpoolSuggestions> {
   return {
     brand: await listUsedValues(reader, 'brand'),

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import type { SpoolSort, SpoolTab } from '@/domain/spoolList';
+import { SPOOL_TABS, type SpoolSort, type SpoolTab } from '@/domain/spoolList';
 import type { DatabaseReader } from '../Database';
 import type { PageRange } from '../PageRange';
 import { buildSearchCondition } from '../searchCondition';
@@ -17,11 +17,17 @@ export interface SpoolFilter {
   sort: SpoolSort;
 }
 
-export type SpoolTabTotals = Record<SpoolTab, number> & { stockG: number; lowStockG: number };
+interface TabTotal {
+  spoolCount: number;
+  stockG: number;
+}
 
+export type SpoolTabTotals = Record<SpoolTab, TabTotal>;
+
+// The unary plus keeps SQLite on the sort order's index: nearly every spool has stock.
 const TAB_CONDITIONS: Record<SpoolTab, RawBuilder<SqlBool>> = {
-  active: sql`archived = 0 and remainingG > 0`,
-  low: sql`archived = 0 and remainingG > 0 and remainingG <= lowThresholdG`,
+  active: sql`archived = 0 and +remainingG > 0`,
+  low: sql`archived = 0 and +remainingG > 0 and remainingG <= lowThresholdG`,
   empty: sql`archived = 0 and remainingG = 0`,
   archived: sql`archived = 1`,
 };
@@ -113,23 +119,17 @@ export async function listSelectableSpools(
   return rows.map(convertSpoolRow);
 }
 
-/** Returns the number of spools in each tab that match `searchText`, and their stock. */
-export function getSpoolTabTotals(
+/** Returns the number and the stock of the spools in each tab that match `searchText`. */
+export async function getSpoolTabTotals(
   reader: DatabaseReader,
   searchText: string,
 ): Promise<SpoolTabTotals> {
-  const { active, low, empty, archived } = TAB_CONDITIONS;
-  return reader.sql
-    .selectFrom('spools')
-    .select([
-      sql<number>`total(${active})`.as('active'),
-      sql<number>`total(${low})`.as('low'),
-      sql<number>`total(${empty})`.as('empty'),
-      sql<number>`total(${archived})`.as('archived'),
-      sql<number>`total(remainingG * (${active}))`.as('stockG'),
-      sql<number>`total(remainingG * (${low}))`.as('lowStockG'),
-    ])
-    .where('deletedAt', 'is', null)
-    .where(buildSearchCondition('spools', searchText))
-    .executeTakeFirstOrThrow();
+  const tabQueries = SPOOL_TABS.map(
+    tab => sql`select ${sql.lit(tab)} as tab, count(*) as spoolCount, total(remainingG) as stockG
+      from spools where deletedAt is null and ${TAB_CONDITIONS[tab]}
+        and ${buildSearchCondition('spools', searchText)}`,
+  );
+  const query = sql<TabTotal & { tab: SpoolTab }>`${sql.join(tabQueries, sql` union all `)}`;
+  const { rows } = await query.execute(reader.sql);
+  return Object.fromEntries(rows.map(({ tab, ...total }) => [tab, total])) as SpoolTabTotals;
 }

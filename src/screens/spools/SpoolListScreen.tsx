@@ -31,7 +31,7 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
   const totals = useSpoolTabTotals(searchText).data;
   useShortcut('new', addSpool);
 
-  const stockG = { active: totals?.stockG, low: totals?.lowStockG, empty: 0, archived: 0 }[tab];
+  const stockG = tab === 'archived' ? 0 : totals?.[tab].stockG;
   const sections = useMemo(() => {
     const detail = stockG ? `${formatWeight(stockG)} in stock` : undefined;
     return [{ key: 'spools', title: SORT_LABELS[sort], detail, items: spoolsQuery.data ?? [] }];
@@ -63,11 +63,7 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
                 <FilterChip
                   key={chipTab}
                   role="radio"
-                  label={
-                    totals?.[chipTab]
-                      ? `${TAB_LABELS[chipTab]} ${totals[chipTab]}`
-                      : TAB_LABELS[chipTab]
-                  }
+                  label={`${TAB_LABELS[chipTab]} ${totals?.[chipTab].spoolCount || ''}`.trim()}
                   isSelected={chipTab === tab}
                   onPress={() => navigate('SpoolList', { tab: chipTab })}
                 />
