@@ -7,17 +7,12 @@ import {
   seedSpool,
   seedTodo,
 } from '../../../../test/factories';
+import { pressButton } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 
-type User = Awaited<ReturnType<typeof renderApp>>['user'];
-
-async function pressButton(user: User, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function chooseDate(user: User, label: string, day: string) {
-  await pressButton(user, new RegExp(`^${label}:`));
-  await pressButton(user, day);
+async function chooseDate(label: string, day: string) {
+  await pressButton(new RegExp(`^${label}:`));
+  await pressButton(day);
 }
 
 /** Shows a project with a budget of 10, and prints that cost 4 and 7. */
@@ -58,31 +53,31 @@ describe('project detail', () => {
   });
 
   it('starts a new to-do in the project', async () => {
-    const { user } = await renderProjectDetail();
+    await renderProjectDetail();
 
-    await pressButton(user, 'Add to-do');
+    await pressButton('Add to-do');
 
     expect(await screen.findByRole('button', { name: 'Project: Spring market' })).toBeOnTheScreen();
   });
 
   it('brings a deleted project back with its total on Undo', async () => {
-    const { user } = await renderProjectDetail();
-    await pressButton(user, 'More actions');
-    await pressButton(user, 'Delete');
+    await renderProjectDetail();
+    await pressButton('More actions');
+    await pressButton('Delete');
     await screen.findByText('Delete “Spring market”?');
-    await pressButton(user, 'Delete');
+    await pressButton('Delete');
     await screen.findByText('Start a project');
 
-    await pressButton(user, 'Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByText('$11.00 of $10.00')).toBeOnTheScreen();
   });
 
   it('archives the project from its menu', async () => {
-    const { user, database, seeded } = await renderProjectDetail();
-    await pressButton(user, 'More actions');
+    const { database, seeded } = await renderProjectDetail();
+    await pressButton('More actions');
 
-    await pressButton(user, 'Archive');
+    await pressButton('Archive');
 
     await waitFor(async () =>
       expect(await getLiveRecord(database, 'project', seeded.projectId)).toMatchObject({
@@ -96,9 +91,8 @@ describe('project editor', () => {
   async function enterEndBeforeStart() {
     const { user } = await renderApp({ route: ['ProjectEditor'] });
     await user.paste(await screen.findByLabelText('Name'), 'Spring market');
-    await chooseDate(user, 'Start date', 'Tomorrow');
-    await chooseDate(user, 'End date', 'Today');
-    return user;
+    await chooseDate('Start date', 'Tomorrow');
+    await chooseDate('End date', 'Today');
   }
 
   it('acceptance check 11: an end date before the start date disables Save and shows an error', async () => {
@@ -109,9 +103,9 @@ describe('project editor', () => {
   });
 
   it('clears the date error when the start date moves back', async () => {
-    const user = await enterEndBeforeStart();
+    await enterEndBeforeStart();
 
-    await chooseDate(user, 'Start date', 'Today');
+    await chooseDate('Start date', 'Today');
 
     await waitFor(() => expect(screen.queryByText('Can’t be before the start date')).toBeNull());
   });
@@ -121,14 +115,14 @@ describe('project editor', () => {
     await user.paste(await screen.findByLabelText('Name'), 'Spring market');
     await user.paste(screen.getByLabelText('Budget'), '24,99');
 
-    await pressButton(user, 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('$0.00 of $24.99')).toBeOnTheScreen();
   });
 });
 
 it('offers Pro at the free cap of 2 projects, archived ones included', async () => {
-  const { user } = await renderApp({
+  await renderApp({
     seed: async database => {
       await seedProject(database);
       await seedProject(database, { name: 'Cosplay', status: 'archived' });
@@ -136,7 +130,7 @@ it('offers Pro at the free cap of 2 projects, archived ones included', async () 
     route: ['ProjectList'],
   });
 
-  await pressButton(user, 'Add project');
+  await pressButton('Add project');
 
   expect(await screen.findByText('Upgrade to Pro')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import type { TodoFields } from '@/domain/records/todo';
 import { createTestServices } from '../../../../test/createTestServices';
 import { seedPrinter, seedPrintJob, seedSpool, seedTodo } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
+import { pressButton } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 
 /** Shows a to-do of 4 pieces, each 50 g (cost 1.00) and 60 min, and its failed print if given. */
@@ -33,13 +34,11 @@ async function renderTodoDetail(fields: Partial<TodoFields> = {}, failedPrintGra
   return {
     ...app,
     readTodo: () => getLiveRecord(app.database, 'todo', app.seeded.todoId),
-    pressButton: async (name: string) =>
-      app.user.press(await screen.findByRole('button', { name })),
   };
 }
 
 it('acceptance check 8: saving a started print links it and sets the to-do to printing', async () => {
-  const { pressButton, readTodo, database, seeded } = await renderTodoDetail({ recipient: 'Sam' });
+  const { readTodo, database, seeded } = await renderTodoDetail({ recipient: 'Sam' });
 
   await pressButton('Start print');
   await pressButton('Save');
@@ -51,7 +50,7 @@ it('acceptance check 8: saving a started print links it and sets the to-do to pr
 });
 
 it('starts a print with the hands-on time of all pieces', async () => {
-  const { pressButton } = await renderTodoDetail({ estimatedLabourDurationMin: 10 });
+  await renderTodoDetail({ estimatedLabourDurationMin: 10 });
 
   await pressButton('Start print');
 
@@ -87,7 +86,7 @@ describe('estimate', () => {
 
 describe('Share quote', () => {
   it("sends the price and none of the maker's costs", async () => {
-    const { pressButton, services } = await renderTodoDetail({ recipient: 'Chess club' });
+    const { services } = await renderTodoDetail({ recipient: 'Chess club' });
 
     await pressButton('Share quote');
 
@@ -97,7 +96,7 @@ describe('Share quote', () => {
   });
 
   it('says so when the quote went to the clipboard', async () => {
-    const { pressButton, services } = await renderTodoDetail();
+    const { services } = await renderTodoDetail();
     services.fileSharing.result = 'copied';
 
     await pressButton('Share quote');
@@ -108,7 +107,7 @@ describe('Share quote', () => {
 
 describe('commission', () => {
   it('takes the suggested price as the agreed price', async () => {
-    const { pressButton } = await renderTodoDetail();
+    await renderTodoDetail();
     await pressButton('More actions');
 
     await pressButton('Agree on $5.72');
@@ -138,7 +137,7 @@ describe('commission', () => {
 });
 
 it('brings a deleted to-do back on Undo', async () => {
-  const { pressButton } = await renderTodoDetail();
+  await renderTodoDetail();
   await pressButton('More actions');
   await pressButton('Delete');
   await screen.findByText('Delete “Dice tower”?');

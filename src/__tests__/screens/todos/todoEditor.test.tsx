@@ -4,6 +4,7 @@ import { updateRecord } from '@/database/records/writeRecords';
 import { seedPrinter, seedSpool, seedTodo } from '../../../../test/factories';
 import { createInMemoryFile } from '../../../../test/files/createInMemoryFile';
 import { buildPrusaGcode } from '../../../../test/files/slicerFiles';
+import { pressButton } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 
 async function renderNewTodoEditor() {
@@ -19,13 +20,11 @@ async function renderNewTodoEditor() {
   return {
     ...app,
     enterText: (label: string, text: string) => app.user.paste(screen.getByLabelText(label), text),
-    pressButton: async (name: string) =>
-      app.user.press(await screen.findByRole('button', { name })),
   };
 }
 
 it('saves a to-do that has only a title', async () => {
-  const { enterText, pressButton } = await renderNewTodoEditor();
+  const { enterText } = await renderNewTodoEditor();
   await enterText('Title', 'Dice tower');
 
   await pressButton('Save');
@@ -45,7 +44,7 @@ it.each([
 });
 
 it('asks for the price when a payment date is chosen', async () => {
-  const { pressButton } = await renderNewTodoEditor();
+  await renderNewTodoEditor();
 
   await pressButton('Paid on: None');
   await pressButton('Today');
@@ -54,7 +53,7 @@ it('asks for the price when a payment date is chosen', async () => {
 });
 
 it('fills the title, estimates and spool from a slicer file', async () => {
-  const { pressButton } = await renderNewTodoEditor();
+  await renderNewTodoEditor();
 
   await pressButton('Fill from slicer file');
 
@@ -65,7 +64,7 @@ it('fills the title, estimates and spool from a slicer file', async () => {
 });
 
 it('shows the live cost and price of all pieces', async () => {
-  const { enterText, pressButton } = await renderNewTodoEditor();
+  const { enterText } = await renderNewTodoEditor();
   await pressButton('Fill from slicer file');
 
   await enterText('Quantity', '8');
@@ -75,7 +74,7 @@ it('shows the live cost and price of all pieces', async () => {
 });
 
 it('keeps the draft while a project is added from the editor', async () => {
-  const { user, enterText, pressButton } = await renderNewTodoEditor();
+  const { user, enterText } = await renderNewTodoEditor();
   await enterText('Title', 'Dice tower');
   await pressButton('Project: None');
   await pressButton('New project');
