@@ -1,8 +1,9 @@
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import type { Database } from '@/database/Database';
 import type { PageRange } from '@/database/PageRange';
 import { sumBy } from '@/utils/collections';
+import { useRequiredContext } from './useRequiredContext';
 
 /** The first element of the key of every query that reads the device database. */
 export const DATABASE_QUERY_KEY = 'database';
@@ -43,9 +44,5 @@ export function DatabaseProvider({ database, children }: DatabaseProviderProps):
 }
 
 export function useDatabase(): Database {
-  const database = useContext(DatabaseContext);
-  if (database === null) {
-    throw new Error('useDatabase requires a DatabaseProvider ancestor.');
-  }
-  return database;
+  return useRequiredContext(DatabaseContext, 'DatabaseProvider');
 }

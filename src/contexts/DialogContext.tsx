@@ -1,6 +1,7 @@
-import { createContext, useContext, useMemo, useRef, useState, type ReactNode } from 'react';
+import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { ChoiceDialog, type ChoiceOptions } from '@/components/common/ChoiceDialog';
+import { useRequiredContext } from './useRequiredContext';
 
 interface ConfirmOptions extends Omit<ChoiceOptions<never>, 'choices'> {
   confirmLabel: string;
@@ -33,9 +34,16 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       });
     }
 
-    async function confirm({ confirmLabel, isDestructive, ...options }: ConfirmOptions): Promise<boolean> {
+    async function confirm({
+      confirmLabel,
+      isDestructive,
+      ...options
+    }: ConfirmOptions): Promise<boolean> {
       const variant = isDestructive ? 'destructive' : 'primary';
-      const choice = await choose({ ...options, choices: [{ value: true, label: confirmLabel, variant }] });
+      const choice = await choose({
+        ...options,
+        choices: [{ value: true, label: confirmLabel, variant }],
+      });
       return choice === true;
     }
 
@@ -53,9 +61,5 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 }
 
 export function useDialog(): Dialogs {
-  const dialogs = useContext(DialogContext);
-  if (dialogs === null) {
-    throw new Error('useDialog must be called inside a DialogProvider.');
-  }
-  return dialogs;
+  return useRequiredContext(DialogContext, 'DialogProvider');
 }

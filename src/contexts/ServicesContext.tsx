@@ -1,13 +1,10 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import type { AppServices } from '@/services/AppServices';
+import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 
 export function useServices(): AppServices {
-  const services = useContext(ServicesContext);
-  if (services === null) {
-    throw new Error('useServices must be called inside a ServicesContext provider.');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'App');
 }

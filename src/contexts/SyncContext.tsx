@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { SyncEngine } from '@/sync/SyncEngine';
 import type { SyncState } from '@/sync/syncStore';
 import { useDatabase } from './DatabaseContext';
 import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
 
 const SyncContext = createContext<SyncEngine | null>(null);
 
@@ -36,11 +37,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function useSyncEngine(): SyncEngine {
-  const engine = useContext(SyncContext);
-  if (engine === null) {
-    throw new Error('useSyncEngine requires a SyncProvider ancestor.');
-  }
-  return engine;
+  return useRequiredContext(SyncContext, 'SyncProvider');
 }
 
 export function useSyncState(): SyncState {

@@ -1,5 +1,6 @@
-import { createContext, useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Toast, type ToastOptions } from '@/components/common/Toast';
+import { useRequiredContext } from './useRequiredContext';
 
 interface Toasts {
   /** Shows a toast in place of the current one. */
@@ -12,7 +13,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [toast, setToast] = useState<(ToastOptions & { id: number }) | null>(null);
   const dismissToast = useCallback(() => setToast(null), []);
   const toasts = useMemo<Toasts>(
-    () => ({ showToast: options => setToast(previous => ({ ...options, id: (previous?.id ?? 0) + 1 })) }),
+    () => ({
+      showToast: options => setToast(previous => ({ ...options, id: (previous?.id ?? 0) + 1 })),
+    }),
     [],
   );
 
@@ -25,9 +28,5 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 export function useToast(): Toasts {
-  const toasts = useContext(ToastContext);
-  if (toasts === null) {
-    throw new Error('useToast must be called inside a ToastProvider.');
-  }
-  return toasts;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }

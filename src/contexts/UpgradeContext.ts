@@ -1,6 +1,7 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import type { LimitedType } from '@/domain/limits';
+import { useRequiredContext } from './useRequiredContext';
 
 export interface Upgrade {
   /** Opens the Upgrade sheet. Resolves when it closes, with whether the user now has Pro. */
@@ -17,9 +18,5 @@ export interface Upgrade {
 export const UpgradeContext = createContext<Upgrade | null>(null);
 
 export function useUpgrade(): Upgrade {
-  const upgrade = useContext(UpgradeContext);
-  if (upgrade === null) {
-    throw new Error('useUpgrade must be called inside an UpgradeProvider.');
-  }
-  return upgrade;
+  return useRequiredContext(UpgradeContext, 'UpgradeProvider');
 }

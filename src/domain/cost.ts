@@ -29,11 +29,12 @@ export function calculatePricePerGram(spool: Pick<SpoolFields, 'price' | 'netWei
   return spool.price / spool.netWeightG;
 }
 
+/** Without a `printer`, power and wear cost nothing. */
 export function buildPrintRates(
-  printer: Pick<PrinterFields, 'powerW' | 'purchasePrice' | 'lifeHours'>,
+  printer: Pick<PrinterFields, 'powerW' | 'purchasePrice' | 'lifeHours'> | null,
   { kwhPrice, labourPerHour, markupPct, failurePct }: Omit<CostSettingsFields, 'currency'>,
 ): PrintRates {
-  const { powerW, purchasePrice, lifeHours } = printer;
+  const { powerW = 0, purchasePrice = null, lifeHours = null } = printer ?? {};
   const wearPerHour = purchasePrice === null || lifeHours === null ? 0 : purchasePrice / lifeHours;
   return { powerW, wearPerHour, kwhPrice, labourPerHour, markupPct, failurePct };
 }

@@ -24,17 +24,12 @@ export interface PrintPricing {
   usages: (SpoolSnapshot & UsageAmount)[];
 }
 
-const UNKNOWN_PRINTER = { powerW: 0, purchasePrice: null, lifeHours: null };
-
 function selectRates(
   { printer, costSettings, storedPrint }: PricingSources,
   basis: PriceBasis,
 ): PrintRates {
   const keepsPrices = basis === 'original' && storedPrint !== null;
-  const rates = buildPrintRates(
-    printer ?? UNKNOWN_PRINTER,
-    keepsPrices ? storedPrint.rates : costSettings,
-  );
+  const rates = buildPrintRates(printer, keepsPrices ? storedPrint.rates : costSettings);
   if (storedPrint && (printer === null || (keepsPrices && printer.id === storedPrint.printerId))) {
     return {
       ...rates,

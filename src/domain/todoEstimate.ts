@@ -31,8 +31,6 @@ export interface TodoEstimate {
   missingInputs: EstimateInputName[];
 }
 
-const NO_PRINTER = { powerW: 0, purchasePrice: null, lifeHours: null };
-
 function estimatePrint(input: TodoEstimateInput, pieceCount: number): EstimatedPrint {
   const { todo, spool, printer, costSettings } = input;
   const grams = (todo.estimatedWeightG ?? 0) * pieceCount;
@@ -43,7 +41,7 @@ function estimatePrint(input: TodoEstimateInput, pieceCount: number): EstimatedP
         ? null
         : todo.estimatedLabourDurationMin * pieceCount,
     usages: spool ? [{ grams, pricePerGram: calculatePricePerGram(spool) }] : [],
-    rates: buildPrintRates(printer ?? NO_PRINTER, costSettings),
+    rates: buildPrintRates(printer, costSettings),
   };
   return { ...costInput, ...calculatePrintCost(costInput), grams };
 }

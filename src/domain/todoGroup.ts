@@ -1,8 +1,6 @@
-import { MS_PER_DAY } from '@/utils/units';
+import { DAYS_PER_WEEK, MS_PER_DAY } from '@/utils/units';
 import type { TodoFields, TodoStatus } from './records/todo';
 import { isTodoOpen } from './todoStatus';
-
-const DAYS_PER_WEEK = 7;
 
 export type DueGroup = 'overdue' | 'today' | 'tomorrow' | 'withinWeek' | 'later' | 'undated';
 

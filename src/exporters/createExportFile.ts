@@ -1,10 +1,10 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import type { FileSharing, OutputFile } from '@/services/FileSharing';
 import type { ExportTask } from './ExportTask';
 import { writeBackupZip } from './writeBackupZip';
 import { writeLogbookJson } from './writeLogbookJson';
 import { writePrintJobsCsv } from './writePrintJobsCsv';
 import { writeSpoolsCsv } from './writeSpoolsCsv';
+import { toCalendarDate } from '@/utils/formatDate';
 
 const EXPORT_FORMATS = {
   backup: { extension: 'zip', mimeType: 'application/zip', write: writeBackupZip },
@@ -22,7 +22,7 @@ export async function createExportFile(
   task: Omit<ExportTask, 'append'>,
 ): Promise<OutputFile> {
   const { extension, mimeType, write } = EXPORT_FORMATS[kind];
-  const fileName = `nozzlebook-${kind}-${lightFormat(task.exportedAt, 'yyyy-MM-dd')}.${extension}`;
+  const fileName = `nozzlebook-${kind}-${toCalendarDate(task.exportedAt)}.${extension}`;
   const file = await fileSharing.createFile(fileName, mimeType);
   try {
     await write({ ...task, append: bytes => file.append(bytes) });

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
@@ -12,6 +11,7 @@ import type { OutcomeCounts } from '@/domain/successRate';
 import { toCalendarDate } from '@/utils/formatDate';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { getDayEnd, getDayStart } from '@/utils/localDays';
 
 export interface MonthSummary extends PrintTotals {
   fromDate: string;
@@ -28,14 +28,15 @@ export interface HomeSummary {
 export function useHomeSummary(): UseQueryResult<HomeSummary> {
   const monthStart = startOfMonth(useServices().clock.getTime());
   const fromDate = toCalendarDate(monthStart);
+  const toDate = toCalendarDate(endOfMonth(monthStart));
 
   return useDatabaseQuery(['homeSummary', fromDate], async database => {
     const [recordCounts, outcomeCounts, totals] = await Promise.all([
       getLimitUsage(database),
       getOutcomeCounts(database),
-      getPrintTotals(database, monthStart.toISOString(), addMonths(monthStart, 1).toISOString()),
+      getPrintTotals(database, getDayStart(fromDate), getDayEnd(toDate)),
     ]);
-    const toDate = toCalendarDate(endOfMonth(monthStart));
+
     return { recordCounts, outcomeCounts, month: { ...totals, fromDate, toDate } };
   });
 }

@@ -4,7 +4,7 @@ import { listStockReturns } from '@/database/printJobs/listStockReturns';
 import { deletePrintJob } from '@/database/printJobs/writePrintJobs';
 import { getRecordOrThrow } from '@/database/records/readRecords';
 import type { StockReturn } from '@/domain/printStock';
-import type { PrintEditorParams } from '@/navigation/types';
+import type { PrintEditorRequest } from '@/database/printJobs/getPrintEditorData';
 import { formatGrams } from '@/utils/formatNumber';
 import { useDeleteRecord } from './useDeleteRecord';
 import { useOpenEditor } from './useOpenEditor';
@@ -12,7 +12,7 @@ import { useRunAction } from './useRunAction';
 
 interface PrintActions {
   /** Opens the editor for a new print, or the Upgrade sheet at the free cap. */
-  logPrint: (params?: PrintEditorParams) => void;
+  logPrint: (params?: PrintEditorRequest) => void;
   deletePrint: (printJobId: string, onDeleted?: () => void) => void;
 }
 

@@ -11,9 +11,9 @@ import {
   type PagedQuery,
 } from './useDatabaseQuery';
 
-export function useProjectList(search: string): PagedQuery<ProjectListItem> {
-  return usePagedDatabaseQuery(['projectList', search], (database, range) =>
-    listProjects(database, { search }, range),
+export function useProjectList(searchText: string): PagedQuery<ProjectListItem> {
+  return usePagedDatabaseQuery(['projectList', searchText], (database, range) =>
+    listProjects(database, { searchText }, range),
   );
 }
 

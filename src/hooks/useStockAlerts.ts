@@ -10,7 +10,7 @@ export function useStockAlerts(): StockAlerts | undefined {
   const { clock } = useServices();
   const isPro = useIsPro();
   // The forecast's window moves with the date, even when nothing is saved.
-  const today = toCalendarDate(new Date(clock.getTime()));
+  const today = toCalendarDate(clock.getTime());
   const { data } = useDatabaseQuery(
     ['stockAlerts', today],
     database => getStockAlerts(database, clock.getTime()),

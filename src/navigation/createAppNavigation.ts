@@ -4,12 +4,12 @@ import {
   type NavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import { v4 as createUuid } from 'uuid';
 
 import { RECORD_ROUTES } from './recordRoutes';
 import { getRouteDefinition, isTabName } from './routeDefinitions';
 import { openRoute, replaceRoute, type StackRoute } from './routeStack';
 import type { AppNavigation } from './types';
+import { createId } from '@/utils/ids';
 
 export type NavigationRoot = NavigationContainerRef<ParamListBase>;
 
@@ -27,7 +27,7 @@ const creationRequests = new Map<
 >();
 
 function createRoute(name: string, params?: object): StackRoute {
-  return { key: `${name}-${createUuid()}`, name, params };
+  return { key: `${name}-${createId()}`, name, params };
 }
 
 /** Without `caller`, as for the sidebar or a notification, the top screen counts as the caller. */

@@ -19,6 +19,7 @@ import {
   ROUTE_DEFINITIONS,
   TABS_ROUTE_NAME,
 } from './routeDefinitions';
+import { SPOOL_TABS } from '@/domain/spoolList';
 
 type LinkState = PartialState<NavigationState>;
 
@@ -47,7 +48,7 @@ const linkParamsSchema = z.object({
   toDate: dateSchema,
   outcome: z.enum(OUTCOMES).optional().catch(undefined),
   material: z.enum(MATERIALS).optional().catch(undefined),
-  tab: z.enum(['active', 'low', 'empty', 'archived']).optional().catch(undefined),
+  tab: z.enum(SPOOL_TABS).optional().catch(undefined),
   status: z
     .enum(['open', 'all', 'unpaid', ...TODO_STATUSES])
     .optional()

@@ -1,46 +1,23 @@
-import type { PrintJob } from '@/domain/records/printJob';
-import type { Material } from '@/domain/records/spool';
-import type { Todo } from '@/domain/records/todo';
+import type { PrintEditorRequest } from '@/database/printJobs/getPrintEditorData';
+import type { PrintFilter } from '@/database/printJobs/listPrintJobs';
+import type { TodoStatusFilter } from '@/database/todos/listTodos';
+import type { SpoolTab } from '@/domain/spoolList';
 
-export type SpoolListTab = 'active' | 'low' | 'empty' | 'archived';
-/** `open` is planned or printing. */
-export type TodoListFilter = 'open' | 'all' | 'unpaid' | Todo['status'];
-
-export interface PrintListParams {
-  outcome?: PrintJob['outcome'];
-  printerId?: string;
-  spoolId?: string;
-  projectId?: string;
-  todoId?: string;
-  material?: Material;
-  /** Inclusive local calendar dates, `YYYY-MM-DD`. */
-  fromDate?: string;
-  toDate?: string;
-}
-
-/** `printJobId` edits that print. Each other id pre-fills a new one. */
-export interface PrintEditorParams {
-  printJobId?: string;
-  duplicateOfId?: string;
-  todoId?: string;
-  spoolId?: string;
-  printerId?: string;
-  projectId?: string;
-}
+export type PrintListParams = Omit<PrintFilter, 'searchText'>;
 
 /** Every screen and its params. An editor without its record's id creates a record. */
 export type RouteParams = {
   Home: undefined;
   PrintList: PrintListParams | undefined;
   PrintDetail: { printJobId: string };
-  PrintEditor: PrintEditorParams | undefined;
+  PrintEditor: PrintEditorRequest | undefined;
   PhotoViewer: { printJobId: string; photoId?: string };
-  SpoolList: { tab?: SpoolListTab } | undefined;
+  SpoolList: { tab?: SpoolTab } | undefined;
   SpoolDetail: { spoolId: string };
   SpoolEditor: { spoolId?: string; duplicateOfId?: string } | undefined;
   AdjustWeight: { spoolId: string };
   SpoolImport: undefined;
-  TodoList: { status?: TodoListFilter } | undefined;
+  TodoList: { status?: TodoStatusFilter } | undefined;
   TodoDetail: { todoId: string };
   TodoEditor: { todoId?: string; projectId?: string } | undefined;
   PrinterList: undefined;

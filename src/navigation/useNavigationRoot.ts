@@ -1,12 +1,8 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { useContext } from 'react';
 
 import type { NavigationRoot } from './createAppNavigation';
+import { useRequiredContext } from '@/contexts/useRequiredContext';
 
 export function useNavigationRoot(): NavigationRoot {
-  const root = useContext(NavigationContainerRefContext);
-  if (root === undefined) {
-    throw new Error('useNavigationRoot must be called inside a NavigationContainer.');
-  }
-  return root;
+  return useRequiredContext(NavigationContainerRefContext, 'NavigationContainer');
 }

@@ -1,10 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { StoreApi } from 'zustand';
 
 import type { PreferenceStorage } from '@/services/PreferenceStorage';
 
 import { loadAppearanceStore, type AppearanceState } from './appearanceStore';
 import { loadEntitlementStore, type EntitlementState } from './entitlementStore';
+import { useRequiredContext } from '@/contexts/useRequiredContext';
 
 export interface AppStores {
   appearanceStore: StoreApi<AppearanceState>;
@@ -22,9 +23,5 @@ export async function loadAppStores(storage: PreferenceStorage): Promise<AppStor
 export const AppStoresContext = createContext<AppStores | null>(null);
 
 export function useAppStores(): AppStores {
-  const stores = useContext(AppStoresContext);
-  if (stores === null) {
-    throw new Error('useAppStores must be called inside an AppStoresContext provider.');
-  }
-  return stores;
+  return useRequiredContext(AppStoresContext, 'App');
 }

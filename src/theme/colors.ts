@@ -1,3 +1,5 @@
+import { parseHexChannels } from '../utils/parseHexChannels';
+
 export type Tone = 'accent' | 'success' | 'warning' | 'error' | 'info' | 'neutral';
 export type TextColor = Tone | 'text' | 'textSecondary' | 'onAccent';
 type SurfaceColor = 'background' | 'surface' | 'elevated' | 'border' | 'backdrop';
@@ -70,7 +72,7 @@ export function createTint(colorHex: string, opacity = TINT_OPACITY): string {
 
 /** True for near-black on the dark theme and near-white on the light one. */
 export function isLowContrast(colorHex: string, isDark: boolean): boolean {
-  const readChannel = (offset: number): number => parseInt(colorHex.slice(offset, offset + 2), 16);
-  const luma = (0.299 * readChannel(1) + 0.587 * readChannel(3) + 0.114 * readChannel(5)) / 255;
+  const [red, green, blue] = parseHexChannels(colorHex);
+  const luma = (0.299 * red + 0.587 * green + 0.114 * blue) / 255;
   return isDark ? luma < 0.3 : luma > 0.82;
 }

@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
 import type { RecordMetadata } from '@/domain/records/metadata';
 import { MS_PER_DAY } from '@/utils/units';
 import { SeededRandom } from './SeededRandom';
+import { toCalendarDate } from '@/utils/formatDate';
 
 export interface LogbookSize {
   printerCount: number;
@@ -32,7 +32,7 @@ export class GenerationContext {
   }
 
   getCalendarDate(day: number): string {
-    return format(this.nowMs + day * MS_PER_DAY, 'yyyy-MM-dd');
+    return toCalendarDate(this.nowMs + day * MS_PER_DAY);
   }
 
   createMetadata(createdAt = this.getInstant(-this.size.dayCount - 1)): RecordMetadata {

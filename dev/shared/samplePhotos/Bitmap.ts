@@ -1,4 +1,4 @@
-export type Rgb = readonly [red: number, green: number, blue: number];
+import type { Rgb } from '@/utils/parseHexChannels';
 
 const HEADER_SIZE = 54;
 const INFO_HEADER_SIZE = 40;

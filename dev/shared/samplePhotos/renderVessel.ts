@@ -1,6 +1,7 @@
 import { clamp } from '@/utils/clamp';
-import { Bitmap, type Rgb } from './Bitmap';
+import { Bitmap } from './Bitmap';
 import type { Vessel } from './vessels';
+import { parseHexChannels, type Rgb } from '@/utils/parseHexChannels';
 
 const WIDTH_PX = 880;
 const HEIGHT_PX = 660;
@@ -22,11 +23,6 @@ interface Placement {
   /** The centre of the vessel's base. */
   baseY: number;
   elevation: number;
-}
-
-function parseColor(hex: string): Rgb {
-  const value = parseInt(hex.slice(1), 16);
-  return [value >> 16, (value >> 8) & 0xff, value & 0xff];
 }
 
 /** Draws a studio backdrop with a vignette, and the vessel's shadow on it. */
@@ -102,9 +98,14 @@ export function renderVessel(
   const pixelsPerUnit = HEIGHT_PX * zoom;
   const heightPx = vessel.height * pixelsPerUnit * Math.cos(elevation);
   const placement = { pixelsPerUnit, baseY: (HEIGHT_PX - heightPx) / 2, elevation };
-  const colors = colorHexes.map(parseColor);
+  const colors = colorHexes.map(parseHexChannels);
 
-  drawBackdrop(bitmap, parseColor(backdropHex), vessel.getRadius(0) * pixelsPerUnit, placement);
+  drawBackdrop(
+    bitmap,
+    parseHexChannels(backdropHex),
+    vessel.getRadius(0) * pixelsPerUnit,
+    placement,
+  );
   // From above, a higher ring hides a lower one, so drawing upwards needs no depth buffer.
   for (let level = 0; level < 1; level += SAMPLE_SPACING_PX / heightPx) {
     const color = colors[Math.ceil((1 - level) * colors.length) - 1] ?? [0, 0, 0];

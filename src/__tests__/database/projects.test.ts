@@ -30,7 +30,7 @@ async function seedProjectLinks() {
 it.each<[ProjectFilter, string[]]>([
   [{}, ['Market', 'Workshop', 'Cosplay']],
   [{ excludesArchived: true }, ['Market', 'Workshop']],
-  [{ search: 'work' }, ['Workshop']],
+  [{ searchText: 'work' }, ['Workshop']],
 ])('lists the projects for filter %j', async (filter, expected) => {
   await seedProject(database, { name: 'Cosplay', status: 'archived' });
   await seedProject(database, { name: 'Market', status: 'active' });

@@ -50,7 +50,7 @@ describe('listTodos', () => {
   });
 
   it('searches recipients', async () => {
-    expect(await listTitles({ status: 'all', search: 'chess' })).toEqual(['Undated']);
+    expect(await listTitles({ status: 'all', searchText: 'chess' })).toEqual(['Undated']);
   });
 
   it('counts what is open and what is owed', async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, RADIUS, useTheme, type Tone } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 interface ProgressBarProps {
   /** Clamped to the range 0 to 1. */
@@ -13,7 +14,7 @@ interface ProgressBarProps {
 export function ProgressBar({ ratio, tone = 'accent', label }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const { fills } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, ratio || 0)) * 100);
+  const percent = Math.round(clamp(ratio || 0, 0, 1) * 100);
   return (
     <View
       role="progressbar"

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import type { SpoolLabel } from '@/domain/records/spool';
 import { createTint, isLowContrast, useTheme } from '@/theme';
+import { clamp } from '@/utils/clamp';
+import { getColorHexes } from '@/domain/spoolLabel';
 
 /** Radii in a view box of 100 units, centred on the origin. */
 const FLANGE_RADIUS = 49;
@@ -22,8 +24,8 @@ interface SpoolGaugeProps {
 /** A spool from the side. The area of its winding is proportional to the stock. */
 export function SpoolGauge({ spool, remainingRatio = 1, size = 48 }: SpoolGaugeProps): ReactNode {
   const { colors, isDark } = useTheme();
-  const colorHexes = [spool.colorHex, ...spool.extraColorHexes];
-  const ratio = Math.min(1, Math.max(0, remainingRatio));
+  const colorHexes = getColorHexes(spool);
+  const ratio = clamp(remainingRatio, 0, 1);
   const outerRadius = Math.max(
     CORE_RADIUS + MIN_WINDING_WIDTH,
     Math.sqrt(CORE_RADIUS ** 2 + ratio * (FULL_RADIUS ** 2 - CORE_RADIUS ** 2)),
@@ -42,13 +44,19 @@ export function SpoolGauge({ spool, remainingRatio = 1, size = 48 }: SpoolGaugeP
           stroke={colorHex}
           strokeWidth={outerRadius - CORE_RADIUS}
           // Each colour covers the ones before it, except for one more segment.
-          strokeDasharray={index === 0 ? undefined : [circumference * (1 - index / colorHexes.length), circumference]}
+          strokeDasharray={
+            index === 0
+              ? undefined
+              : [circumference * (1 - index / colorHexes.length), circumference]
+          }
         />
       ))}
       {WINDING_LINE_RADII.filter(radius => radius < outerRadius - 2).map(radius => (
         <Circle key={radius} r={radius} stroke="#00000026" strokeWidth={1} />
       ))}
-      {needsOutline && <Circle r={outerRadius} stroke={createTint(colors.text, 0.3)} strokeWidth={1.5} />}
+      {needsOutline && (
+        <Circle r={outerRadius} stroke={createTint(colors.text, 0.3)} strokeWidth={1.5} />
+      )}
       <Circle r={HOLE_RADIUS} fill={colors.surface} />
     </Svg>
   );

@@ -3,6 +3,7 @@ import { Animated } from 'react-native';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useHaptics } from '@/hooks/useHaptics';
 import { animateValue } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 const ACTIVATION_DISTANCE = 12;
 /** How far ahead the release velocity is projected, so that a short flick also opens the row. */
@@ -44,9 +45,7 @@ export function useSwipeReveal(recordId: string, revealWidth: number): SwipeReve
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => setRevealedRecordId(recordId),
     onUpdate: ({ translationX }) => {
-      translateX.setValue(
-        Math.min(0, Math.max(-revealWidth, restingOffset.current + translationX)),
-      );
+      translateX.setValue(clamp(restingOffset.current + translationX, -revealWidth, 0));
     },
     onDeactivate: ({ translationX, velocityX }) => {
       const projectedOffset = restingOffset.current + translationX + velocityX * PROJECTION_SECONDS;

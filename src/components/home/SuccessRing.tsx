@@ -4,6 +4,7 @@ import Svg, { Circle, G } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import { useTheme } from '@/theme';
+import { sumBy } from '@/utils/collections';
 
 const SIZE = 104;
 const STROKE_WIDTH = 10;
@@ -24,7 +25,7 @@ interface SuccessRingProps {
 }
 
 function sumCounts(segments: readonly RingSegment[]): number {
-  return segments.reduce((sum, { count }) => sum + count, 0);
+  return sumBy(segments, ({ count }) => count);
 }
 
 export function SuccessRing({ segments, label }: SuccessRingProps): ReactNode {

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { sql, type SelectQueryBuilder } from 'kysely';
@@ -6,12 +5,12 @@ import type { Outcome, PrintJob, SpoolUsage } from '@/domain/records/printJob';
 import type { Material } from '@/domain/records/spool';
 import { getColorHexes } from '@/domain/spoolLabel';
 import { groupBy } from '@/utils/collections';
-import { toLocalDate } from '@/utils/formatDate';
 import type { DatabaseReader } from '../Database';
 import type { PageRange } from '../PageRange';
 import { selectCoverPhotoId } from '../photos/readPhotos';
 import { buildSearchCondition } from '../searchCondition';
 import type { Tables } from '../tables';
+import { getDayEnd, getDayStart } from '@/utils/localDays';
 
 export interface PrintFilter {
   searchText?: string;
@@ -76,10 +75,10 @@ function selectMatchingPrints(
     );
   }
   if (fromDate !== undefined) {
-    query = query.where('startedAt', '>=', toLocalDate(fromDate).toISOString());
+    query = query.where('startedAt', '>=', getDayStart(fromDate));
   }
   if (toDate !== undefined) {
-    query = query.where('startedAt', '<', addDays(toLocalDate(toDate), 1).toISOString());
+    query = query.where('startedAt', '<', getDayEnd(toDate));
   }
   return query;
 }

@@ -7,7 +7,7 @@ import { buildSearchCondition } from '../searchCondition';
 import { IS_OPEN_TODO } from '../todos/listTodos';
 
 export interface ProjectFilter {
-  search?: string;
+  searchText?: string;
   excludesArchived?: boolean;
 }
 
@@ -25,7 +25,7 @@ const PROJECT_PRINTS = sql`
 /** Returns active projects, then done ones, then archived ones, each newest first. */
 export async function listProjects(
   reader: DatabaseReader,
-  { search = '', excludesArchived = false }: ProjectFilter,
+  { searchText = '', excludesArchived = false }: ProjectFilter,
   { offset, limit }: PageRange,
 ): Promise<ProjectListItem[]> {
   // The page is a subquery, so that only its projects are totalled.
@@ -34,7 +34,7 @@ export async function listProjects(
     .selectAll()
     .select(STATUS_ORDER.as('statusOrder'))
     .where('deletedAt', 'is', null)
-    .where(buildSearchCondition('projects', search))
+    .where(buildSearchCondition('projects', searchText))
     .$if(excludesArchived, query => query.where('status', '<>', 'archived'))
     .orderBy(sql`statusOrder, createdAt desc, id`)
     .limit(limit)

@@ -1,11 +1,11 @@
-import { addDays } from 'date-fns/addDays';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Material } from '@/domain/records/spool';
 import type { Bucket, DateRange } from '@/domain/statistics/periods';
 import type { OutcomeTotals } from '@/domain/statistics/printTotals';
-import { toCalendarDate, toLocalDate } from '@/utils/formatDate';
+import { toCalendarDate } from '@/utils/formatDate';
 import { MINUTES_PER_HOUR } from '@/utils/units';
 import type { DatabaseReader } from '../Database';
+import { getDayEnd, getDayStart } from '@/utils/localDays';
 
 export interface MaterialTotal {
   material: Material;
@@ -21,14 +21,8 @@ export interface PrinterTotals {
   costPerHour: number;
 }
 
-/** Returns the UTC instants of the local midnights that begin and end `range`. */
-function getInstantBounds({ fromDate, toDate }: DateRange): [start: string, end: string] {
-  return [toLocalDate(fromDate).toISOString(), addDays(toLocalDate(toDate), 1).toISOString()];
-}
-
-function buildRangeCondition(range: DateRange): RawBuilder<SqlBool> {
-  const [start, end] = getInstantBounds(range);
-  return sql`startedAt >= ${start} and startedAt < ${end}`;
+function buildRangeCondition({ fromDate, toDate }: DateRange): RawBuilder<SqlBool> {
+  return sql`startedAt >= ${getDayStart(fromDate)} and startedAt < ${getDayEnd(toDate)}`;
 }
 
 /** Returns the dates of the earliest and the latest print, or null if there is no print. */
@@ -48,7 +42,8 @@ export async function listBucketTotals(
   buckets: readonly Bucket[],
 ): Promise<(OutcomeTotals & { bucketIndex: number })[]> {
   const bucketRows = buckets.map(
-    (bucket, index) => sql`(${sql.lit(index)}, ${sql.join(getInstantBounds(bucket))})`,
+    ({ fromDate, toDate }, index) =>
+      sql`(${sql.lit(index)}, ${getDayStart(fromDate)}, ${getDayEnd(toDate)})`,
   );
   const { rows } = await sql<OutcomeTotals & { bucketIndex: number }>`
     select buckets.column1 as bucketIndex, outcome, count(*) as printCount,

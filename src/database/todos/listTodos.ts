@@ -6,11 +6,12 @@ import type { PageRange } from '../PageRange';
 import { convertRowToRecord } from '../records/recordTables';
 import { buildSearchCondition } from '../searchCondition';
 
+/** `open` is planned or printing. */
 export type TodoStatusFilter = 'all' | 'open' | 'unpaid' | TodoStatus;
 
 export interface TodoFilter {
   status: TodoStatusFilter;
-  search?: string;
+  searchText?: string;
   projectId?: string;
 }
 
@@ -54,7 +55,7 @@ function buildStatusCondition(status: TodoStatusFilter): RawBuilder<SqlBool> {
 
 export async function listTodos(
   reader: DatabaseReader,
-  { status, search = '', projectId }: TodoFilter,
+  { status, searchText = '', projectId }: TodoFilter,
   { offset, limit }: PageRange,
 ): Promise<TodoListItem[]> {
   const rows = await reader.sql
@@ -66,7 +67,7 @@ export async function listTodos(
     .select('projects.name as projectName')
     .where('todos.deletedAt', 'is', null)
     .where(buildStatusCondition(status))
-    .where(buildSearchCondition('todos', search))
+    .where(buildSearchCondition('todos', searchText))
     .$call(query => (projectId ? query.where('todos.projectId', '=', projectId) : query))
     .orderBy(LIST_ORDER)
     .limit(limit)

@@ -10,6 +10,7 @@ import { min } from 'date-fns/min';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { toCalendarDate, toLocalDate } from '@/utils/formatDate';
+import { DAYS_PER_WEEK } from '@/utils/units';
 
 export const PERIODS = [
   'thisMonth',
@@ -35,7 +36,6 @@ export interface Bucket extends DateRange {
 }
 
 const MAX_BUCKET_COUNT = 24;
-const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 
 function createDateRange(start: Date, end: Date): DateRange {

@@ -1,4 +1,5 @@
 import { roundHalfUp } from '@/utils/rounding';
+import { sumBy } from '@/utils/collections';
 
 /** Above any printer's slot count, including the several entries that Bambu Studio keeps a slot. */
 const MAX_LIST_LENGTH = 256;
@@ -36,9 +37,9 @@ export function parseColorHex(text: string | undefined): string | null {
 /** Parses `1d 2h 3m 4s` and `1 hour 3 minutes`. */
 export function parseDurationSeconds(text: string | undefined): number | null {
   const parts = [...(text ?? '').matchAll(/(\d{1,9}(?:\.\d{1,9})?) ?([dhms])/g)];
-  const seconds = parts.reduce(
-    (total, [, amount, unit = '']) => total + Number(amount) * (SECONDS_BY_UNIT[unit] ?? 0),
-    0,
+  const seconds = sumBy(
+    parts,
+    ([, amount, unit = '']) => Number(amount) * (SECONDS_BY_UNIT[unit] ?? 0),
   );
   return seconds || null;
 }

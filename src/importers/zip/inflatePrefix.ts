@@ -1,4 +1,5 @@
 import { Inflate } from 'fflate';
+import { clamp } from '@/utils/clamp';
 
 const MIN_STEP_BYTES = 256;
 const MAX_STEP_BYTES = 8192;
@@ -18,9 +19,10 @@ export function inflatePrefix(compressed: Uint8Array, maxLength: number): Uint8A
   });
 
   // DEFLATE expands up to 1032 times, so the size of a step bounds the output past `maxLength`.
-  const stepLength = Math.min(
+  const stepLength = clamp(
+    Math.floor(maxLength / OUTPUT_BYTES_PER_STEP_BYTE),
+    MIN_STEP_BYTES,
     MAX_STEP_BYTES,
-    Math.max(MIN_STEP_BYTES, Math.floor(maxLength / OUTPUT_BYTES_PER_STEP_BYTE)),
   );
   try {
     for (let offset = 0; offset < compressed.length; offset += stepLength) {

@@ -14,11 +14,11 @@ import { useProjectList } from '@/hooks/useProjects';
 import { useShortcut } from '@/hooks/useShortcut';
 
 export function ProjectListScreen(): ReactNode {
-  const [search, setSearch] = useState('');
+  const [searchText, setSearchText] = useState('');
   const openEditor = useOpenEditor();
-  const projectsQuery = useProjectList(search);
+  const projectsQuery = useProjectList(searchText);
   const { data: projects, isPlaceholderData } = projectsQuery;
-  const hasNoProjects = projects?.length === 0 && search === '' && !isPlaceholderData;
+  const hasNoProjects = projects?.length === 0 && searchText === '' && !isPlaceholderData;
   const sections = useMemo(
     () =>
       PROJECT_STATUS_OPTIONS.map(({ value, label }) => ({
@@ -46,7 +46,11 @@ export function ProjectListScreen(): ReactNode {
         onEndReached={projectsQuery.loadNextPage}
         header={
           !hasNoProjects && (
-            <SearchField placeholder="Search projects" value={search} onChangeText={setSearch} />
+            <SearchField
+              placeholder="Search projects"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
           )
         }
         empty={
@@ -55,7 +59,7 @@ export function ProjectListScreen(): ReactNode {
               <ProjectListEmptyState
                 isSearching={!hasNoProjects}
                 onAdd={addProject}
-                onClearSearch={() => setSearch('')}
+                onClearSearch={() => setSearchText('')}
               />
             )}
           </QueryBoundary>

@@ -21,11 +21,11 @@ import { toCalendarDate } from '@/utils/formatDate';
 
 export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
   const filter = route.params?.status ?? 'open';
-  const [search, setSearch] = useState('');
+  const [searchText, setSearchText] = useState('');
   const { navigate } = useAppNavigation();
   const openEditor = useOpenEditor();
   const today = toCalendarDate(useServices().clock.getTime());
-  const todosQuery = useTodoList({ status: filter, search });
+  const todosQuery = useTodoList({ status: filter, searchText });
   const counts = useTodoCounts().data;
   const sections = useMemo(
     () => buildTodoSections(todosQuery.data ?? [], today),
@@ -52,8 +52,8 @@ export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
             <>
               <SearchField
                 placeholder="Search title or recipient"
-                value={search}
-                onChangeText={setSearch}
+                value={searchText}
+                onChangeText={setSearchText}
               />
               <TodoFilterBar
                 filter={filter}
@@ -71,10 +71,10 @@ export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
                 <TodoListEmptyState
                   hasTodos={counts.totalCount > 0}
                   filter={filter}
-                  isSearching={search.trim() !== ''}
+                  isSearching={searchText.trim() !== ''}
                   onAdd={addTodo}
                   onShowAll={() => navigate('TodoList', { status: 'all' })}
-                  onClearSearch={() => setSearch('')}
+                  onClearSearch={() => setSearchText('')}
                 />
               )
             }

@@ -1,5 +1,6 @@
 import { FILAMENT_COLORS } from '@/domain/filamentColors';
 import { MAX_EXTRA_COLOR_COUNT, type SpoolLabel } from '@/domain/records/spool';
+import { normalizeSearchText } from '@/utils/searchText';
 
 const UNKNOWN_COLOR_NAME = 'Unknown colour';
 const UNKNOWN_COLOR_HEX = '#80858C';
@@ -84,10 +85,7 @@ export function parseHexCodes(cell: string): string[] | null {
 
 /** `Red/Blue` gives two colours, and `Sand Gold` one. */
 function findNamedHexes(name: string): string[] {
-  const plainName = name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+  const plainName = normalizeSearchText(name);
   return SHADE_REPLACEMENTS.reduce((text, [shade, color]) => text.replace(shade, color), plainName)
     .split(/[/&+,]| and /)
     .flatMap(part => findNamedHex(part) ?? []);
