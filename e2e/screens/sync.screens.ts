@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { describeScreens, type ScreenState } from '../support/describeScreens';
+import { openPreview } from '../support/openPreview';
 import {
   createTestEmail,
   signIn,
@@ -119,7 +120,7 @@ describeScreens('sync', [
   }),
   createSyncedState('home-banner', 'Sync has stopped', async page => {
     await failNextPull(page, 400, 'unsupported_schema_version');
-    await page.getByRole('tab', { name: 'Home' }).click();
+    await openPreview(page, '/', { scenario: 'sample', theme: 'system' });
   }),
   {
     ...SIGN_IN,

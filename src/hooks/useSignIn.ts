@@ -36,7 +36,7 @@ export function useCodeVerification(
     }
     return confirm({
       title: 'Merge into this account?',
-      message: `This logbook last synced with a different account. Everything on this device will be added to ${session.email}, and its other devices. To keep them apart, cancel and use Delete all data first.`,
+      message: `This logbook last synced with a different account. Everything on this device will be added to ${session.email}. To keep them apart, cancel and use Delete all data first.`,
       confirmLabel: 'Merge and sync',
     });
   }
