@@ -1,6 +1,7 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
+import { Columns } from '@/components/common/Columns';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { AccountSection } from '@/components/sync/AccountSection';
@@ -19,20 +20,28 @@ export function SyncScreen(): ReactNode {
       {accountEmail === null ? (
         <SyncOffState />
       ) : (
-        <>
-          <SyncStatusCard />
-          {unreadableCount > 0 && (
-            <Banner
-              tone="warning"
-              icon={CircleArrowUp}
-              title="Update the app to see everything"
-              message={`This version can’t read ${formatCount(unreadableCount, 'change')} from another device. Nothing is lost.`}
-            />
-          )}
-          <SyncFigures />
-          {failedCount > 0 && <FailedRecordsSection />}
-          <AccountSection email={accountEmail} />
-        </>
+        <Columns
+          first={
+            <>
+              <SyncStatusCard />
+              {unreadableCount > 0 && (
+                <Banner
+                  tone="warning"
+                  icon={CircleArrowUp}
+                  title="Update the app to see everything"
+                  message={`This version can’t read ${formatCount(unreadableCount, 'change')} from another device. Nothing is lost.`}
+                />
+              )}
+              <SyncFigures />
+            </>
+          }
+          second={
+            <>
+              {failedCount > 0 && <FailedRecordsSection />}
+              <AccountSection email={accountEmail} />
+            </>
+          }
+        />
       )}
     </ScrollScreen>
   );
