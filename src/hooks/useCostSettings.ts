@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { getCostSettings } from '@/database/costSettings';
 import { DEFAULT_COST_SETTINGS, type CostSettingsFields } from '@/domain/records/costSettings';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { useEditorQuery, useDatabaseQuery } from './useDatabaseQuery';
 
 export function useCostSettings(): UseQueryResult<CostSettingsFields> {
   return useDatabaseQuery(['costSettings'], getCostSettings);
@@ -9,4 +9,8 @@ export function useCostSettings(): UseQueryResult<CostSettingsFields> {
 
 export function useCurrency(): string {
   return (useCostSettings().data ?? DEFAULT_COST_SETTINGS).currency;
+}
+
+export function useCostSettingsEditorData(): UseQueryResult<CostSettingsFields> {
+  return useEditorQuery(['costSettingsEditor'], getCostSettings);
 }

@@ -1,12 +1,14 @@
 import { useRef, useState } from 'react';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useUpgrade } from '@/contexts/UpgradeContext';
-import { importSpools } from '@/importers/spools/importSpools';
+import { readExistingSpools, importSpools } from '@/importers/spools/importSpools';
 import type { ParsedInventory } from '@/importers/spools/parseInventory';
-import type { SpoolImportPlan } from '@/importers/spools/planSpoolImport';
+import type { ExistingSpools, SpoolImportPlan } from '@/importers/spools/planSpoolImport';
 import { sumBy } from '@/utils/collections';
 import { useHaptics } from './useHaptics';
 import { useRunAction } from './useRunAction';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useDatabaseQuery } from './useDatabaseQuery';
 
 export interface ImportSummary {
   addedCount: number;
@@ -19,6 +21,10 @@ interface SpoolImportAction {
   isImporting: boolean;
   /** Imports the first `spoolCount` new spools, and offers Pro if they exceed the free cap. */
   startImport: (spoolCount: number) => void;
+}
+
+export function useExistingSpools(isEnabled: boolean): UseQueryResult<ExistingSpools> {
+  return useDatabaseQuery(['existingSpools'], readExistingSpools, { isEnabled });
 }
 
 export function useImportSpools(

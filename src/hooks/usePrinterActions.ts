@@ -1,10 +1,10 @@
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDialog } from '@/contexts/DialogContext';
-import { deletePrinter } from '@/database/printers/deletePrinter';
+import { deleteUnusedPrinter } from '@/database/printers/deleteUnusedPrinter';
 import type { PrinterSummary } from '@/database/printers/readPrinters';
 import { countJobs } from '@/domain/successRate';
 import { formatCount } from '@/utils/formatNumber';
-import { useArchiveRecord } from './useArchiveRecord';
+import { useToggleArchived } from './useToggleArchived';
 import { useDeleteRecord } from './useDeleteRecord';
 import { useOpenEditor } from './useOpenEditor';
 import { useRunAction } from './useRunAction';
@@ -13,7 +13,7 @@ interface PrinterActions {
   addPrinter: () => void;
   logPrint: (printer: PrinterSummary) => void;
   toggleArchived: (printer: PrinterSummary) => void;
-  removePrinter: (printer: PrinterSummary, onDeleted?: () => void) => void;
+  deletePrinter: (printer: PrinterSummary, onDeleted?: () => void) => void;
 }
 
 export function usePrinterActions(): PrinterActions {
@@ -21,7 +21,7 @@ export function usePrinterActions(): PrinterActions {
   const openEditor = useOpenEditor();
   const { choose } = useDialog();
   const runAction = useRunAction();
-  const archiveRecord = useArchiveRecord();
+  const toggleArchived = useToggleArchived('printer');
   const deleteRecord = useDeleteRecord();
 
   /** Resolves to true if the printer was deleted. One with prints is offered the archive instead. */
@@ -30,7 +30,7 @@ export function usePrinterActions(): PrinterActions {
     const jobCount = countJobs(printer.outcomeCounts);
     if (jobCount === 0) {
       const message = 'Its maintenance log goes with it.';
-      const remove = (): Promise<void> => deletePrinter(database, id);
+      const remove = (): Promise<void> => deleteUnusedPrinter(database, id);
       return deleteRecord({ type: 'printer', id, name, message, remove });
     }
     const choice = await choose({
@@ -40,7 +40,7 @@ export function usePrinterActions(): PrinterActions {
       cancelLabel: archived ? 'OK' : undefined,
     });
     if (choice === 'archive') {
-      await archiveRecord({ type: 'printer', id, name, archived: true });
+      toggleArchived(printer, name);
     }
     return false;
   }
@@ -48,9 +48,8 @@ export function usePrinterActions(): PrinterActions {
   return {
     addPrinter: () => openEditor('printer', 'PrinterEditor'),
     logPrint: ({ id }) => openEditor('printJob', 'PrintEditor', { printerId: id }),
-    toggleArchived: ({ id, name, archived }) =>
-      runAction(() => archiveRecord({ type: 'printer', id, name, archived: !archived })),
-    removePrinter: (printer, onDeleted) =>
+    toggleArchived: printer => toggleArchived(printer, printer.name),
+    deletePrinter: (printer, onDeleted) =>
       runAction(async () => (await confirmAndDelete(printer)) && onDeleted?.()),
   };
 }

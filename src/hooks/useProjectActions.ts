@@ -16,7 +16,7 @@ const STATUS_CHANGES: (Omit<MenuAction, 'onPress'> & { status: ProjectStatus })[
 
 /** Returns the actions of a project's row and menu. */
 export function useProjectActions(project: Project, onDeleted?: () => void): MenuAction[] {
-  const changeField = useUndoableChange('project', project);
+  const changeField = useUndoableChange('project');
   const deleteRecord = useDeleteRecord();
   const runAction = useRunAction();
 
@@ -31,7 +31,8 @@ export function useProjectActions(project: Project, onDeleted?: () => void): Men
     ...STATUS_CHANGES.filter(({ status }) => status !== project.status).map(
       ({ status, ...action }) => ({
         ...action,
-        onPress: () => changeField('status', status, `Marked “${project.name}” as ${status}`),
+        onPress: () =>
+          changeField(project, 'status', status, `Marked “${project.name}” as ${status}`),
       }),
     ),
     { label: 'Delete', icon: Trash, tone: 'error', onPress: () => runAction(deleteProject) },

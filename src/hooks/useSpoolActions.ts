@@ -3,7 +3,7 @@ import { useDialog } from '@/contexts/DialogContext';
 import { countSpoolPrints } from '@/database/spools/getSpoolDetail';
 import type { Spool } from '@/domain/records/spool';
 import { formatCount } from '@/utils/formatNumber';
-import { useArchiveRecord } from './useArchiveRecord';
+import { useToggleArchived } from './useToggleArchived';
 import { useDeleteRecord } from './useDeleteRecord';
 import { useOpenEditor } from './useOpenEditor';
 import { useRunAction } from './useRunAction';
@@ -21,11 +21,12 @@ export function useSpoolActions(): SpoolActions {
   const openEditor = useOpenEditor();
   const { choose } = useDialog();
   const runAction = useRunAction();
-  const archiveRecord = useArchiveRecord();
+  const toggleArchived = useToggleArchived('spool');
   const deleteRecord = useDeleteRecord();
 
   /** Resolves to true if the spool was deleted. A used spool is offered the archive first. */
-  async function confirmAndDelete({ id, colorName: name, archived }: Spool): Promise<boolean> {
+  async function confirmAndDelete(spool: Spool): Promise<boolean> {
+    const { id, colorName: name, archived } = spool;
     const printCount = await countSpoolPrints(database, id);
     const message = `It was used in ${formatCount(printCount, 'print')}. Prints keep their filament and cost.`;
     if (printCount === 0 || archived) {
@@ -40,7 +41,7 @@ export function useSpoolActions(): SpoolActions {
       ],
     });
     if (choice === 'archive') {
-      await archiveRecord({ type: 'spool', id, name, archived: true });
+      toggleArchived(spool, name);
     }
     return choice === 'delete' && deleteRecord({ type: 'spool', id, name, isConfirmed: true });
   }
@@ -49,8 +50,7 @@ export function useSpoolActions(): SpoolActions {
     addSpool: () => openEditor('spool', 'SpoolEditor'),
     duplicateSpool: ({ id }) => openEditor('spool', 'SpoolEditor', { duplicateOfId: id }),
     logPrint: ({ id }) => openEditor('printJob', 'PrintEditor', { spoolId: id }),
-    toggleArchived: ({ id, colorName, archived }) =>
-      runAction(() => archiveRecord({ type: 'spool', id, name: colorName, archived: !archived })),
+    toggleArchived: spool => toggleArchived(spool, spool.colorName),
     deleteSpool: (spool, onDeleted) =>
       runAction(async () => (await confirmAndDelete(spool)) && onDeleted?.()),
   };

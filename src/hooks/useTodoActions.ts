@@ -15,21 +15,23 @@ interface TodoActions {
 /** Returns the one-tap changes to `todo`. Each offers Undo. */
 export function useTodoActions(todo: Todo): TodoActions {
   const { clock } = useServices();
-  const changeField = useUndoableChange('todo', todo);
+  const changeField = useUndoableChange('todo');
   const runAction = useRunAction();
   const deleteRecord = useDeleteRecord();
 
   return {
-    setStatus: status => changeField('status', status, `Marked “${todo.title}” as ${status}`),
+    setStatus: status => changeField(todo, 'status', status, `Marked “${todo.title}” as ${status}`),
 
     setPaid: isPaid =>
       changeField(
+        todo,
         'paidOn',
         isPaid ? toCalendarDate(clock.getTime()) : null,
         `Marked “${todo.title}” as ${isPaid ? 'paid' : 'unpaid'}`,
       ),
 
-    setAgreedPrice: agreedPrice => changeField('agreedPrice', agreedPrice, 'Agreed price set'),
+    setAgreedPrice: agreedPrice =>
+      changeField(todo, 'agreedPrice', agreedPrice, 'Agreed price set'),
 
     deleteTodo: onDeleted =>
       runAction(async () => {

@@ -6,22 +6,22 @@ import { useHaptics } from './useHaptics';
 import { useRunAction } from './useRunAction';
 
 type FieldChange<Fields> = <Field extends keyof Fields>(
+  record: Fields & { id: string },
   field: Field,
   value: Fields[Field],
   message: string,
 ) => void;
 
-/** Returns a function that writes one field of `record`, and shows `message` with Undo. */
+/** Returns a function that writes one field of a record, and shows `message` with Undo. */
 export function useUndoableChange<Type extends RecordType>(
   type: Type,
-  record: FieldsOf<Type> & { id: string },
 ): FieldChange<FieldsOf<Type>> {
   const database = useDatabase();
   const { showToast } = useToast();
   const { playFeedback } = useHaptics();
   const runAction = useRunAction();
 
-  return (field, value, message) => {
+  return (record, field, value, message) => {
     function writeValue(fieldValue: typeof value): Promise<unknown> {
       const changes: Partial<FieldsOf<Type>> = {};
       changes[field] = fieldValue;

@@ -55,7 +55,7 @@ export function createAppNavigation(root: NavigationRoot, caller?: CallerScreen)
   }
 
   /** Returns the route on top afterwards. */
-  function open(route: StackRoute): StackRoute {
+  function pushRoute(route: StackRoute): StackRoute {
     const callerIndex = getCallerIndex();
     const routes = openRoute(
       getRoutes(),
@@ -72,7 +72,7 @@ export function createAppNavigation(root: NavigationRoot, caller?: CallerScreen)
     } else if (isTabName(name) && getRoutes().length === 1) {
       root.dispatch(TabActions.jumpTo(name, params));
     } else {
-      open(createRoute(name, params));
+      pushRoute(createRoute(name, params));
     }
   }
 
@@ -93,7 +93,10 @@ export function createAppNavigation(root: NavigationRoot, caller?: CallerScreen)
   }
 
   function createRecord(editorName: string, onCreated: (recordId: string) => void): void {
-    creationRequests.set(editorName, { routeKey: open(createRoute(editorName)).key, onCreated });
+    creationRequests.set(editorName, {
+      routeKey: pushRoute(createRoute(editorName)).key,
+      onCreated,
+    });
   }
 
   function completeEditor(recordId: string): void {

@@ -1,6 +1,6 @@
 import { getCostSettings, updateCostSettings } from '@/database/costSettings';
 import { getLimitUsage } from '@/database/limits';
-import { deletePrinter } from '@/database/printers/deletePrinter';
+import { deleteUnusedPrinter } from '@/database/printers/deleteUnusedPrinter';
 import { getLiveRecord } from '@/database/records/readRecords';
 import { deleteRecord, undeleteRecord, updateRecord } from '@/database/records/writeRecords';
 import { getSpool } from '@/database/spools/readSpools';
@@ -118,6 +118,6 @@ describe('a failed write', () => {
     const printer = await seedPrinter(database);
     await seedPrintJob(database, { printer, spool: await seedSpool(database) });
 
-    await expect(deletePrinter(database, printer.id)).rejects.toThrow('has prints');
+    await expect(deleteUnusedPrinter(database, printer.id)).rejects.toThrow('has prints');
   });
 });

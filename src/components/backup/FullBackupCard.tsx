@@ -13,7 +13,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ExportState } from '@/hooks/useExport';
 import { SPACING } from '@/theme';
 import { formatNumber, MISSING_VALUE } from '@/utils/formatNumber';
-import { RECORD_TYPE_LABELS } from './recordTypeLabels';
+import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
 
 const SHOWN_TYPES = ['printJob', 'spool', 'photo'] as const;
 

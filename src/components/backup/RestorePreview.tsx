@@ -10,7 +10,7 @@ import { countChangedRecords, hasChanges, type RestorePlan } from '@/importers/b
 import { SPACING } from '@/theme';
 import { formatFullDate, formatTime } from '@/utils/formatDate';
 import { formatCount, formatNumber } from '@/utils/formatNumber';
-import { RECORD_TYPE_LABELS } from './recordTypeLabels';
+import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
 
 interface RestorePreviewProps {
   exportedAt: string;
@@ -71,6 +71,12 @@ export function RestorePreview({ exportedAt, plan }: RestorePreviewProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', alignContent: 'center', gap: SPACING.xs, minHeight: 44, paddingVertical: SPACING.sm },
+  row: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    gap: SPACING.xs,
+    minHeight: 44,
+    paddingVertical: SPACING.sm,
+  },
   label: { flexGrow: 1 },
 });

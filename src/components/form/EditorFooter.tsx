@@ -1,14 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { createThemedStyles, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 import type { z } from 'zod';
 import type { EditorForm } from './useEditorForm';
 import type { SaveStatus } from './useEditorSave';
+import { FooterBar } from '@/components/common/FooterBar';
 
 /** `Name: fill this in`. */
 function describeIssue(
@@ -26,7 +27,6 @@ interface EditorFooterProps<Input extends FieldValues, Output> {
   fieldLabels: Record<string, string>;
   saveLabel: string;
   status: SaveStatus;
-  bottomInset: number;
   onSubmit: () => void;
   children: ReactNode;
 }
@@ -36,11 +36,9 @@ export function EditorFooter<Input extends FieldValues, Output>({
   fieldLabels,
   saveLabel,
   status,
-  bottomInset,
   onSubmit,
   children,
 }: EditorFooterProps<Input, Output>): ReactNode {
-  const styles = useStyles();
   const input = useWatch({ control: form.control });
   const issue = form.schema.safeParse(input).error?.issues[0];
   const disabledReason = issue && (
@@ -50,7 +48,7 @@ export function EditorFooter<Input extends FieldValues, Output>({
   );
 
   return (
-    <View style={[styles.footer, { paddingBottom: SPACING.md + bottomInset }]}>
+    <FooterBar>
       {status === 'failed' && (
         <Banner
           tone="error"
@@ -71,20 +69,12 @@ export function EditorFooter<Input extends FieldValues, Output>({
           style={styles.save}
         />
       </View>
-    </View>
+    </FooterBar>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   summary: { flex: 1 },
   save: { minWidth: 96, maxWidth: '60%' },
-}));
+});

@@ -1,15 +1,14 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/common/Screen';
-import { usePane } from '@/contexts/PaneContext';
 import { SPACING } from '@/theme';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { FieldLabelContext } from './FieldLabelContext';
 import type { EditorForm } from './useEditorForm';
 import { useEditorSave, type SaveHandler } from './useEditorSave';
+import { useBottomInset } from '@/hooks/useBottomInset';
 
 interface EditorScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -30,8 +29,7 @@ export function EditorScreen<Input extends FieldValues, Output extends FieldValu
   footer,
   children,
 }: EditorScreenProps<Input, Output>): ReactNode {
-  const insets = useSafeAreaInsets();
-  const bottomInset = usePane().kind === 'dialog' ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   const { status, submitForm } = useEditorSave(form, onSave);
   const [fieldLabels, setFieldLabels] = useState<Record<string, string>>({});
   const registerLabel = useCallback((name: string, label: string) => {
@@ -53,7 +51,7 @@ export function EditorScreen<Input extends FieldValues, Output extends FieldValu
           fieldLabels={fieldLabels}
           saveLabel={saveLabel}
           status={status}
-          bottomInset={bottomInset}
+
           onSubmit={submitForm}
         >
           {footer}

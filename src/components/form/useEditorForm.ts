@@ -10,6 +10,9 @@ export type EditorForm<Input extends FieldValues, Output> = UseFormReturn<
   schema: z.ZodType<Output, Input>;
 };
 
+/** For `setValue` on the user's behalf: the change counts as an edit, and clears a stale error. */
+export const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true } as const;
+
 /** Returns a form whose fields show their errors once touched. `initialInput` is read once. */
 export function useEditorForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { LegendRow } from '@/components/common/LegendRow';
-import { OUTCOME_OPTIONS } from '@/components/prints/outcomeStyles';
+import { OUTCOME_OPTIONS } from '@/components/prints/outcomeAppearances';
 import { calculateSuccessRate, type OutcomeCounts } from '@/domain/successRate';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING, useTheme } from '@/theme';

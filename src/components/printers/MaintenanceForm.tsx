@@ -22,7 +22,7 @@ import type { MaintenanceEditorData } from '@/hooks/usePrinterEditorData';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { toCalendarDate } from '@/utils/formatDate';
 import { formatNumberInput } from '@/utils/formatNumber';
-import { MAINTENANCE_STYLES } from './maintenanceStyles';
+import { MAINTENANCE_APPEARANCES } from './maintenanceAppearances';
 import { useDeleteMaintenance } from './useDeleteMaintenance';
 
 const { shape } = maintenanceFieldsSchema;
@@ -37,7 +37,10 @@ const formSchema = z.object({
 
 type FormValues = z.output<typeof formSchema>;
 
-const TYPE_OPTIONS = MAINTENANCE_TYPES.map(type => ({ value: type, ...MAINTENANCE_STYLES[type] }));
+const TYPE_OPTIONS = MAINTENANCE_TYPES.map(type => ({
+  value: type,
+  ...MAINTENANCE_APPEARANCES[type],
+}));
 
 interface MaintenanceFormProps extends MaintenanceEditorData {
   title: string;

@@ -10,7 +10,7 @@ import { formatDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatHours } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
-import { MAINTENANCE_STYLES } from './maintenanceStyles';
+import { MAINTENANCE_APPEARANCES } from './maintenanceAppearances';
 import { useDeleteMaintenance } from './useDeleteMaintenance';
 
 interface MaintenanceRowProps {
@@ -22,7 +22,7 @@ export function MaintenanceRow({ entry, currency }: MaintenanceRowProps): ReactN
   const { navigate } = useAppNavigation();
   const { clock } = useServices();
   const deleteMaintenance = useDeleteMaintenance();
-  const { label, icon } = MAINTENANCE_STYLES[entry.type];
+  const { label, icon } = MAINTENANCE_APPEARANCES[entry.type];
 
   return (
     <SwipeableRow

@@ -20,7 +20,7 @@ interface PrinterRowProps {
 
 export function PrinterRow({ printer }: PrinterRowProps): ReactNode {
   const { navigate } = useAppNavigation();
-  const { toggleArchived, removePrinter } = usePrinterActions();
+  const { toggleArchived, deletePrinter } = usePrinterActions();
   const successRate = calculateSuccessRate(printer.outcomeCounts);
 
   return (
@@ -34,7 +34,7 @@ export function PrinterRow({ printer }: PrinterRowProps): ReactNode {
           tone: 'neutral',
           onPress: () => toggleArchived(printer),
         },
-        { label: 'Delete', icon: Trash, tone: 'error', onPress: () => removePrinter(printer) },
+        { label: 'Delete', icon: Trash, tone: 'error', onPress: () => deletePrinter(printer) },
       ]}
     >
       <ListRow

@@ -1,7 +1,7 @@
 import type { Maintenance } from '@/domain/records/maintenance';
 import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { useRunAction } from '@/hooks/useRunAction';
-import { MAINTENANCE_STYLES } from './maintenanceStyles';
+import { MAINTENANCE_APPEARANCES } from './maintenanceAppearances';
 
 export function useDeleteMaintenance(): (entry: Maintenance, onDeleted?: () => void) => void {
   const runAction = useRunAction();
@@ -9,7 +9,9 @@ export function useDeleteMaintenance(): (entry: Maintenance, onDeleted?: () => v
 
   return ({ id, type }, onDeleted) =>
     runAction(async () => {
-      if (await deleteRecord({ type: 'maintenance', id, name: MAINTENANCE_STYLES[type].label })) {
+      if (
+        await deleteRecord({ type: 'maintenance', id, name: MAINTENANCE_APPEARANCES[type].label })
+      ) {
         onDeleted?.();
       }
     });

@@ -19,7 +19,7 @@ import { usePrintActions } from '@/hooks/usePrintActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING, useIsWideLayout } from '@/theme';
 import { CostBreakdown } from './CostBreakdown';
-import { OUTCOME_STYLES } from './outcomeStyles';
+import { OUTCOME_APPEARANCES } from './outcomeAppearances';
 import { PrintLinkSection } from './PrintLinkSection';
 import { listSettingEntries } from './printSettings';
 import { PrintSummary } from './PrintSummary';
@@ -34,7 +34,7 @@ export function PrintDetailView({ detail }: PrintDetailViewProps): ReactNode {
   const { logPrint, deletePrint } = usePrintActions();
   const isWide = useIsWideLayout();
   const { printJob } = detail;
-  const { tone, icon } = OUTCOME_STYLES[printJob.outcome];
+  const { tone, icon } = OUTCOME_APPEARANCES[printJob.outcome];
   const settingEntries = listSettingEntries(printJob);
   const settingsGrid = settingEntries.length > 0 && (
     <KeyValueGrid entries={settingEntries} columnCount={isWide ? 2 : 3} />

@@ -10,7 +10,7 @@ import { SpoolPickerSheet } from '@/components/spools/SpoolPickerSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePrintLinks } from '@/hooks/usePrints';
 import type { PrintListParams } from '@/navigation/types';
-import { OUTCOME_OPTIONS, OUTCOME_STYLES } from './outcomeStyles';
+import { OUTCOME_OPTIONS, OUTCOME_APPEARANCES } from './outcomeAppearances';
 import { describeDateRange } from './printListText';
 
 type RecordFilterName = 'printerId' | 'spoolId' | 'projectId';
@@ -46,7 +46,7 @@ export function PrintFilterBar({ filter, onChange }: PrintFilterBarProps): React
     {
       name: 'outcome',
       title: 'Outcome',
-      valueText: filter.outcome && OUTCOME_STYLES[filter.outcome].label,
+      valueText: filter.outcome && OUTCOME_APPEARANCES[filter.outcome].label,
     },
     { name: 'printerId', title: 'Printer', valueText: printerId && links?.printer?.name },
     { name: 'spoolId', title: 'Spool', valueText: spoolId && links?.spools[0]?.colorName },

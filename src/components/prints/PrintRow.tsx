@@ -12,7 +12,7 @@ import { SPACING } from '@/theme';
 import { formatDate } from '@/utils/formatDate';
 import { formatDuration, formatGrams } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
-import { OUTCOME_STYLES } from './outcomeStyles';
+import { OUTCOME_APPEARANCES } from './outcomeAppearances';
 
 /** In a narrower window, or with large text, the result moves under the text. */
 const SIDE_BY_SIDE_MIN_WIDTH = 350;
@@ -29,7 +29,7 @@ export const PrintRow = memo(function PrintRow({ print }: PrintRowProps): ReactN
 
   const result = (
     <View style={isStacked ? styles.stackedResult : styles.result}>
-      <StatusPill {...OUTCOME_STYLES[print.outcome]} />
+      <StatusPill {...OUTCOME_APPEARANCES[print.outcome]} />
       {print.rating !== null && <StarRating rating={print.rating} />}
     </View>
   );

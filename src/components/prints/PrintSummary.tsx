@@ -11,7 +11,7 @@ import { SPACING } from '@/theme';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatDuration } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
-import { OUTCOME_STYLES } from './outcomeStyles';
+import { OUTCOME_APPEARANCES } from './outcomeAppearances';
 
 const LONG_NAME_LENGTH = 32;
 
@@ -44,7 +44,7 @@ export function PrintSummary({ detail: { printJob, printer } }: PrintSummaryProp
           ])}
         </AppText>
         <View style={styles.result}>
-          <StatusPill {...OUTCOME_STYLES[printJob.outcome]} />
+          <StatusPill {...OUTCOME_APPEARANCES[printJob.outcome]} />
           {printJob.rating !== null && <StarRating rating={printJob.rating} size={16} />}
         </View>
       </View>

@@ -7,7 +7,8 @@ import { FREE_LIMITS, type LimitedType } from '@/domain/limits';
 import { useLimitUsage } from '@/hooks/useLimitUsage';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
-import { LIMIT_LABELS } from './upgradeText';
+import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
+import { MISSING_VALUE } from '@/utils/formatNumber';
 
 const LIMITED_TYPES = ['printJob', 'spool', 'printer', 'project', 'todo'] as const;
 const COLUMN_WIDTH = 64;
@@ -20,14 +21,14 @@ export function LimitUsageList({ blockedType }: { blockedType?: LimitedType }): 
 
   function renderUsage(type: LimitedType): ReactNode {
     const ratio = (usage?.[type] ?? 0) / FREE_LIMITS[type];
-    const usageText = `${usage?.[type] ?? '–'} of ${FREE_LIMITS[type]}`;
+    const usageText = `${usage?.[type] ?? MISSING_VALUE} of ${FREE_LIMITS[type]}`;
     const isBlocked = type === blockedType;
     return (
       <View
         key={type}
         accessible
         role="group"
-        aria-label={`${LIMIT_LABELS[type]}: ${usageText}`}
+        aria-label={`${RECORD_TYPE_LABELS[type]}: ${usageText}`}
         style={styles.row}
       >
         <AppText
@@ -35,7 +36,7 @@ export function LimitUsageList({ blockedType }: { blockedType?: LimitedType }): 
           color={isBlocked ? 'text' : 'textSecondary'}
           style={columnStyle}
         >
-          {LIMIT_LABELS[type]}
+          {RECORD_TYPE_LABELS[type]}
         </AppText>
         <View style={styles.bar}>
           <ProgressBar ratio={ratio} tone={ratio >= 1 ? 'warning' : 'accent'} />

@@ -5,14 +5,6 @@ export interface BlockedAddition {
   addCount: number;
 }
 
-export const LIMIT_LABELS: Record<LimitedType, string> = {
-  printJob: 'Prints',
-  spool: 'Spools',
-  printer: 'Printers',
-  project: 'Projects',
-  todo: 'To-dos',
-};
-
 const LIMIT_DESCRIPTIONS: Record<LimitedType, string> = {
   printJob: `${FREE_LIMITS.printJob} prints`,
   spool: `${FREE_LIMITS.spool} spools`,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { IconBadge } from '@/components/common/IconBadge';
 import type { ProjectStatus } from '@/domain/records/project';
-import { PROJECT_STATUS_APPEARANCES } from './projectStatusOptions';
+import { PROJECT_STATUS_APPEARANCES } from './projectStatusAppearances';
 
 export function ProjectBadge({ status }: { status: ProjectStatus }): ReactNode {
   const { icon, tone } = PROJECT_STATUS_APPEARANCES[status];

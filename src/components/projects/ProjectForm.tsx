@@ -10,8 +10,8 @@ import { useEditorForm } from '@/components/form/useEditorForm';
 import type { ProjectFields } from '@/domain/records/project';
 import { useCurrency } from '@/hooks/useCostSettings';
 import { useSaveRecord } from '@/hooks/useSaveRecord';
-import { buildProjectFormInput, projectFormSchema } from './projectFormSchema';
-import { PROJECT_STATUS_OPTIONS } from './projectStatusOptions';
+import { buildProjectInput, projectFormSchema } from './projectFormSchema';
+import { PROJECT_STATUS_OPTIONS } from './projectStatusAppearances';
 
 interface ProjectFormProps {
   title: string;
@@ -20,7 +20,7 @@ interface ProjectFormProps {
 }
 
 export function ProjectForm({ title, projectId, initialFields }: ProjectFormProps): ReactNode {
-  const form = useEditorForm(projectFormSchema, buildProjectFormInput(initialFields));
+  const form = useEditorForm(projectFormSchema, buildProjectInput(initialFields));
   const saveProject = useSaveRecord('project', projectId);
   const currency = useCurrency();
   const { control } = form;

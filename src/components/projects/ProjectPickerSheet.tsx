@@ -7,7 +7,7 @@ import { useSelectableProjects } from '@/hooks/useProjects';
 import { formatCount } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 import { ProjectBadge } from './ProjectBadge';
-import { PROJECT_STATUS_APPEARANCES } from './projectStatusOptions';
+import { PROJECT_STATUS_APPEARANCES } from './projectStatusAppearances';
 
 function buildProjectOption({ id, name, status, printCount }: ProjectListItem): PickerOption {
   return {

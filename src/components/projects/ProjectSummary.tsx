@@ -6,7 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Project } from '@/domain/records/project';
 import { SPACING } from '@/theme';
 import { formatShortDate } from '@/utils/formatDate';
-import { PROJECT_STATUS_APPEARANCES } from './projectStatusOptions';
+import { PROJECT_STATUS_APPEARANCES } from './projectStatusAppearances';
 
 function describeDates({ startDate, endDate }: Project, nowMs: number): string | null {
   const start = startDate && formatShortDate(startDate, nowMs);

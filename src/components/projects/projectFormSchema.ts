@@ -21,7 +21,7 @@ export const projectFormSchema = z
   })
   .refine(isDateRangeOrdered, DATE_ORDER_ISSUE);
 
-export function buildProjectFormInput(
+export function buildProjectInput(
   project: Partial<ProjectFields>,
 ): z.input<typeof projectFormSchema> {
   return {

@@ -18,7 +18,7 @@ import type { CostSettingsFields } from '@/domain/records/costSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoney } from '@/utils/formatMoney';
 
-import { buildCostSettingsInput, costSettingsFormSchema } from './costSettingsSchema';
+import { buildCostSettingsInput, costSettingsFormSchema } from './costSettingsFormSchema';
 import { PriceExample } from './PriceExample';
 
 const EXAMPLE_AMOUNT = 20;

@@ -8,7 +8,7 @@ import type { CostSettingsFields } from '@/domain/records/costSettings';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatDuration } from '@/utils/formatNumber';
 
-import { costSettingsFormSchema, type CostSettingsInput } from './costSettingsSchema';
+import { costSettingsFormSchema, type CostSettingsInput } from './costSettingsFormSchema';
 
 const EXAMPLE_COST = 5;
 const EXAMPLE_DURATION_MIN = 120;

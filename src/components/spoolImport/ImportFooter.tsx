@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { usePane } from '@/contexts/PaneContext';
 import { FREE_LIMITS } from '@/domain/limits';
-import { createThemedStyles, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 import { formatCount } from '@/utils/formatNumber';
+import { FooterBar } from '@/components/common/FooterBar';
 
 interface ImportFooterProps {
   newCount: number;
@@ -36,14 +35,11 @@ function describeStatus(props: ImportFooterProps): string | null {
 
 export function ImportFooter(props: ImportFooterProps): ReactNode {
   const { newCount, hasOpenQuestion, availableCount, isImporting, onImport } = props;
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const bottomInset = usePane().kind === 'dialog' ? 0 : insets.bottom;
   const status = describeStatus(props);
   const canImport = newCount > 0 && !hasOpenQuestion;
 
   return (
-    <View style={[styles.footer, { paddingBottom: SPACING.md + bottomInset }]}>
+    <FooterBar>
       {status && (
         <AppText variant="caption" color="textSecondary" align="center">
           {status}
@@ -67,19 +63,11 @@ export function ImportFooter(props: ImportFooterProps): ReactNode {
           style={styles.action}
         />
       </View>
-    </View>
+    </FooterBar>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  footer: {
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
-}));
+});

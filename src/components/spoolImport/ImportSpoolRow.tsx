@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { RowContainer } from '@/components/common/RowContainer';
 import { SpoolGauge } from '@/components/common/SpoolGauge';
 import { getMaterialName } from '@/domain/spoolLabel';
-import type { SpoolRow } from '@/importers/spools/readSpoolRow';
+import type { InventoryRow } from '@/importers/spools/readSpoolRow';
 import { SPACING } from '@/theme';
 import { formatFullDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
@@ -12,7 +12,7 @@ import { formatGrams, formatWeight } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
 interface ImportSpoolRowProps {
-  row: SpoolRow;
+  row: InventoryRow;
   /** The number that the spool will get, or null if it is not imported. */
   spoolNumber: number | null;
   currency: string;

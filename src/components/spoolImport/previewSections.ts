@@ -1,13 +1,13 @@
 import type { CardListSection } from '@/components/common/CardList';
 import type { RowError } from '@/importers/spools/parseInventory';
 import type { SpoolImportPlan } from '@/importers/spools/planSpoolImport';
-import type { SpoolRow } from '@/importers/spools/readSpoolRow';
+import type { InventoryRow } from '@/importers/spools/readSpoolRow';
 import { sumBy } from '@/utils/collections';
-import { formatCount,  formatWeight } from '@/utils/formatNumber';
+import { formatCount, formatWeight } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
 export type PreviewItem = { id: string } & (
-  { error: RowError } | { row: SpoolRow; spoolNumber: number | null }
+  { error: RowError } | { row: InventoryRow; spoolNumber: number | null }
 );
 
 export function buildPreviewSections(

@@ -14,13 +14,13 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatNumberInput } from '@/utils/formatNumber';
 import { adjustWeightFormSchema } from './adjustWeightFormSchema';
 import { AdjustmentPreview } from './AdjustmentPreview';
-import { ADJUSTMENT_STYLES } from './spoolLabels';
+import { ADJUSTMENT_APPEARANCES } from './spoolLabels';
 
 type AdjustWeightValues = z.output<typeof adjustWeightFormSchema>;
 
 const REASON_OPTIONS = ADJUSTMENT_REASONS.map(reason => ({
   value: reason,
-  label: ADJUSTMENT_STYLES[reason].label,
+  label: ADJUSTMENT_APPEARANCES[reason].label,
 }));
 
 interface AdjustWeightFormProps {

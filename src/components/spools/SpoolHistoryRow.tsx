@@ -6,7 +6,7 @@ import type { SpoolHistoryEntry } from '@/domain/spoolHistory';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatDate } from '@/utils/formatDate';
 import { formatGramsChange } from '@/utils/formatNumber';
-import { ADJUSTMENT_STYLES } from './spoolLabels';
+import { ADJUSTMENT_APPEARANCES } from './spoolLabels';
 
 interface SpoolHistoryRowProps {
   entry: SpoolHistoryEntry;
@@ -19,7 +19,7 @@ export function SpoolHistoryRow({ entry }: SpoolHistoryRowProps): ReactNode {
   const value = formatGramsChange(entry.deltaG);
 
   if (entry.kind === 'adjustment') {
-    const { label, icon } = ADJUSTMENT_STYLES[entry.adjustment.reason];
+    const { label, icon } = ADJUSTMENT_APPEARANCES[entry.adjustment.reason];
     return <ListRow icon={icon} title={label} subtitle={subtitle} value={value} />;
   }
   return (

@@ -20,8 +20,9 @@ export const SORT_LABELS: Record<SpoolSort, string> = {
   number: 'By number',
 };
 
-export const ADJUSTMENT_STYLES: Record<AdjustmentReason, { label: string; icon: LucideIcon }> = {
-  weighed: { label: 'Weighed', icon: Scale },
-  manual: { label: 'Corrected', icon: Pencil },
-  refill: { label: 'Refilled', icon: RefreshCw },
-};
+export const ADJUSTMENT_APPEARANCES: Record<AdjustmentReason, { label: string; icon: LucideIcon }> =
+  {
+    weighed: { label: 'Weighed', icon: Scale },
+    manual: { label: 'Corrected', icon: Pencil },
+    refill: { label: 'Refilled', icon: RefreshCw },
+  };

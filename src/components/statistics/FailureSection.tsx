@@ -3,7 +3,7 @@ import { Icon } from '@/components/common/Icon';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { OUTCOME_STYLES } from '@/components/prints/outcomeStyles';
+import { OUTCOME_APPEARANCES } from '@/components/prints/outcomeAppearances';
 import { sumPrintTotals, type OutcomeTotals } from '@/domain/statistics/printTotals';
 import { useCurrency } from '@/hooks/useCostSettings';
 import type { PrintListParams } from '@/navigation/types';
@@ -32,7 +32,7 @@ export function FailureSection({ outcomeTotals, onOpenPrints }: FailureSectionPr
   ]);
   const rows = UNSUCCESSFUL_OUTCOMES.map(outcome => ({
     outcome,
-    ...OUTCOME_STYLES[outcome],
+    ...OUTCOME_APPEARANCES[outcome],
     ...sumPrintTotals(outcomeTotals, [outcome]),
   })).filter(row => row.printCount > 0);
   // The rows are rounded first, so that they add up to the headline.

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { OUTCOME_OPTIONS } from '@/components/prints/outcomeStyles';
+import { OUTCOME_OPTIONS } from '@/components/prints/outcomeAppearances';
 import { RADIUS, SPACING, useTheme } from '@/theme';
 
 export function OutcomeLegend(): ReactNode {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { OUTCOME_OPTIONS } from '@/components/prints/outcomeStyles';
+import { OUTCOME_OPTIONS } from '@/components/prints/outcomeAppearances';
 import type { BucketStatistics } from '@/database/statistics/getStatistics';
 import { METRICS, sumPrintTotals, type Metric } from '@/domain/statistics/printTotals';
 import { useCurrency } from '@/hooks/useCostSettings';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import {
   calculateTodoEstimate,
@@ -8,10 +8,8 @@ import {
   type TodoEstimateInput,
 } from '@/domain/todoEstimate';
 import { useLiveRecord } from '@/hooks/useLiveRecord';
-import { SPACING } from '@/theme';
-import { formatMoney } from '@/utils/formatMoney';
-import { MISSING_VALUE } from '@/utils/formatNumber';
 import { todoEstimateSchema, type TodoFormControl } from './todoFormSchema';
+import { CostAndPrice } from '@/components/prints/CostAndPrice';
 
 interface LiveEstimateProps extends Pick<TodoEstimateInput, 'printer' | 'costSettings'> {
   control: TodoFormControl;
@@ -31,25 +29,11 @@ export function LiveEstimate({ control, printer, costSettings }: LiveEstimatePro
       <AppText variant="caption" color="textSecondary">
         {estimate?.missingInputs.length ? 'Costs at least' : 'Estimated cost'}
       </AppText>
-      <View style={styles.amounts}>
-        <AppText variant="title" isTabular maxFontSizeMultiplier={1.3}>
-          {estimate ? formatMoney(estimate.allPieces.costTotal, currency) : MISSING_VALUE}
-        </AppText>
-        {suggestedPrice !== null && (
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-            {`sell for ${formatMoney(suggestedPrice, currency)}`}
-          </AppText>
-        )}
-      </View>
+      <CostAndPrice
+        cost={estimate?.allPieces.costTotal ?? null}
+        suggestedPrice={suggestedPrice}
+        currency={currency}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  amounts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.sm,
-  },
-});

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ChipBar } from '@/components/common/ChipBar';
 import { FilterChip } from '@/components/common/FilterChip';
 import type { TodoCounts, TodoStatusFilter } from '@/database/todos/listTodos';
-import { TODO_STATUS_OPTIONS } from './todoStatusOptions';
+import { TODO_STATUS_OPTIONS } from './todoStatusAppearances';
 import { TodoStatusSheet } from './TodoStatusSheet';
 
 interface TodoFilterBarProps {

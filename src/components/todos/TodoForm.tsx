@@ -13,11 +13,11 @@ import { useEditorForm } from '@/components/form/useEditorForm';
 import { useSaveRecord } from '@/hooks/useSaveRecord';
 import type { TodoEditorData } from '@/hooks/useTodoEditorData';
 import { LiveEstimate } from './LiveEstimate';
-import { buildTodoFormInput, todoFormSchema } from './todoFormSchema';
-import { TodoProjectField } from './TodoProjectField';
+import { buildTodoInput, todoFormSchema } from './todoFormSchema';
 import { TodoSlicerImport } from './TodoSlicerImport';
-import { TodoSpoolField } from './TodoSpoolField';
-import { TODO_STATUS_OPTIONS } from './todoStatusOptions';
+import { TODO_STATUS_OPTIONS } from './todoStatusAppearances';
+import { ProjectField } from '@/components/projects/ProjectField';
+import { SpoolField } from '@/components/spools/SpoolField';
 
 interface TodoFormProps extends TodoEditorData {
   title: string;
@@ -33,7 +33,7 @@ export function TodoForm({
   costSettings,
   recipients,
 }: TodoFormProps): ReactNode {
-  const form = useEditorForm(todoFormSchema, buildTodoFormInput(todo ?? { projectId }));
+  const form = useEditorForm(todoFormSchema, buildTodoInput(todo ?? { projectId }));
   const saveTodo = useSaveRecord('todo', todo?.id);
   const { control } = form;
 
@@ -66,11 +66,11 @@ export function TodoForm({
           autoCapitalize="none"
           autoCorrect={false}
         />
-        <TodoProjectField control={control} />
+        <ProjectField control={control} name="projectId" label="Project" />
       </Card>
       <Section title="Estimate for one piece">
         <Card>
-          <TodoSpoolField control={control} />
+          <SpoolField control={control} name="spoolId" label="Spool" />
           <NumberField control={control} name="estimatedWeightG" label="Filament" unit="g" />
           <DurationField control={control} name="estimatedDurationMin" label="Print time" />
           <DurationField

@@ -7,7 +7,7 @@ import { formatRecipient, formatTodoTitle } from '@/domain/todoLabel';
 import { useSelectableTodos } from '@/hooks/useTodos';
 import { joinDetails } from '@/utils/formatText';
 import { TodoStatusIcon } from './TodoStatusIcon';
-import { TODO_STATUS_APPEARANCES } from './todoStatusOptions';
+import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
 
 function buildTodoOption(todo: TodoListItem): PickerOption {
   const { label: statusLabel } = TODO_STATUS_APPEARANCES[todo.status];

@@ -20,7 +20,7 @@ import { formatMoney } from '@/utils/formatMoney';
 import { joinDetails } from '@/utils/formatText';
 import { TodoPill } from './TodoPill';
 import { TodoStatusIcon } from './TodoStatusIcon';
-import { TODO_STATUS_APPEARANCES } from './todoStatusOptions';
+import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
 import { TodoStatusSheet } from './TodoStatusSheet';
 
 interface TodoRowProps {

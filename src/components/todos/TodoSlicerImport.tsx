@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { formatDurationInput } from '@/components/form/inputSchemas';
 import type { EditorForm } from '@/components/form/useEditorForm';
-import { AS_USER_EDIT } from '@/components/prints/editor/printForm';
 import { SlicerFileImport } from '@/components/slicer/SlicerFileImport';
 import type { TodoFields } from '@/domain/records/todo';
 import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
 import { formatNumberInput } from '@/utils/formatNumber';
 import type { TodoFormInput } from './todoFormSchema';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 /** Takes the file's plate as one piece. It keeps a typed title, and whatever the file omits. */
 export function TodoSlicerImport({

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/components/common/Icon';
 import type { TodoStatus } from '@/domain/records/todo';
 import { ICON_SIZE } from '@/theme';
-import { TODO_STATUS_APPEARANCES } from './todoStatusOptions';
+import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
 
 export function TodoStatusIcon({ status }: { status: TodoStatus }): ReactNode {
   const { icon, tone } = TODO_STATUS_APPEARANCES[status];

@@ -11,7 +11,7 @@ import { SPACING } from '@/theme';
 import { formatShortDate } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/formatText';
 import { TodoPill } from './TodoPill';
-import { TODO_STATUS_APPEARANCES } from './todoStatusOptions';
+import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
 import { TodoStatusSheet } from './TodoStatusSheet';
 
 export function TodoSummary({ todo }: { todo: Todo }): ReactNode {

@@ -41,7 +41,7 @@ export const todoFormSchema = z
 export type TodoFormInput = z.input<typeof todoFormSchema>;
 export type TodoFormControl = Control<TodoFormInput, unknown, TodoFields>;
 
-export function buildTodoFormInput(todo: Partial<TodoFields>): TodoFormInput {
+export function buildTodoInput(todo: Partial<TodoFields>): TodoFormInput {
   return {
     title: todo.title ?? '',
     recipient: todo.recipient ?? '',

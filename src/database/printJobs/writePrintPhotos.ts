@@ -1,10 +1,10 @@
 import type { Photo } from '@/domain/records/photo';
 import { indexById } from '@/utils/collections';
-import { upsertRows } from '../batchStatements';
 import type { WriteTransaction } from '../Database';
 import { getRecords } from '../records/readRecords';
 import { storeLocalRecords } from '../records/storeRecords';
 import { buildNewRecord, buildRevisedRecord } from '../records/writeRecords';
+import { storePhotoFileRows } from '../photos/photoFiles';
 
 /** A photo in the editor. A new one has its file in `PhotoStorage` and no record yet. */
 export type DraftPhoto = Pick<Photo, 'id' | 'width' | 'height'>;
@@ -45,6 +45,9 @@ export async function writePrintPhotos(
   }
 
   await storeLocalRecords(transaction, 'photo', [...added, ...revised]);
-  const fileRows = added.map(({ id }) => ({ photoId: id, uploadState: 'local' as const }));
-  await upsertRows(transaction, 'photoFiles', ['photoId'], fileRows);
+  await storePhotoFileRows(
+    transaction,
+    added.map(({ id }) => id),
+    'local',
+  );
 }

@@ -1,11 +1,12 @@
 import { sql as rawSql } from 'kysely';
 import type { UploadState } from '@/domain/records/photo';
 import { splitIntoChunks } from '@/utils/collections';
-import { ID_CHUNK_SIZE, upsertRows } from '../batchStatements';
+import { ID_CHUNK_SIZE } from '../batchStatements';
 import type { Database, DatabaseReader } from '../Database';
 import { getRecords } from '../records/readRecords';
 import { storeLocalRecords } from '../records/storeRecords';
 import { buildRevisedRecord } from '../records/writeRecords';
+import { storePhotoFileRows } from '../photos/photoFiles';
 
 export interface RemotePhoto {
   photoId: string;
@@ -89,11 +90,7 @@ export async function completeTransfers(
     });
     await storeLocalRecords(transaction, 'photo', revisedPhotos);
 
-    const fileRows = transfers.map(({ photoId }) => ({
-      photoId,
-      uploadState: 'uploaded' as const,
-    }));
-    await upsertRows(transaction, 'photoFiles', ['photoId'], fileRows);
+    await storePhotoFileRows(transaction, [...remoteIds.keys()], 'uploaded');
   });
 }
 

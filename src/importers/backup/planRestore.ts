@@ -4,9 +4,10 @@ import { isNewerVersion } from '@/domain/records/metadata';
 import { RECORD_TYPES, type RecordOf, type RecordType } from '@/domain/records/recordTypes';
 import { indexById, sumBy } from '@/utils/collections';
 import type { Backup } from './Backup';
+import { listStoredPhotoIds } from '@/database/photos/photoFiles';
 
 /** What a restore does with the backup's records of one type. */
-export interface RecordChanges {
+export interface RestoreChanges {
   type: RecordType;
   missing: RecordOf<RecordType>[];
   /** Deleted on this device, with the tombstone's `updatedAt` where that is later. */
@@ -17,7 +18,7 @@ export interface RecordChanges {
 }
 
 export interface RestorePlan {
-  changes: RecordChanges[];
+  changes: RestoreChanges[];
   /** The photos whose file is in the backup and not on this device. */
   photoFileIds: string[];
   /** The photos that are left out, since no file of theirs is in the backup, here or synced. */
@@ -25,15 +26,14 @@ export interface RestorePlan {
 }
 
 export async function planRestore(reader: DatabaseReader, backup: Backup): Promise<RestorePlan> {
-  const fileRows = await reader.sql.selectFrom('photoFiles').select('photoId').execute();
-  const storedPhotoIds = new Set(fileRows.map(row => row.photoId));
+  const storedPhotoIds = await listStoredPhotoIds(reader);
   const photos = backup.records.photo.filter(
     ({ id, remoteId }) =>
       backup.photoReaders.has(id) || storedPhotoIds.has(id) || remoteId !== null,
   );
   const records = { ...backup.records, photo: photos };
 
-  const changes: RecordChanges[] = [];
+  const changes: RestoreChanges[] = [];
   for (const type of RECORD_TYPES) {
     const versions = indexById(await listRecordVersions(reader, type));
     changes.push(compareRecords(type, records[type], versions));
@@ -49,7 +49,7 @@ export function hasChanges({ changes, photoFileIds }: RestorePlan): boolean {
   return photoFileIds.length + sumBy(changes, countChangedRecords) > 0;
 }
 
-export function countChangedRecords({ missing, deleted, newer }: RecordChanges): number {
+export function countChangedRecords({ missing, deleted, newer }: RestoreChanges): number {
   return missing.length + deleted.length + newer.length;
 }
 
@@ -57,8 +57,8 @@ function compareRecords(
   type: RecordType,
   records: RecordOf<RecordType>[],
   versions: Map<string, StoredVersion>,
-): RecordChanges {
-  const changes: RecordChanges = { type, missing: [], deleted: [], newer: [], unchangedCount: 0 };
+): RestoreChanges {
+  const changes: RestoreChanges = { type, missing: [], deleted: [], newer: [], unchangedCount: 0 };
   for (const record of records) {
     const stored = versions.get(record.id);
     if (!stored) {

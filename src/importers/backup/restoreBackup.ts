@@ -1,4 +1,3 @@
-import { upsertRows } from '@/database/batchStatements';
 import type { Database, WriteTransaction } from '@/database/Database';
 import { storeLocalRecords } from '@/database/records/storeRecords';
 import { buildRevisedRecord } from '@/database/records/writeRecords';
@@ -6,7 +5,8 @@ import type { PhotoStorage } from '@/services/PhotoStorage';
 import { splitIntoChunks, sumBy } from '@/utils/collections';
 import { createProgressCounter, scaleProgress, type ProgressListener } from '@/utils/progress';
 import type { Backup } from './Backup';
-import { countChangedRecords, planRestore, type RecordChanges } from './planRestore';
+import { countChangedRecords, planRestore, type RestoreChanges } from './planRestore';
+import { storePhotoFileRows } from '@/database/photos/photoFiles';
 
 const WRITE_BATCH_SIZE = 500;
 const PHOTO_PROGRESS_SHARE = 0.8;
@@ -32,8 +32,7 @@ export async function restoreBackup(task: RestoreTask): Promise<void> {
       // A pull can have changed the logbook while the photos were written.
       const { changes } = await planRestore(transaction, backup);
       await writeChanges(transaction, changes, scaleProgress(onProgress, photoShare, 1));
-      const fileRows = photoFileIds.map(photoId => ({ photoId, uploadState: 'local' as const }));
-      await upsertRows(transaction, 'photoFiles', ['photoId'], fileRows);
+      await storePhotoFileRows(transaction, photoFileIds, 'local');
     });
   } catch (error) {
     await photoStorage.deletePhotos(photoFileIds);
@@ -62,7 +61,7 @@ async function writePhotoFiles(
  */
 async function writeChanges(
   transaction: WriteTransaction,
-  changes: RecordChanges[],
+  changes: RestoreChanges[],
   onProgress: ProgressListener,
 ): Promise<void> {
   const addProgress = createProgressCounter(sumBy(changes, countChangedRecords), onProgress);

@@ -8,14 +8,14 @@ const MM_PER_METRE = 1000;
 const SECONDS_BY_UNIT: Record<string, number> = { d: 86_400, h: 3600, m: 60, s: 1 };
 
 /** Returns the non-negative number that `text` starts with, ignoring a unit after it. */
-export function parseNumber(text: string | undefined): number | null {
+export function parseLeadingNumber(text: string | undefined): number | null {
   const value = Number.parseFloat(text ?? '');
   return Number.isFinite(value) && value >= 0 ? value : null;
 }
 
 /** Slicers write 0 for an unused slot, an unknown density and an automatic speed. */
 export function parsePositiveNumber(text: string | undefined): number | null {
-  return parseNumber(text) || null;
+  return parseLeadingNumber(text) || null;
 }
 
 export function parseMetresAsMm(text: string | undefined): number | null {

@@ -1,6 +1,6 @@
 import type { PrintSettings } from '@/domain/records/printJob';
 import { type SlicedFilament, UNSTATED_FILAMENT } from '@/domain/slicer/slicedPlate';
-import { parseColorHex, parseList, parseNumber, parsePositiveNumber } from './parseValues';
+import { parseColorHex, parseList, parseLeadingNumber, parsePositiveNumber } from './parseValues';
 
 /**
  * The settings of Slic3r's descendants. PrusaSlicer and SuperSlicer keep Slic3r's keys; Bambu
@@ -40,7 +40,9 @@ export function getSlotSettings(config: Slic3rConfig, slot: number): PrintSettin
     ),
     bedC: getSlotNumber(config, getBedKey(config), slot),
     speedMms: speed?.endsWith('%') ? null : parsePositiveNumber(speed),
-    infillPct: parseNumber(config.get('sparse_infill_density') ?? config.get('fill_density')),
+    infillPct: parseLeadingNumber(
+      config.get('sparse_infill_density') ?? config.get('fill_density'),
+    ),
   };
 }
 
@@ -60,5 +62,5 @@ function getSlotNumber(config: Slic3rConfig, key: string, slot: number): number 
   // Bambu Studio 2 can list one item for each nozzle variant, and names each item's slot here.
   const itemSlots = parseList(config.get('filament_self_index'));
   const index = itemSlots.length === items.length ? itemSlots.indexOf(String(slot + 1)) : slot;
-  return parseNumber(items.length === 1 ? items[0] : items[index]);
+  return parseLeadingNumber(items.length === 1 ? items[0] : items[index]);
 }

@@ -4,7 +4,7 @@ import { buildNewRecord, insertRecords } from '@/database/records/writeRecords';
 import { listAllSpools } from '@/database/spools/readSpools';
 import type { Spool } from '@/domain/records/spool';
 import { planSpoolImport, type ExistingSpools } from './planSpoolImport';
-import type { SpoolRow } from './readSpoolRow';
+import type { InventoryRow } from './readSpoolRow';
 
 export async function readExistingSpools(reader: DatabaseReader): Promise<ExistingSpools> {
   const versions = await listRecordVersions(reader, 'spool');
@@ -20,7 +20,7 @@ export async function readExistingSpools(reader: DatabaseReader): Promise<Existi
  */
 export function importSpools(
   database: Database,
-  rows: readonly SpoolRow[],
+  rows: readonly InventoryRow[],
   maxCount = Infinity,
 ): Promise<Spool[]> {
   return database.write(async transaction => {

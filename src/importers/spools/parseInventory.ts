@@ -6,7 +6,7 @@ import {
   type Answers,
   type AskedQuestion,
 } from './questions';
-import { createSpoolRowReader, type SpoolRow } from './readSpoolRow';
+import { createSpoolRowReader, type InventoryRow } from './readSpoolRow';
 import { getCell, type InventoryTable } from './table/InventoryTable';
 
 /** Bounds the spools that quantities add to the one spool of each row. */
@@ -22,7 +22,7 @@ export interface RowError {
 }
 
 export interface ParsedInventory {
-  rows: SpoolRow[];
+  rows: InventoryRow[];
   rowErrors: RowError[];
   questions: AskedQuestion[];
 }
@@ -36,7 +36,7 @@ export function parseInventory(
   const questionLog = new QuestionLog(answers);
   const readRow = createSpoolRowReader({ table, mapping, questionLog });
   const labelIndexes = [mapping.brand, mapping.material, mapping.colorName];
-  const rows: SpoolRow[] = [];
+  const rows: InventoryRow[] = [];
   const rowErrors: RowError[] = [];
   let copyCount = 0;
 

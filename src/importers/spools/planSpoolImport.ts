@@ -2,7 +2,7 @@ import { v5 } from 'uuid';
 import type { Spool, SpoolFields } from '@/domain/records/spool';
 import { getMaterialName } from '@/domain/spoolLabel';
 import { groupBy } from '@/utils/collections';
-import type { SpoolRow } from './readSpoolRow';
+import type { InventoryRow } from './readSpoolRow';
 
 /** Changing this would make every file that was imported before import again. */
 const IMPORT_ID_NAMESPACE = '6f1c2f0e-5b7a-4c58-9d3e-8a41b6c0d972';
@@ -14,19 +14,19 @@ export interface ExistingSpools {
 
 export interface PlannedSpool {
   id: string;
-  row: SpoolRow;
+  row: InventoryRow;
   fields: SpoolFields;
 }
 
 export interface SpoolImportPlan {
   newSpools: PlannedSpool[];
   /** The row of each spool that the logbook has already. */
-  duplicateRows: SpoolRow[];
+  duplicateRows: InventoryRow[];
 }
 
 interface Candidate {
   id: string;
-  row: SpoolRow;
+  row: InventoryRow;
 }
 
 /**
@@ -35,7 +35,7 @@ interface Candidate {
  * survives a new remaining weight in the file.
  */
 export function planSpoolImport(
-  rows: readonly SpoolRow[],
+  rows: readonly InventoryRow[],
   existing: ExistingSpools,
 ): SpoolImportPlan {
   const liveIds = new Set(existing.liveSpools.map(spool => spool.id));
@@ -47,7 +47,7 @@ export function planSpoolImport(
   );
 
   const newCandidates: Candidate[] = [];
-  const duplicateRows: SpoolRow[] = [];
+  const duplicateRows: InventoryRow[] = [];
   for (const { id, row } of candidates) {
     if (liveIds.has(id) || takeMatchingSpool(unpairedSpools, row)) {
       duplicateRows.push(row);
@@ -60,7 +60,7 @@ export function planSpoolImport(
 
 /** Derives each id from the row and its count of identical rows so far, skipping deleted ids. */
 function assignIds(
-  rows: readonly SpoolRow[],
+  rows: readonly InventoryRow[],
   liveIds: ReadonlySet<string>,
   deletedIds: ReadonlySet<string>,
 ): Candidate[] {
@@ -89,7 +89,7 @@ function assignIds(
 }
 
 /** Removes the spool that `row` describes from `spoolsByKey`, and returns whether there was one. */
-function takeMatchingSpool(spoolsByKey: Map<string, Spool[]>, row: SpoolRow): boolean {
+function takeMatchingSpool(spoolsByKey: Map<string, Spool[]>, row: InventoryRow): boolean {
   const spools = spoolsByKey.get(buildDescriptionKey(row.fields)) ?? [];
   const index = spools.findIndex(
     spool => row.sourceId === null || spool.spoolNumber === row.fields.spoolNumber,
@@ -116,10 +116,10 @@ function assignNumbers(candidates: Candidate[], liveSpools: readonly Spool[]): P
   });
 }
 
-function buildFilamentKey(fields: SpoolRow['fields']): string {
+function buildFilamentKey(fields: InventoryRow['fields']): string {
   return [fields.brand, getMaterialName(fields), fields.colorName].join('\n').toLowerCase();
 }
 
-function buildDescriptionKey(fields: SpoolRow['fields']): string {
+function buildDescriptionKey(fields: InventoryRow['fields']): string {
   return [buildFilamentKey(fields), fields.netWeightG, fields.price, fields.purchasedOn].join('\n');
 }

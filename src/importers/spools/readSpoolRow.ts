@@ -34,7 +34,7 @@ const importedFieldsSchema = spoolFieldsSchema.extend({
   spoolNumber: spoolLabelSchema.shape.spoolNumber.nullable(),
 });
 
-export interface SpoolRow {
+export interface InventoryRow {
   line: number;
   fields: Omit<SpoolFields, 'spoolNumber'> & { spoolNumber: number | null };
   quantity: number;
@@ -45,7 +45,7 @@ export interface SpoolRow {
 }
 
 /** Returns a function that reads one row, or throws `ImportError` with the row's problem. */
-export function createSpoolRowReader(context: ImportContext): (row: TableRow) => SpoolRow {
+export function createSpoolRowReader(context: ImportContext): (row: TableRow) => InventoryRow {
   const { table, mapping } = context;
   const fieldsSchema = z.compile(importedFieldsSchema);
   const readStock = createStockReader(context);
@@ -130,7 +130,7 @@ function createPriceReader(
   };
 }
 
-function validateFields(schema: z.ZodType, fields: SpoolRow['fields']): SpoolRow['fields'] {
+function validateFields(schema: z.ZodType, fields: InventoryRow['fields']): InventoryRow['fields'] {
   const issue = schema.safeParse(fields).error?.issues[0];
   if (issue) {
     throw new ImportError(`${ISSUE_LABELS[issue.path[0] ?? '']}: ${issue.message}.`);

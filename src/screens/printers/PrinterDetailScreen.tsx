@@ -20,7 +20,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 export function PrinterDetailScreen({ route }: ScreenProps<'PrinterDetail'>): ReactNode {
   const { printerId } = route.params;
   const { navigate, goBack } = useAppNavigation();
-  const { toggleArchived, removePrinter } = usePrinterActions();
+  const { toggleArchived, deletePrinter } = usePrinterActions();
   const printerQuery = usePrinter(printerId);
 
   return (
@@ -50,7 +50,7 @@ export function PrinterDetailScreen({ route }: ScreenProps<'PrinterDetail'>): Re
                     label: 'Delete',
                     icon: Trash,
                     tone: 'error',
-                    onPress: () => removePrinter(printer, goBack),
+                    onPress: () => deletePrinter(printer, goBack),
                   },
                 ]}
               />

@@ -8,7 +8,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/common/SearchField';
 import { ProjectListEmptyState } from '@/components/projects/ProjectListEmptyState';
 import { ProjectRow } from '@/components/projects/ProjectRow';
-import { PROJECT_STATUS_OPTIONS } from '@/components/projects/projectStatusOptions';
+import { PROJECT_STATUS_OPTIONS } from '@/components/projects/projectStatusAppearances';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useProjectList } from '@/hooks/useProjects';
 import { useShortcut } from '@/hooks/useShortcut';

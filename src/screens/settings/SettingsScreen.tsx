@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { Section } from '@/components/common/Section';
 import { AboutFooter } from '@/components/settings/AboutFooter';
-import { AccountSection } from '@/components/settings/AccountSection';
+import { ProSection } from '@/components/settings/ProSection';
 import { AppearancePicker } from '@/components/settings/AppearancePicker';
 import { BackupRow } from '@/components/settings/BackupRow';
 import { CostSettingsRow } from '@/components/settings/CostSettingsRow';
@@ -25,7 +25,7 @@ export function SettingsScreen(): ReactNode {
       <Columns
         first={
           <>
-            <AccountSection />
+            <ProSection />
             <Section title="Appearance">
               <AppearancePicker />
             </Section>

@@ -6,18 +6,15 @@ import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { ImportResult } from '@/components/spoolImport/ImportResult';
 import { ImportReview } from '@/components/spoolImport/ImportReview';
 import { ImportStart } from '@/components/spoolImport/ImportStart';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFileInput } from '@/hooks/useFileInput';
 import type { ImportSummary } from '@/hooks/useImportSpools';
 import { useInventoryFile } from '@/hooks/useInventoryFile';
-import { readExistingSpools } from '@/importers/spools/importSpools';
+import { useExistingSpools } from '@/hooks/useImportSpools';
 
 export function SpoolImportScreen(): ReactNode {
   const inventoryFile = useInventoryFile();
   const [summary, setSummary] = useState<ImportSummary | null>(null);
-  const existingQuery = useDatabaseQuery(['existingSpools'], readExistingSpools, {
-    isEnabled: inventoryFile.isSuccess && summary === null,
-  });
+  const existingQuery = useExistingSpools(inventoryFile.isSuccess && summary === null);
   const chooseFile = useFileInput(file => {
     setSummary(null);
     inventoryFile.mutate(file);

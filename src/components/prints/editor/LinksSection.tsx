@@ -4,11 +4,12 @@ import { Section } from '@/components/common/Section';
 import { DurationField } from '@/components/form/DurationField';
 import { FormRow } from '@/components/form/FormRow';
 import { RecordField } from '@/components/form/RecordField';
-import { ProjectPickerSheet } from '@/components/projects/ProjectPickerSheet';
 import { TodoPickerSheet } from '@/components/todos/TodoPickerSheet';
 import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
 import type { Todo } from '@/domain/records/todo';
-import { AS_USER_EDIT, type PrintForm } from './printForm';
+import { type PrintForm } from './printForm';
+import { ProjectField } from '@/components/projects/ProjectField';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 interface LinksSectionProps {
   form: PrintForm;
@@ -28,15 +29,7 @@ export function LinksSection({ form, links }: LinksSectionProps): ReactNode {
     <Section title="Project and labour">
       <Card>
         <FormRow>
-          <RecordField
-            control={control}
-            name="projectId"
-            label="Project"
-            picker={ProjectPickerSheet}
-            valueText={links.project?.name}
-            editorName="ProjectEditor"
-            isOptional
-          />
+          <ProjectField control={control} name="projectId" label="Project" />
           <RecordField
             control={control}
             name="todoId"

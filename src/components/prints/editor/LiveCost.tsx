@@ -13,11 +13,11 @@ import type { PrintJob } from '@/domain/records/printJob';
 import { useCostSettings } from '@/hooks/useCostSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme';
-import { formatMoney } from '@/utils/formatMoney';
 import { parseNumberOrNull } from '@/utils/parseNumber';
 import { CostBreakdown } from '../CostBreakdown';
 import { parseDurationOrNull } from './printAmounts';
 import type { PrintForm } from './printForm';
+import { CostAndPrice } from '../CostAndPrice';
 
 interface LiveCostProps {
   form: PrintForm;
@@ -68,14 +68,11 @@ export function LiveCost({ form: { control }, links, storedPrint }: LiveCostProp
           </AppText>
           <Icon icon={ChevronUp} size={ICON_SIZE.sm} />
         </View>
-        <View style={styles.amounts}>
-          <AppText variant="title" isTabular maxFontSizeMultiplier={1.3}>
-            {formatMoney(cost.costTotal, currency)}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-            {`sell for ${formatMoney(cost.suggestedPrice, currency)}`}
-          </AppText>
-        </View>
+        <CostAndPrice
+          cost={cost.costTotal}
+          suggestedPrice={cost.suggestedPrice}
+          currency={currency}
+        />
       </Touchable>
       <Sheet isOpen={isOpen} title="Cost breakdown" onClose={() => setIsOpen(false)}>
         <CostBreakdown print={{ ...costInput, ...cost }} onOpenCostSettings={openCostSettings} />
@@ -87,10 +84,4 @@ export function LiveCost({ form: { control }, links, storedPrint }: LiveCostProp
 const styles = StyleSheet.create({
   button: { margin: -SPACING.xs, padding: SPACING.xs, borderRadius: RADIUS.control },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  amounts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.sm,
-  },
 });

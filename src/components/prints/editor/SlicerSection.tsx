@@ -4,8 +4,9 @@ import { SlicerFileImport } from '@/components/slicer/SlicerFileImport';
 import { MAX_PHOTO_COUNT } from '@/domain/records/photo';
 import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
-import { applySettings, AS_USER_EDIT, listSpoolIds, type PrintForm } from './printForm';
+import { applySettings, listSpoolIds, type PrintForm } from './printForm';
 import type { UsageRows } from './useUsageRows';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 interface SlicerSectionProps {
   form: PrintForm;

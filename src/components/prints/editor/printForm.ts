@@ -18,6 +18,7 @@ import {
 } from '@/domain/records/printJob';
 import { formatNumberInput } from '@/utils/formatNumber';
 import { SETTING_FIELDS } from '../printSettings';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 const { shape } = printJobFieldsSchema;
 
@@ -53,9 +54,6 @@ export const printFormSchema = z.object({
 export type PrintInput = z.input<typeof printFormSchema>;
 export type PrintValues = z.output<typeof printFormSchema>;
 export type PrintForm = EditorForm<PrintInput, PrintValues>;
-
-/** For `setValue` on the user's behalf: the change counts as an edit, and clears a stale error. */
-export const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true } as const;
 
 export function buildUsageInput({
   spoolId,

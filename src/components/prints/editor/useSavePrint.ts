@@ -8,9 +8,10 @@ import { createPrintJob, updatePrintJob } from '@/database/printJobs/writePrintJ
 import { getRecordOrThrow } from '@/database/records/readRecords';
 import { buildPrintPricing } from '@/domain/printPricing';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { AS_USER_EDIT, listSpoolIds, type PrintForm, type PrintValues } from './printForm';
+import { listSpoolIds, type PrintForm, type PrintValues } from './printForm';
 import { useSaveQuestions } from './useSaveQuestions';
 import type { UsageRows } from './useUsageRows';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 export function useSavePrint(
   form: PrintForm,

@@ -7,13 +7,8 @@ import { MIN_USAGE_WEIGHT_G } from '@/domain/records/fields';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatNumberInput } from '@/utils/formatNumber';
 import { roundGrams } from '@/utils/rounding';
-import {
-  AS_USER_EDIT,
-  buildUsageInput,
-  listSpoolIds,
-  type PrintForm,
-  type PrintInput,
-} from './printForm';
+import { buildUsageInput, listSpoolIds, type PrintForm, type PrintInput } from './printForm';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 /** What the open spool picker is for. */
 interface SpoolRequest {

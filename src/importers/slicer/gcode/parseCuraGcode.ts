@@ -7,7 +7,7 @@ import {
   parseKeyValues,
   parseList,
   parseMetresAsMm,
-  parseNumber,
+  parseLeadingNumber,
   parsePositiveNumber,
 } from '../parseValues';
 import type { GcodeExcerpt } from './gcodeExcerpt';
@@ -46,15 +46,19 @@ export function parseCuraGcode({ head, comments }: GcodeExcerpt): SlicedPrint {
     settings: {
       layerMm: parsePositiveNumber(header.get('layer height') ?? profile.get('layer_height')),
       nozzleC:
-        parseNumber(header.get('print temperature') ?? profile.get('material_print_temperature')) ??
+        parseLeadingNumber(
+          header.get('print temperature') ?? profile.get('material_print_temperature'),
+        ) ??
         temperatures.nozzleC ??
-        parseNumber(header.get(`extruder_train.${firstTool}.initial_temperature`)),
+        parseLeadingNumber(header.get(`extruder_train.${firstTool}.initial_temperature`)),
       bedC:
-        parseNumber(header.get('bed temperature') ?? profile.get('material_bed_temperature')) ??
+        parseLeadingNumber(
+          header.get('bed temperature') ?? profile.get('material_bed_temperature'),
+        ) ??
         temperatures.bedC ??
-        parseNumber(header.get('build_plate.initial_temperature')),
+        parseLeadingNumber(header.get('build_plate.initial_temperature')),
       speedMms: parsePositiveNumber(header.get('outer wall speed') ?? profile.get('speed_print')),
-      infillPct: parseNumber(
+      infillPct: parseLeadingNumber(
         header.get('infill sparse density') ?? profile.get('infill_sparse_density'),
       ),
     },

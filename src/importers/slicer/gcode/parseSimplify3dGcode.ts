@@ -5,7 +5,7 @@ import {
   parseDurationSeconds,
   parseKeyValues,
   parseList,
-  parseNumber,
+  parseLeadingNumber,
   parsePositiveNumber,
 } from '../parseValues';
 import type { GcodeExcerpt } from './gcodeExcerpt';
@@ -35,7 +35,7 @@ export function parseSimplify3dGcode({ comments }: GcodeExcerpt): SlicedPrint {
         ? parseControllerSections(comments)
         : parseControllerLists(config)),
       speedMms: mmPerMinute === null ? null : roundHalfUp(mmPerMinute / SECONDS_PER_MINUTE, 1),
-      infillPct: parseNumber(getSetting('infillpercentage', 'sparseinfillpercentage')),
+      infillPct: parseLeadingNumber(getSetting('infillpercentage', 'sparseinfillpercentage')),
     },
   };
 }
@@ -75,5 +75,5 @@ function parseControllerSections(comments: string[]): Temperatures {
 
 /** The first setpoint is the first layer's, so the second one holds for the print. */
 function selectSetpoint([first, second]: string[]): number | null {
-  return parsePositiveNumber(second) ?? parseNumber(first);
+  return parsePositiveNumber(second) ?? parseLeadingNumber(first);
 }

@@ -27,9 +27,12 @@ const FILL_LEVEL_PERCENTAGES = new Map([
   ['empty', '0'],
 ]);
 const APPROXIMATION_PATTERN = /^(~|≈|ca\.?|approx\.?|about)/i;
-const CURRENCY_SOURCE =
+const CURRENCY_PATTERN_SOURCE =
   '[a-z]{0,2}\\$|[€£¥￥₩₹₽₺₪₴₱฿]|eur(os?)?|usd|gbp|cad|aud|nzd|chf|sek|dkk|nok|pln|czk|huf|jpy|cny|krw|inr|brl|mxn|zar|kr\\.?|fr\\.?|zł|kč|ft|円|元';
-const CURRENCY_PATTERN = new RegExp(`^(${CURRENCY_SOURCE})|(${CURRENCY_SOURCE})$`, 'gi');
+const CURRENCY_PATTERN = new RegExp(
+  `^(${CURRENCY_PATTERN_SOURCE})|(${CURRENCY_PATTERN_SOURCE})$`,
+  'gi',
+);
 /** A space or an apostrophe between groups of three digits. */
 const GROUPING_PATTERN = /(\d)[\s'’](?=\d{3}(\D|$))/g;
 
@@ -63,7 +66,10 @@ function cleanNumberText(text: string): string {
 }
 
 /** Returns null if `numberText` is not a number that is written with `decimalSeparator`. */
-export function parseNumber(numberText: string, decimalSeparator: DecimalSeparator): number | null {
+export function parseNumberText(
+  numberText: string,
+  decimalSeparator: DecimalSeparator,
+): number | null {
   if (!NUMBER_PATTERNS[decimalSeparator].test(numberText)) {
     return null;
   }

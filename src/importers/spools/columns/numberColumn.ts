@@ -1,6 +1,6 @@
 import { ImportError } from '@/importers/ImportError';
 import {
-  parseNumber,
+  parseNumberText,
   splitMoneyCell,
   splitWeightCell,
   type DecimalSeparator,
@@ -36,11 +36,14 @@ export function createNumberReader(
   let provenSeparator: DecimalSeparator | null | undefined;
 
   function chooseSeparator(cell: string, pointValue: number, commaValue: number): DecimalSeparator {
-     if (provenSeparator === undefined) {
+    if (provenSeparator === undefined) {
       provenSeparator = findProvenSeparator(context, field);
     }
-    const isSpoolmanFraction = context.table.source === 'spoolman' && SPOOLMAN_FRACTION_PATTERN.test(cell);
- return ( provenSeparator ?? (isSpoolmanFraction ? '.' : null) ??
+    const isSpoolmanFraction =
+      context.table.source === 'spoolman' && SPOOLMAN_FRACTION_PATTERN.test(cell);
+    return (
+      provenSeparator ??
+      (isSpoolmanFraction ? '.' : null) ??
       context.questionLog.requireAnswer({
         id: `${field}.decimalSeparator`,
         text: `${label}: how much is “${cell}”?`,
@@ -58,8 +61,8 @@ export function createNumberReader(
       return null;
     }
     const { numberText, unit } = splitCell(cell, field);
-    const pointValue = parseNumber(numberText, '.');
-    const commaValue = parseNumber(numberText, ',');
+    const pointValue = parseNumberText(numberText, '.');
+    const commaValue = parseNumberText(numberText, ',');
     const isAmbiguous = pointValue !== null && commaValue !== null && pointValue !== commaValue;
     const value =
       isAmbiguous && chooseSeparator(cell, pointValue, commaValue) === ','
@@ -92,7 +95,7 @@ function findProvenSeparator(context: ImportContext, field: NumberField): Decima
     findProvenReading(
       fields.flatMap(name => listNumberCells(context, name)).map(cell => cell.numberText),
       DECIMAL_SEPARATORS,
-      parseNumber,
+      parseNumberText,
     );
   // A currency format can differ from the sheet's other numbers, so prices count last.
   return findInColumns([field]) ?? findInColumns(WEIGHT_FIELDS) ?? findInColumns(NUMBER_FIELDS);

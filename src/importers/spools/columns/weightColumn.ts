@@ -1,6 +1,6 @@
 import { MAX_SPOOL_WEIGHT_G } from '@/domain/records/fields';
 import { ImportError } from '@/importers/ImportError';
-import { GRAMS_PER_UNIT, parseNumber, type WeightUnit } from '../cells/numberCell';
+import { GRAMS_PER_UNIT, parseNumberText, type WeightUnit } from '../cells/numberCell';
 import type { ImportContext } from '../ImportContext';
 import { IMPORT_FIELD_LABELS, type WeightField } from '../importFields';
 import type { QuestionOption } from '../questions';
@@ -62,6 +62,6 @@ export function createWeightReader(context: ImportContext, field: WeightField): 
 function findMaximumWithoutUnit(context: ImportContext, field: WeightField): number {
   return listNumberCells(context, field)
     .filter(cell => cell.unit === null)
-    .map(({ numberText }) => parseNumber(numberText, numberText.includes(',') ? ',' : '.') ?? 0)
+    .map(({ numberText }) => parseNumberText(numberText, numberText.includes(',') ? ',' : '.') ?? 0)
     .reduce((maximum, value) => Math.max(maximum, value), 0);
 }

@@ -7,11 +7,12 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { MaintenanceType } from '@/domain/records/maintenance';
 
-export const MAINTENANCE_STYLES: Record<MaintenanceType, { label: string; icon: LucideIcon }> = {
-  nozzleChange: { label: 'Nozzle change', icon: Replace },
-  bedLevelling: { label: 'Bed levelling', icon: Ruler },
-  lubrication: { label: 'Lubrication', icon: Droplet },
-  beltTension: { label: 'Belt tension', icon: Cog },
-  cleaning: { label: 'Cleaning', icon: Brush },
-  other: { label: 'Other', icon: Wrench },
-};
+export const MAINTENANCE_APPEARANCES: Record<MaintenanceType, { label: string; icon: LucideIcon }> =
+  {
+    nozzleChange: { label: 'Nozzle change', icon: Replace },
+    bedLevelling: { label: 'Bed levelling', icon: Ruler },
+    lubrication: { label: 'Lubrication', icon: Droplet },
+    beltTension: { label: 'Belt tension', icon: Cog },
+    cleaning: { label: 'Cleaning', icon: Brush },
+    other: { label: 'Other', icon: Wrench },
+  };

@@ -4,7 +4,7 @@ import { writeTombstone } from '../records/writeRecords';
 import { getPrinter } from './readPrinters';
 
 /** Throws if the printer has live prints; such a printer can only be archived. */
-export function deletePrinter(database: Database, id: string): Promise<void> {
+export function deleteUnusedPrinter(database: Database, id: string): Promise<void> {
   return database.write(async transaction => {
     const printer = await getPrinter(transaction, id);
     if (printer && countJobs(printer.outcomeCounts) > 0) {

@@ -8,7 +8,7 @@ import { useProProduct } from '@/hooks/useProPurchase';
 import { RestorePurchaseRow } from './RestorePurchaseRow';
 import { SyncRow } from './SyncRow';
 
-export function AccountSection(): ReactNode {
+export function ProSection(): ReactNode {
   const hasStore = useProProduct().data !== null;
 
   return (
