@@ -3,12 +3,10 @@ import os
 from contextlib import suppress
 
 import flask_migrate
-import psycopg
 from gevent.pywsgi import WSGIHandler
-from sqlalchemy import make_url
 
 from dev.app import create_dev_app
-from dev.databases import create_database_if_missing
+from dev.databases import DatabaseSetupError, create_database_if_missing
 
 HOST = "127.0.0.1"
 DEFAULT_PORT = "5050"
@@ -25,13 +23,9 @@ class RequestHandler(WSGIHandler):
 
 def prepare_database(database_url: str) -> None:
     try:
-        create_database_if_missing(database_url)
-    except psycopg.Error as error:
-        reason = str(error).splitlines()[0].rpartition("failed: ")[2]
-        raise SystemExit(
-            f"Cannot use PostgreSQL at {make_url(database_url)} ({reason}). "
-            "Start it, or set DATABASE_URL. The app runs without sync until then."
-        ) from None
+        create_database_if_missing(database_url, "DATABASE_URL")
+    except DatabaseSetupError as error:
+        raise SystemExit(f"{error} The app runs without sync until then.") from None
 
 
 def run_server() -> None:

@@ -8,12 +8,18 @@ import flask_migrate
 import httpx
 import psycopg
 import pytest
+import redis
 from hypothesis import HealthCheck, settings
 from moto.server import ThreadedMotoServer
 
 from dev.app import create_dev_app
-from dev.databases import create_temporary_database
-from dev.gunicorn_server import create_redis_key_prefix, reserve_closed_port, run_gunicorn
+from dev.databases import DatabaseSetupError, create_temporary_database
+from dev.gunicorn_server import (
+    TEST_REDIS_URL,
+    create_redis_key_prefix,
+    reserve_closed_port,
+    run_gunicorn,
+)
 from nozzlebook.database import db
 from tests.support.backend import create_backend, create_s3_storage
 
@@ -27,9 +33,22 @@ settings.register_profile(
 settings.load_profile("seeded")
 
 
+@pytest.fixture(scope="session", autouse=True)
+def require_redis():
+    try:
+        with redis.Redis.from_url(TEST_REDIS_URL) as client:
+            client.ping()
+    except redis.RedisError as error:
+        pytest.exit(f"Cannot use Redis ({error}). Start it, or set TEST_REDIS_URL.")
+
+
 @pytest.fixture(scope="session")
 def migrated_database_url():
-    with create_temporary_database() as database_url:
+    with ExitStack() as stack:
+        try:
+            database_url = stack.enter_context(create_temporary_database())
+        except DatabaseSetupError as error:
+            pytest.exit(str(error))
         with create_dev_app(database_url).app_context():
             flask_migrate.upgrade()
             db.engine.dispose()
@@ -66,7 +85,10 @@ def closed_port():
 def s3_server_storage():
     server = ThreadedMotoServer(ip_address="127.0.0.1", port=0, verbose=False)
     server.start()
-    yield create_s3_storage(server.get_host_and_port()[1])
+    storage = create_s3_storage(server.get_host_and_port()[1])
+    # moto imports its S3 backend on the first request, which can exceed the storage's timeout.
+    httpx.put(f"{storage.client.meta.endpoint_url}/warm-up", timeout=60).raise_for_status()
+    yield storage
     server.stop()
 
 
