@@ -11,13 +11,13 @@ from nozzlebook.auth.mailer import SmtpMailer
 from nozzlebook.context import Services
 from nozzlebook.entitlements.verifier import ReceiptVerifier
 from nozzlebook.media.storage import S3MediaStorage
-from nozzlebook.settings import EnvironmentSettings, S3Settings, Settings, SmtpSettings
+from nozzlebook.settings import EnvironmentSettings, RedisUrl, S3Settings, Settings, SmtpSettings
 
 SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)
 
 
 class ProductionSettings(Settings):
-    redis_url: str
+    redis_url: RedisUrl
     receipt_verifier: ImportString[Callable[[], ReceiptVerifier]] | None = None
 
 

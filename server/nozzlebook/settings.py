@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 
 from limits import parse_many
-from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
+from pydantic import AfterValidator, BeforeValidator, Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -25,6 +25,9 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
+HttpUrl = Annotated[str, Field(pattern=r"^https?://")]
 Origin = Annotated[str, Field(pattern=r"^https?://[^/*\s]+(:\*)?$")]
 OriginList = Annotated[list[Origin], NoDecode, BeforeValidator(split_comma_separated)]
 Rate = Annotated[str, AfterValidator(validate_rate)]
@@ -37,11 +40,11 @@ class EnvironmentSettings(BaseSettings):
 class Settings(EnvironmentSettings):
     """The settings of `create_app`. docs/deployment.md describes each one."""
 
-    database_url: str
+    database_url: DatabaseUrl
     database_pool_size: int = Field(default=10, ge=1)
     secret_key: SecretStr = Field(min_length=32)
     # None keeps rate limits, tasks and live updates inside one process.
-    redis_url: str | None
+    redis_url: RedisUrl | None
     redis_key_prefix: str = "nozzlebook"
     allowed_origins: OriginList = []
     trusted_proxy_count: int = Field(ge=0)
@@ -63,14 +66,14 @@ class SmtpSettings(EnvironmentSettings):
     sender: str
     username: str | None = None
     password: SecretStr | None = None
-    ca_file: str | None = None
+    ca_file: FilePath | None = None
     timeout_seconds: float = Field(default=10, gt=0)
 
 
 class S3Settings(EnvironmentSettings):
     model_config = SettingsConfigDict(env_prefix="S3_")
 
-    endpoint_url: str
+    endpoint_url: HttpUrl
     region: str = "us-east-1"
     bucket: str
     access_key_id: str

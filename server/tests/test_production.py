@@ -36,6 +36,10 @@ def test_a_missing_setting_prevents_startup(monkeypatch, name):
 @pytest.mark.parametrize(
     ("name", "value"),
     [
+        ("DATABASE_URL", "localhost/nozzlebook"),
+        ("REDIS_URL", "localhost:6379"),
+        ("S3_ENDPOINT_URL", "s3.example.com"),
+        ("SMTP_CA_FILE", "missing.pem"),
         ("SECRET_KEY", "short"),
         ("ALLOWED_ORIGINS", "*"),
         ("ALLOWED_ORIGINS", "https://app.example.com/"),
