@@ -1,5 +1,6 @@
 import socket
 
+import psycopg
 import pytest
 from celery.contrib.testing.worker import start_worker
 
@@ -9,6 +10,7 @@ from tests.support.backend import EMAIL, create_s3_storage
 from tests.support.helpers import (
     JPEG,
     PHOTO_PATH,
+    WAIT_TIMEOUT_SECONDS,
     count_rows,
     get_error,
     list_object_keys,
@@ -39,7 +41,8 @@ def test_deletion_signs_out_the_other_devices(device, other_device):
 def test_a_worker_removes_the_media(backend, device, database, s3_storage):
     upload_and_delete_account(device)
 
-    with start_worker(backend.app.extensions["celery"], perform_ping_check=False):
+    celery_app = backend.app.extensions["celery"]
+    with start_worker(celery_app, perform_ping_check=False, shutdown_timeout=WAIT_TIMEOUT_SECONDS):
         wait_until(lambda: count_rows(database, "media_files") == 0)
 
     assert list_object_keys(s3_storage) == []
@@ -85,6 +88,17 @@ def test_an_account_that_never_had_pro_is_deleted_after_a_day(
     backend.run_scheduled_tasks()
 
     assert count_rows(database, "accounts") == expected_count
+
+
+def test_an_account_is_kept_while_a_claim_locks_it(advance_clock, backend, database, database_url):
+    backend.sign_in()
+    advance_clock(days=2)
+
+    with psycopg.connect(database_url) as connection:
+        connection.execute("SELECT FROM accounts FOR NO KEY UPDATE")
+        backend.run_scheduled_tasks()
+
+    assert count_rows(database, "accounts") == 1
 
 
 def test_an_account_whose_pro_was_revoked_is_kept(advance_clock, backend, device, database):
