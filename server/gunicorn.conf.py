@@ -1,5 +1,7 @@
 """gunicorn loads this file from the working directory. Command-line options override it."""
 
+import gc
+
 wsgi_app = "nozzlebook.wsgi:app"
 worker_class = "gevent"
 workers = 2
@@ -10,3 +12,9 @@ keepalive = 75
 # psycopg selects its wait function on import, which must follow gevent's monkey-patching.
 preload_app = False
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exclude the imported modules from garbage collection, which would rescan them in pushes."""
+    gc.collect()
+    gc.freeze()

@@ -39,11 +39,22 @@ def test_malformed_json_is_refused(device, path, body):
     assert get_error(device.send_request("POST", path, body)) == (422, "invalid_request")
 
 
-def test_an_unexpected_error_is_logged_without_its_message(start_backend, caplog):
-    backend = start_backend(mailer=Mock(send_mail=Mock(side_effect=ValueError(EMAIL))))
+@pytest.fixture
+def failing_backend(start_backend):
+    return start_backend(mailer=Mock(send_mail=Mock(side_effect=ValueError(EMAIL))))
 
-    response = backend.request_code()
 
-    assert get_error(response) == (500, "internal_error")
+def test_an_unexpected_error_has_the_common_shape(failing_backend):
+    assert get_error(failing_backend.request_code()) == (500, "internal_error")
+
+
+def test_an_unexpected_error_is_logged_with_its_type(failing_backend, caplog):
+    failing_backend.request_code()
+
     assert "ValueError in auth.request_code" in caplog.text
+
+
+def test_the_message_of_an_unexpected_error_is_not_disclosed(failing_backend, caplog):
+    response = failing_backend.request_code()
+
     assert EMAIL not in caplog.text + response.text

@@ -9,8 +9,8 @@ from schemathesis.specs.openapi.checks import content_type_conformance, response
 
 from dev.sample_records import FIELDS_BY_TYPE, build_record
 from nozzlebook.app import create_api
+from tests.support.helpers import UNLIMITED_RATE
 
-UNLIMITED_RATE = "100000/second"
 OPERATIONS_WITH_INPUT = [
     (method, path)
     for path, operations in create_api().api_doc["paths"].items()

@@ -49,7 +49,13 @@ def test_two_instances_share_the_rate_of_an_account(start_backend):
     response = start_backend(request_rate_per_account="1/hour").create_pro_device().send_push([])
 
     assert get_error(response) == (429, "rate_limited")
-    assert int(response.headers["Retry-After"]) > 0
+
+
+def test_an_exceeded_rate_states_when_to_retry(start_backend):
+    device = start_backend(request_rate_per_account="1/hour").create_pro_device()
+    device.send_pull()
+
+    assert int(device.send_pull().headers["Retry-After"]) > 0
 
 
 def test_each_account_has_its_own_rate(start_backend):

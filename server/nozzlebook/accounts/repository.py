@@ -36,9 +36,16 @@ def lock_account_if_exists(account_id: UUID) -> Account | None:
     return db.session.scalar(LOCK_QUERY, {"account_id": account_id})
 
 
-def lock_account(account_id: UUID) -> Account:
-    """Lock the account of a request, which another device may have deleted since it began."""
-    account = lock_account_if_exists(account_id)
+def require_account(account: Account | None) -> Account:
+    """Raise ApiError if another device deleted the account after the request began."""
     if account is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The account was deleted.")
     return account
+
+
+def get_account(account_id: UUID) -> Account:
+    return require_account(db.session.get(Account, account_id))
+
+
+def lock_account(account_id: UUID) -> Account:
+    return require_account(lock_account_if_exists(account_id))

@@ -2,13 +2,11 @@
 
 from flask import g, request
 
-from nozzlebook.auth.models import DeviceSession
-from nozzlebook.auth.sessions import authenticate_token
-from nozzlebook.database import db
+from nozzlebook.auth.sessions import AuthenticatedSession, authenticate_token
 from nozzlebook.errors import ApiError, ErrorCode
 
 
-def authenticate_request() -> DeviceSession:
+def authenticate_request() -> AuthenticatedSession:
     credentials = request.authorization
     token = credentials.token if credentials and credentials.type == "bearer" else None
     session = authenticate_token(token) if token else None
@@ -25,14 +23,12 @@ def require_session(*, is_pro_required: bool = False) -> None:
     if is_pro_required and not session.is_pro:
         raise ApiError(ErrorCode.PRO_REQUIRED, "The account has no Pro entitlement.")
     g.device_session = session
-    # Returns the connection to the pool while a slow client uploads its body.
-    db.session.commit()
 
 
 def require_pro_session() -> None:
     require_session(is_pro_required=True)
 
 
-def get_current_session() -> DeviceSession:
-    session: DeviceSession = g.device_session
+def get_current_session() -> AuthenticatedSession:
+    session: AuthenticatedSession = g.device_session
     return session

@@ -1,12 +1,11 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, exists
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
 
 from nozzlebook.accounts.models import Account
 from nozzlebook.database import Base
-from nozzlebook.entitlements.models import Purchase
 
 
 class SignInCode(Base):
@@ -38,8 +37,3 @@ class DeviceSession(Base):
     token_digest: Mapped[bytes] = mapped_column(unique=True)
     account_id: Mapped[UUID] = mapped_column(ForeignKey(Account.id, ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
-
-    account: Mapped[Account] = relationship(lazy="joined", innerjoin=True)
-    is_pro: Mapped[bool] = column_property(
-        exists().where(Purchase.account_id == account_id, Purchase.revoked_at.is_(None))
-    )

@@ -2,23 +2,52 @@
 
 import hashlib
 import secrets
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, exists, select, update
 
+from nozzlebook.accounts.models import Account
 from nozzlebook.auth.models import DeviceSession
 from nozzlebook.clock import get_current_time
-from nozzlebook.database import db
+from nozzlebook.database import connect_with_autocommit, db
+from nozzlebook.entitlements.models import Purchase
 
 TOKEN_BYTE_COUNT = 32
 SESSION_LIFETIME = timedelta(days=90)
 # Limits the sliding expiry to one write per interval instead of one per request.
 RENEWAL_INTERVAL = timedelta(hours=1)
 
-SESSION_QUERY = select(DeviceSession).where(
-    DeviceSession.token_digest == bindparam("token_digest"),
-    DeviceSession.expires_at > bindparam("now"),
+
+@dataclass(frozen=True)
+class AuthenticatedSession:
+    """A session and its account at the start of a request. Writers must lock the account anew."""
+
+    id: UUID
+    expires_at: datetime
+    account_id: UUID
+    dataset_id: UUID
+    last_revision: int
+    is_pro: bool
+
+
+SESSION_QUERY = (
+    select(
+        DeviceSession.id,
+        DeviceSession.expires_at,
+        DeviceSession.account_id,
+        Account.dataset_id,
+        Account.last_revision,
+        exists()
+        .where(Purchase.account_id == Account.id, Purchase.revoked_at.is_(None))
+        .label("is_pro"),
+    )
+    .join_from(DeviceSession, Account)
+    .where(
+        DeviceSession.token_digest == bindparam("token_digest"),
+        DeviceSession.expires_at > bindparam("now"),
+    )
 )
 
 
@@ -39,17 +68,19 @@ def create_session(account_id: UUID) -> str:
     return token
 
 
-def authenticate_token(token: str) -> DeviceSession | None:
+def authenticate_token(token: str) -> AuthenticatedSession | None:
     """Return the unexpired session of `token`, and extend its lifetime."""
     now = get_current_time()
-    session = db.session.scalar(SESSION_QUERY, {"token_digest": hash_token(token), "now": now})
-    if session and session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
-        db.session.execute(
-            update(DeviceSession)
-            .where(DeviceSession.id == session.id)
-            .values(expires_at=now + SESSION_LIFETIME)
-        )
-        db.session.commit()
+    with connect_with_autocommit() as connection:
+        parameters = {"token_digest": hash_token(token), "now": now}
+        row = connection.execute(SESSION_QUERY, parameters).mappings().one_or_none()
+        session = AuthenticatedSession(**row) if row else None
+        if session and session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
+            connection.execute(
+                update(DeviceSession)
+                .where(DeviceSession.id == session.id)
+                .values(expires_at=now + SESSION_LIFETIME)
+            )
     return session
 
 

@@ -1,5 +1,6 @@
 from flask import Response
 
+from nozzlebook.accounts.repository import get_account
 from nozzlebook.auth.guards import get_current_session, require_session
 from nozzlebook.blueprints import create_blueprint
 from nozzlebook.entitlements.schemas import ClaimRequest, EntitlementResponse
@@ -14,7 +15,7 @@ blueprint.before_request(require_session)
 @limit_account_requests
 def get_entitlement() -> Response:
     """Return whether the account has Pro."""
-    return describe_entitlement(get_current_session().account).to_response()
+    return describe_entitlement(get_account(get_current_session().account_id)).to_response()
 
 
 @blueprint.post("/entitlement", responses={200: EntitlementResponse})

@@ -4,7 +4,7 @@ from flask import Response
 from sqlalchemy import select
 
 from nozzlebook.blueprints import create_blueprint
-from nozzlebook.database import db
+from nozzlebook.database import connect_with_autocommit
 from nozzlebook.schemas import ResponseSchema
 
 blueprint = create_blueprint("health", __name__, has_bearer_security=False)
@@ -17,5 +17,6 @@ class HealthResponse(ResponseSchema):
 @blueprint.get("/health", responses={200: HealthResponse})
 def get_health() -> Response:
     """Report whether this worker reaches PostgreSQL."""
-    db.session.execute(select(1))
+    with connect_with_autocommit() as connection:
+        connection.execute(select(1))
     return HealthResponse(status="ok").to_response()

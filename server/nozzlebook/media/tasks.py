@@ -8,7 +8,7 @@ from nozzlebook.accounts.models import Account
 from nozzlebook.accounts.repository import lock_account_if_exists
 from nozzlebook.clock import get_current_time
 from nozzlebook.context import get_services
-from nozzlebook.database import db
+from nozzlebook.database import connect_with_autocommit, db
 from nozzlebook.media.models import MediaFile
 from nozzlebook.sync.models import StoredRecord
 
@@ -54,11 +54,13 @@ def delete_file_if_unreferenced(account_id: UUID, photo_id: UUID) -> None:
 @shared_task
 def delete_unreferenced_media() -> None:
     """Delete the files of deleted accounts, of purged photos and of photos never pushed."""
-    deleted_account_ids = db.session.scalars(
-        select(MediaFile.account_id)
-        .where(~exists().where(Account.id == MediaFile.account_id))
-        .distinct()
-    ).all()
+    # A transaction would stay idle, and time out, while the objects of a large account are deleted.
+    with connect_with_autocommit() as connection:
+        deleted_account_ids = connection.scalars(
+            select(MediaFile.account_id)
+            .where(~exists().where(Account.id == MediaFile.account_id))
+            .distinct()
+        ).all()
     for account_id in deleted_account_ids:
         delete_account_media.run(str(account_id))
 

@@ -8,9 +8,11 @@ from flask_socketio import ConnectionRefusedError, SocketIO, join_room
 from gevent.monkey import is_module_patched
 from socketio import RedisManager
 from sqlalchemy import bindparam, select
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from nozzlebook.auth.models import DeviceSession
-from nozzlebook.auth.sessions import authenticate_token
+from nozzlebook.auth.sessions import AuthenticatedSession, authenticate_token
 from nozzlebook.clock import get_current_time
 from nozzlebook.database import db
 from nozzlebook.errors import ErrorCode
@@ -32,7 +34,11 @@ def get_room_name(account_id: UUID, session_id: UUID) -> str:
 
 def handle_connect(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
-    session = authenticate_token(token) if isinstance(token, str) else None
+    try:
+        session = authenticate_token(token) if isinstance(token, str) else None
+    except (OperationalError, PoolTimeoutError):
+        # Without a refusal, the client would wait for an answer indefinitely.
+        raise ConnectionRefusedError(ErrorCode.SERVICE_UNAVAILABLE) from None
     if session is None:
         raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED)
     if not session.is_pro:
@@ -40,8 +46,8 @@ def handle_connect(auth: object = None) -> None:
     join_room(get_room_name(session.account_id, session.id))
 
 
-def list_other_rooms(sender: DeviceSession) -> list[str]:
-    session_ids = db.session.scalars(
+def list_other_rooms(sender: AuthenticatedSession) -> list[str]:
+    session_ids = db.session.connection().scalars(
         SESSION_IDS_QUERY, {"account_id": sender.account_id, "now": get_current_time()}
     )
     return [

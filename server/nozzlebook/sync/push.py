@@ -6,7 +6,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from nozzlebook.accounts.models import Account
 from nozzlebook.accounts.repository import lock_account
-from nozzlebook.auth.models import DeviceSession
+from nozzlebook.auth.sessions import AuthenticatedSession
 from nozzlebook.context import get_settings
 from nozzlebook.database import db
 from nozzlebook.media.service import find_missing_photo_ids
@@ -101,7 +101,7 @@ def flag_missing_media(
             result.is_media_missing = True
 
 
-def apply_push(session: DeviceSession, push_request: PushRequest) -> PushResponse:
+def apply_push(session: AuthenticatedSession, push_request: PushRequest) -> PushResponse:
     """Store the winning records in one transaction.
 
     The account's lock is held until the commit, so revisions become visible in ascending order
@@ -111,7 +111,7 @@ def apply_push(session: DeviceSession, push_request: PushRequest) -> PushRespons
     records = [entry for entry in entries if isinstance(entry, PushedRecord)]
 
     account = lock_account(session.account_id)
-    require_current_dataset(account, push_request)
+    require_current_dataset(account.dataset_id, push_request)
     previous_revision = account.last_revision
     batch = PushBatch(account, records)
     results = [

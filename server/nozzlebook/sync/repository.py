@@ -46,7 +46,8 @@ UPSERT_STATEMENT = build_upsert_statement()
 
 
 def load_record_states(account_id: UUID, ids: Collection[str]) -> list[RecordState]:
-    rows = db.session.execute(RECORD_STATES_QUERY, {"account_id": account_id, "ids": list(ids)})
+    parameters = {"account_id": account_id, "ids": list(ids)}
+    rows = db.session.connection().execute(RECORD_STATES_QUERY, parameters)
     return [RecordState(*row) for row in rows]
 
 
@@ -62,7 +63,8 @@ def write_records(account: Account, records: Collection[PushedRecord]) -> None:
         }
         for record in records
     ]
-    db.session.connection().execute(UPSERT_STATEMENT, {"rows": rows})
+    if rows:
+        db.session.connection().execute(UPSERT_STATEMENT, {"rows": rows})
 
 
 def renumber_records(account: Account, ids: Collection[str], parent_ids: Collection[str]) -> None:
@@ -77,4 +79,5 @@ def renumber_records(account: Account, ids: Collection[str], parent_ids: Collect
             {"ids": list(values)},
         ).mappings()
         rows = [{**key, "revision": account.allocate_revision()} for key in keys]
-        db.session.execute(update(StoredRecord), rows)
+        if rows:
+            db.session.execute(update(StoredRecord), rows)

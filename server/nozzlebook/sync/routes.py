@@ -29,5 +29,5 @@ def push_changes(body: PushRequest) -> Response:
 @limit_account_requests
 def pull_changes(query: PullQuery) -> Response:
     """Return up to 1,000 records with a revision greater than `since`."""
-    body = build_pull_body(get_current_session().account, query)
+    body = build_pull_body(get_current_session(), query)
     return Response(body, mimetype="application/json")

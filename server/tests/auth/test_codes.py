@@ -118,13 +118,13 @@ def test_an_address_may_request_again_after_an_hour(backend, advance_clock):
     assert backend.request_code().status_code == 200
 
 
-def test_a_request_stores_neither_the_code_nor_the_address(backend, database, monkeypatch):
+@pytest.mark.parametrize("secret", ["'000042'", EMAIL], ids=["code", "address"])
+def test_a_request_stores_no_plain_text(backend, database, monkeypatch, secret):
     monkeypatch.setattr("secrets.randbelow", lambda _limit: 42)
 
     backend.request_code()
 
-    assert "'000042'" not in dump_tables(database)
-    assert EMAIL not in dump_tables(database)
+    assert secret not in dump_tables(database)
 
 
 @pytest.mark.parametrize("table_name", ["sign_in_codes", "sign_in_attempts"])

@@ -6,6 +6,7 @@ from nozzlebook.database import db
 JPEG = b"\xff\xd8\xff\xe0 image data \xff\xd9"
 PHOTO_ID = "22222222-2222-4222-8222-222222222222"
 PHOTO_PATH = f"/media/{PHOTO_ID}"
+UNLIMITED_RATE = "100000/second"
 WAIT_TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.01
 

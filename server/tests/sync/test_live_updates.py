@@ -5,9 +5,11 @@ from contextlib import ExitStack
 import pytest
 import redis
 import socketio
+from socketio.exceptions import ConnectionRefusedError as RefusedError
 
 from dev.gunicorn_server import TEST_REDIS_URL, create_redis_key_prefix, run_gunicorn
 from dev.sample_records import build_record, build_records
+from nozzlebook.sync.live_updates import handle_connect
 from tests.support.backend import OTHER_EMAIL
 from tests.support.helpers import WAIT_TIMEOUT_SECONDS, get_statuses, wait_until
 
@@ -35,9 +37,17 @@ def connect_socket(server, redis_key_prefix):
     with ExitStack() as stack, redis.Redis.from_url(TEST_REDIS_URL) as redis_client:
 
         def connect_with_token(token, origin=server.url):
-            options = {"websocket_extra_options": {"origin": origin}, "reconnection": False}
-            client = stack.enter_context(socketio.SimpleClient(**options))
-            client.connect(server.url, auth={"token": token}, transports=["websocket"])
+            client = socketio.SimpleClient(
+                websocket_extra_options={"origin": origin},
+                reconnection=False,
+                request_timeout=WAIT_TIMEOUT_SECONDS,
+            )
+            stack.enter_context(client).connect(
+                server.url,
+                auth={"token": token},
+                transports=["websocket"],
+                wait_timeout=WAIT_TIMEOUT_SECONDS,
+            )
             wait_until(lambda: redis_client.pubsub_numsub(channel)[0][1] == 1)
             return client
 
@@ -84,6 +94,13 @@ def test_an_invalid_token_is_refused(connect_socket, token):
 def test_an_account_without_pro_is_refused(backend, connect_socket):
     with pytest.raises(socketio.exceptions.ConnectionError, match="namespaces failed"):
         connect_socket(backend.sign_in().token)
+
+
+def test_a_socket_is_refused_during_a_database_outage(start_backend, closed_port):
+    backend = start_backend(database_url=f"postgresql://127.0.0.1:{closed_port}/nozzlebook")
+
+    with backend.app.app_context(), pytest.raises(RefusedError, match="service_unavailable"):
+        handle_connect({"token": "any"})
 
 
 def test_a_configured_origin_is_accepted(connect_socket, device):
