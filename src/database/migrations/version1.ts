@@ -100,8 +100,8 @@ const INDEXES = [
     where deletedAt is null and remainingG >= netWeightG`,
   'create index spoolsByNumber on spools (spoolNumber, id) where deletedAt is null',
   'create index staleSpools on spools (isStockStale) where isStockStale = 1',
-  'create index photosByPrintJob on photos (printJobId, sortIndex)',
-  'create index maintenancesByPrinter on maintenances (printerId, date)',
+  'create index photosByPrintJob on photos (printJobId, sortIndex, id)',
+  'create index maintenancesByPrinter on maintenances (printerId, date, atPrinterHours)',
   `create index todosByPayment on todos (paidOn, agreedPrice, status, deletedAt)
     where deletedAt is null`,
   // The expressions repeat LIST_ORDER in listTodos.ts.
