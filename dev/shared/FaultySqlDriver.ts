@@ -1,6 +1,11 @@
 import type { SqlConnection, SqlDriver } from '@/services/SqlDriver';
 
-export const DATABASE_FAULTS = ['open-failure', 'read-failure', 'write-failure'] as const;
+export const DATABASE_FAULTS = [
+  'open-failure',
+  'read-failure',
+  'write-failure',
+  'newer-version',
+] as const;
 
 export type DatabaseFault = (typeof DATABASE_FAULTS)[number];
 
@@ -26,6 +31,9 @@ export class FaultySqlDriver implements SqlDriver {
       execute: async (sql, parameters) => {
         if (this.fault && FAILING_STATEMENTS[this.fault]?.test(sql)) {
           throw new Error(`FaultySqlDriver.fault is "${this.fault}".`);
+        }
+        if (this.fault === 'newer-version' && sql === 'pragma user_version') {
+          return [{ user_version: Number.MAX_SAFE_INTEGER }];
         }
         return connection.execute(sql, parameters);
       },

@@ -17,4 +17,10 @@ describeScreens('home', [
     query: { scenario: 'empty', database: 'open-failure' },
     readyText: 'Couldn’t open your logbook',
   },
+  {
+    name: 'newer-version',
+    path: '/',
+    query: { scenario: 'empty', database: 'newer-version' },
+    readyText: 'Update the app',
+  },
 ]);

@@ -32,6 +32,16 @@ describe('App', () => {
     expect(await screen.findByRole('heading', { name: 'More' })).toBeOnTheScreen();
   });
 
+  it('asks for an update when a newer release has migrated the logbook', async () => {
+    const services = createTestServices();
+    const connection = await services.sqlDriver.open();
+    await connection.execute('pragma user_version = 999', []);
+
+    render(<App services={services} />);
+
+    expect(await screen.findByText('Update the app')).toBeOnTheScreen();
+  });
+
   it('opens the logbook on Retry after the database failed to open', async () => {
     const services = createTestServices();
     services.sqlDriver.shouldFail = () => true;
