@@ -9,6 +9,9 @@ interface Toasts {
 
 const ToastContext = createContext<Toasts | null>(null);
 
+/** The toast to draw, which `ToastOutlet` places. */
+export const CurrentToastContext = createContext<ReactNode>(null);
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<(ToastOptions & { id: number }) | null>(null);
   const dismissToast = useCallback(() => setToast(null), []);
@@ -21,8 +24,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={toasts}>
-      {children}
-      {toast && <Toast key={toast.id} {...toast} onDismiss={dismissToast} />}
+      <CurrentToastContext
+        value={toast && <Toast key={toast.id} {...toast} onDismiss={dismissToast} />}
+      >
+        {children}
+      </CurrentToastContext>
     </ToastContext>
   );
 }

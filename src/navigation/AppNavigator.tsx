@@ -8,6 +8,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
+import { ToastOutlet } from '@/components/app/ToastOutlet';
 import { UpgradeProvider } from '@/components/pro/UpgradeProvider';
 import { SlicerFileDropTarget } from '@/components/slicer/SlicerFileDropTarget';
 import { DialogProvider } from '@/contexts/DialogContext';
@@ -46,6 +47,7 @@ export function AppNavigator(): ReactNode {
             <UpgradeProvider>
               <DialogProvider>
                 <RootNavigator />
+                <ToastOutlet />
                 <BackgroundTasks />
                 <SlicerFileDropTarget />
               </DialogProvider>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePane } from '@/contexts/PaneContext';
 import { SPACING } from '@/theme';
 import { CardListCell } from './CardListCell';
+import { KEYBOARD_DISMISS_MODE } from './keyboardDismissMode';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
 
 export interface CardListSection<Item> extends Partial<SectionHeaderProps> {
@@ -84,6 +85,7 @@ export function CardList<Item extends { id: string }>({
       onEndReachedThreshold={2}
       // The default anchors the first visible row, which hides a row added above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: SPACING.lg, paddingBottom: SPACING.md + insets.bottom }}
     />

@@ -25,7 +25,10 @@ interface ToastProps extends ToastOptions {
 export function Toast({ message, isError = false, action, onDismiss }: ToastProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const translateY = useEntranceProgress().interpolate({ inputRange: [0, 1], outputRange: [16, 0] });
+  const translateY = useEntranceProgress().interpolate({
+    inputRange: [0, 1],
+    outputRange: [16, 0],
+  });
   const durationMs = action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
   useEffect(() => {
@@ -35,10 +38,12 @@ export function Toast({ message, isError = false, action, onDismiss }: ToastProp
   }, [message, durationMs, onDismiss]);
 
   return (
-    <View style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.frame, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Animated.View role="alert" style={[styles.toast, { transform: [{ translateY }] }]}>
         {isError && <Icon icon={CircleAlert} color="error" />}
-        <AppText numberOfLines={4} style={styles.message}>{message}</AppText>
+        <AppText numberOfLines={4} style={styles.message}>
+          {message}
+        </AppText>
         {action && (
           <Button
             variant="text"
@@ -56,7 +61,7 @@ export function Toast({ message, isError = false, action, onDismiss }: ToastProp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  frame: { marginHorizontal: SPACING.lg, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

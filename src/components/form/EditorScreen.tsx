@@ -1,11 +1,12 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Screen } from '@/components/common/Screen';
 import { SPACING } from '@/theme';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { FieldLabelContext } from './FieldLabelContext';
+import { FormScrollView } from './FormScrollView';
 import type { EditorForm } from './useEditorForm';
 import { useEditorSave, type SaveHandler } from './useEditorSave';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -43,9 +44,9 @@ export function EditorScreen<Input extends FieldValues, Output extends FieldValu
       style={styles.screen}
     >
       <Screen header={<EditorHeader title={title} />}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={styles.content}>
           <FieldLabelContext value={registerLabel}>{children}</FieldLabelContext>
-        </ScrollView>
+        </FormScrollView>
         <EditorFooter
           form={form}
           fieldLabels={fieldLabels}

@@ -1,9 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/common/Screen';
 import { EditorHeader } from '@/components/form/EditorHeader';
+import { FormScrollView } from '@/components/form/FormScrollView';
 import { SignInSteps } from '@/components/sync/SignInSteps';
 import { StatusHeading } from '@/components/sync/StatusHeading';
 import { useSyncEngine } from '@/contexts/SyncContext';
@@ -16,10 +17,7 @@ export function SignInScreen(): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Screen header={<EditorHeader title="Sign in" />}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
+        <FormScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
           {server === null ? (
             <StatusHeading icon={CloudOff} tone="neutral" title="Sync isn’t available here">
               This copy of Nozzlebook has no sync server. To move your logbook to another device,
@@ -28,7 +26,7 @@ export function SignInScreen(): ReactNode {
           ) : (
             <SignInSteps />
           )}
-        </ScrollView>
+        </FormScrollView>
       </Screen>
     </KeyboardAvoidingView>
   );
