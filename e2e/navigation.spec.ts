@@ -137,3 +137,16 @@ test.describe('in a wide window', () => {
     await expect(page).toHaveURL('/prints');
   });
 });
+
+test('a section from the sidebar becomes a tab when the window narrows', async ({ page }) => {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await openPreview(page, '/', { scenario: 'empty' });
+  await page.getByRole('tab', { name: 'Printers' }).click();
+  await page.getByRole('tab', { name: 'Spools' }).click();
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+  await expect(getHeading(page, 'Spools')).toBeVisible();
+  await expect(page).toHaveURL('/spools');
+});

@@ -3,27 +3,32 @@ import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, DIALOG_WIDTH, RADIUS, SPACING } from '@/theme';
-import { useEntranceProgress } from '@/theme/useEntranceProgress';
 
 import { getRouteDefinition } from './routeDefinitions';
-import type { StackRoute } from './routeStack';
 import { useAppNavigation } from './useAppNavigation';
+import { useDialogTransition } from './useDialogTransition';
 
 const DEFAULT_DIALOG_HEIGHT = 820;
 
 interface DialogPaneProps {
-  topRoute: StackRoute;
+  /** Undefined while no dialog is open. */
+  topRouteName: string | undefined;
   isWide: boolean;
   children: ReactNode;
 }
 
 /** Covers the window on a phone, and is a centred card in the wide layout. */
-export function DialogPane({ topRoute, isWide, children }: DialogPaneProps): ReactNode {
+export function DialogPane({ topRouteName, isWide, children }: DialogPaneProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { goBack } = useAppNavigation();
-  const progress = useEntranceProgress();
-  const { title, dialogHeight = DEFAULT_DIALOG_HEIGHT } = getRouteDefinition(topRoute.name);
+  const { shownRouteName, progress } = useDialogTransition(topRouteName);
+  if (shownRouteName === undefined) {
+    return null;
+  }
+
+  const isClosing = topRouteName === undefined;
+  const { title, dialogHeight = DEFAULT_DIALOG_HEIGHT } = getRouteDefinition(shownRouteName);
   const isCard = isWide && dialogHeight !== 'window';
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -35,7 +40,10 @@ export function DialogPane({ topRoute, isWide, children }: DialogPaneProps): Rea
   };
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+    <Animated.View
+      aria-hidden={isClosing}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing, { opacity: progress }]}
+    >
       {/* A card shrinks to stay above a tablet's keyboard. */}
       <KeyboardAvoidingView behavior="padding" enabled={isCard} style={styles.window}>
         {isCard && (
@@ -63,6 +71,7 @@ export function DialogPane({ topRoute, isWide, children }: DialogPaneProps): Rea
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  closing: { pointerEvents: 'none' },
   window: { flex: 1, justifyContent: 'center' },
   backdrop: { backgroundColor: colors.backdrop },
   panel: { flex: 1, backgroundColor: colors.background },

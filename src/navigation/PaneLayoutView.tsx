@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { UpdatePrompt } from '@/components/app/UpdatePrompt';
 import { createThemedStyles } from '@/theme';
@@ -23,6 +24,7 @@ export function PaneLayoutView({ layout, renderStack }: PaneLayoutViewProps): Re
   const { isWide, sectionName, hasDetailPane, mainRoutes, detailRoutes, dialogRoutes } = layout;
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const topDialogRoute = dialogRoutes[dialogRoutes.length - 1];
   const hasDialog = topDialogRoute !== undefined;
   const listWidth = Math.min(
@@ -33,7 +35,13 @@ export function PaneLayoutView({ layout, renderStack }: PaneLayoutViewProps): Re
   return (
     <View style={styles.window}>
       <UpdatePrompt isDeferred={hasDialog} />
-      <View aria-hidden={hasDialog} inert={hasDialog} style={styles.row}>
+      {/* Fabric flattens a collapsable view unless it is hidden, which would re-attach the stacks. */}
+      <View
+        aria-hidden={hasDialog}
+        inert={hasDialog}
+        collapsable={false}
+        style={[styles.row, { paddingRight: insets.right }]}
+      >
         {isWide && (
           <Sidebar sectionName={sectionName} isCompact={width < FULL_SIDEBAR_MIN_WINDOW_WIDTH} />
         )}
@@ -52,11 +60,9 @@ export function PaneLayoutView({ layout, renderStack }: PaneLayoutViewProps): Re
           )}
         </View>
       </View>
-      {hasDialog && (
-        <DialogPane topRoute={topDialogRoute} isWide={isWide}>
-          {renderStack(dialogRoutes)}
-        </DialogPane>
-      )}
+      <DialogPane topRouteName={topDialogRoute?.name} isWide={isWide}>
+        {hasDialog && renderStack(dialogRoutes)}
+      </DialogPane>
     </View>
   );
 }

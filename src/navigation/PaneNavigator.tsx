@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   createNavigatorFactory,
   StackRouter,
   useNavigationBuilder,
@@ -15,17 +16,17 @@ import {
   type NativeStackNavigatorProps,
   type NativeStackTypeBag,
 } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { useIsWideLayout } from '@/theme';
 
 import { createPaneLayout, PaneLayoutContext } from './paneLayout';
 import { PaneLayoutView } from './PaneLayoutView';
-import type { StackRoute } from './routeStack';
+import { moveSectionToTabs, type StackRoute } from './routeStack';
 
 /**
  * A stack navigator that shows its one stack in up to three native stacks: main, detail and dialog.
- * The navigation state is the same at every window width, so resizing keeps what is open.
+ * Every window width shows that same stack, so resizing keeps what is open.
  */
 function PaneNavigator(props: NativeStackNavigatorProps): ReactNode {
   const { state, descriptors, describe, navigation, NavigationContent } = useNavigationBuilder<
@@ -37,6 +38,13 @@ function PaneNavigator(props: NativeStackNavigatorProps): ReactNode {
   >(StackRouter, props);
   const isWide = useIsWideLayout();
   const layout = useMemo(() => createPaneLayout(state.routes, isWide), [state.routes, isWide]);
+
+  useEffect(() => {
+    const narrowState = isWide ? null : moveSectionToTabs(navigation.getState().routes);
+    if (narrowState !== null) {
+      navigation.dispatch(CommonActions.reset(narrowState));
+    }
+  }, [isWide, navigation]);
 
   function renderStack(routes: StackRoute[]): ReactNode {
     return (

@@ -52,13 +52,20 @@ export function RootNavigator(): ReactNode {
         title: getRouteDefinition(route.name).title,
         headerShown: false,
         animation: isWide ? 'none' : 'default',
+        // The sidebar's sections are not a hierarchy to swipe back through.
+        gestureEnabled: !isWide || getRouteDefinition(route.name).role !== 'section',
       })}
     >
       <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
       <Stack.Group screenLayout={renderScreenLayout}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="PrintList" component={PrintListScreen} />
-        <Stack.Screen name="PrintDetail" component={PrintDetailScreen} />
+        <Stack.Screen
+          name="PrintDetail"
+          component={PrintDetailScreen}
+          // iOS 26 goes back on a swipe from anywhere, which would include the photo carousel.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="PrintEditor" component={PrintEditorScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="SpoolList" component={SpoolListScreen} />

@@ -38,7 +38,8 @@ export function ScreenFrame({ isTab, children }: ScreenFrameProps): ReactNode {
     <PaneContext value={pane}>
       <AppNavigationContext value={appNavigation}>
         <CloseShortcut />
-        <View aria-hidden={!isActive} inert={!isActive} style={styles.screen}>
+        {/* Fabric flattens a collapsable view unless it is hidden, which would re-attach the screen. */}
+        <View aria-hidden={!isActive} inert={!isActive} collapsable={false} style={styles.screen}>
           <ErrorBoundary FallbackComponent={ScreenErrorState}>{children}</ErrorBoundary>
         </View>
       </AppNavigationContext>

@@ -4,6 +4,7 @@ import {
   type NavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import { RECORD_ROUTES } from './recordRoutes';
 import { getRouteDefinition, isTabName } from './routeDefinitions';
@@ -56,6 +57,10 @@ export function createAppNavigation(root: NavigationRoot, caller?: CallerScreen)
 
   /** Returns the route on top afterwards. */
   function pushRoute(route: StackRoute): StackRoute {
+    // On a phone, a covered input would keep the keyboard up and receive what is typed.
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
     const callerIndex = getCallerIndex();
     const routes = openRoute(
       getRoutes(),

@@ -1,6 +1,11 @@
-import type { NavigationRoute, ParamListBase } from '@react-navigation/native';
+import type {
+  NavigationRoute,
+  NavigationState,
+  ParamListBase,
+  PartialState,
+} from '@react-navigation/native';
 
-import { getRouteDefinition } from './routeDefinitions';
+import { getRouteDefinition, isTabName } from './routeDefinitions';
 
 export type StackRoute = NavigationRoute<ParamListBase, string>;
 
@@ -49,4 +54,26 @@ export function replaceRoute(
   }
   const keptCount = routeBelow?.name === route.name ? callerIndex - 1 : callerIndex;
   return [...routes.slice(0, keptCount), route];
+}
+
+/**
+ * The sidebar adds each section to the stack, where a narrow window would show it without the tab
+ * bar. Returns the stack with the latest such section as the selected tab and only what was opened
+ * after it, or null if there is none. A list that has a filter as its params stays on the stack.
+ */
+export function moveSectionToTabs(routes: StackRoute[]): PartialState<NavigationState> | null {
+  const sectionIndex = routes
+    .map(route => isTabName(route.name) && !route.params)
+    .lastIndexOf(true);
+  const [tabsRoute] = routes;
+  const section = routes[sectionIndex];
+  if (tabsRoute === undefined || section === undefined) {
+    return null;
+  }
+  const laterRoutes = routes
+    .slice(sectionIndex + 1)
+    .map(({ key, name, params }) => ({ key, name, params }));
+  return {
+    routes: [{ ...tabsRoute, state: { routes: [{ name: section.name }] } }, ...laterRoutes],
+  };
 }

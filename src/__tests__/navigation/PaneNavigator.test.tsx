@@ -44,6 +44,26 @@ describe('navigation', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Voron');
   });
 
+  it('shows a section from the sidebar as a tab once the window is narrow', async () => {
+    const { user } = await renderApp({ route: ['Statistics'], windowWidth: DESKTOP_WIDTH });
+    await user.press(screen.getByRole('tab', { name: 'Spools' }));
+
+    resizeWindow(PHONE_WIDTH);
+
+    expect(await screen.findByRole('button', { name: 'Spools', selected: true })).toBeOnTheScreen();
+  });
+
+  it('keeps a draft over a section from the sidebar when the window narrows', async () => {
+    const { user } = await renderApp({ route: ['Statistics'], windowWidth: DESKTOP_WIDTH });
+    await user.press(screen.getByRole('tab', { name: 'Spools' }));
+    await user.press((await screen.findAllByRole('button', { name: 'Add spool' }))[0]);
+    await user.paste(await screen.findByLabelText('Brand'), 'Prusament');
+
+    resizeWindow(PHONE_WIDTH);
+
+    expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Prusament');
+  });
+
   it('hides the sidebar under a dialog', async () => {
     await renderApp({ route: ['PrinterEditor'], windowWidth: DESKTOP_WIDTH });
 
