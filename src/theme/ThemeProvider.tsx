@@ -1,5 +1,5 @@
-import { useMemo, type ComponentProps, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DARK_PALETTE, LIGHT_PALETTE } from './colors';
 import { createPaperTheme } from './libraryThemes';
@@ -24,6 +24,9 @@ export function ThemeProvider({ mode, fontFamily, children }: ThemeProviderProps
     [isDark, fontFamily],
   );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  // Scroll indicators, selection menus and share sheets follow the system's scheme otherwise.
+  useEffect(() => Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode), [mode]);
 
   return (
     <ThemeContext value={theme}>

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
-import { createThemedStyles, TYPOGRAPHY, useTheme } from '@/theme';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, createTint, TYPOGRAPHY, useTheme } from '@/theme';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -15,7 +15,10 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      // Android paints a selection in this colour as given. iOS adds the transparency itself.
+      selectionColor={Platform.OS === 'android' ? createTint(colors.accent, 0.35) : colors.accent}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       style={[styles.input, style]}
       {...inputProps}
     />

@@ -21,7 +21,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       {Platform.OS === 'ios' ? (
         <View
           role="dialog"
-          aria-modal
+          // View ignores `aria-modal` on a phone.
+          accessibilityViewIsModal
           aria-label={label}
           onAccessibilityEscape={onClose}
           style={StyleSheet.absoluteFill}
