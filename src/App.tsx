@@ -9,6 +9,7 @@ import { DatabaseLoader } from '@/components/app/DatabaseLoader';
 import { ExtraScreenContext, type ExtraScreen } from '@/contexts/ExtraScreenContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { SyncProvider } from '@/contexts/SyncContext';
+import { TodayProvider } from '@/contexts/TodayContext';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { AppServices } from '@/services/AppServices';
 import { AppStoresContext, loadAppStores, type AppStores } from '@/store/AppStores';
@@ -49,7 +50,9 @@ export function App({ services, fontFamily, extraScreen }: AppProps): ReactNode 
                 <AppTheme fontFamily={fontFamily}>
                   <DatabaseLoader>
                     <SyncProvider>
-                      <AppNavigator />
+                      <TodayProvider>
+                        <AppNavigator />
+                      </TodayProvider>
                     </SyncProvider>
                   </DatabaseLoader>
                 </AppTheme>

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { getLimitUsage } from '@/database/limits';
 import { getOutcomeCounts } from '@/database/printers/readPrinters';
 import { getPrintTotals, type PrintTotals } from '@/database/printJobs/getPrintTotals';
@@ -26,7 +26,7 @@ export interface HomeSummary {
 }
 
 export function useHomeSummary(): UseQueryResult<HomeSummary> {
-  const monthStart = startOfMonth(useServices().clock.getTime());
+  const monthStart = startOfMonth(useStartOfToday());
   const fromDate = toCalendarDate(monthStart);
   const toDate = toCalendarDate(endOfMonth(monthStart));
 

@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { getStatistics, type Statistics } from '@/database/statistics/getStatistics';
 import type { Period } from '@/domain/statistics/periods';
 import { toCalendarDate } from '@/utils/formatDate';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useStatistics(period: Period): UseQueryResult<Statistics> {
-  const today = toCalendarDate(useServices().clock.getTime());
+  const today = toCalendarDate(useStartOfToday());
   return useDatabaseQuery(
     ['statistics', period, today],
     database => getStatistics(database, period, today),

@@ -1,7 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { getStockAlerts } from '@/database/alerts/getStockAlerts';
 import type { RunOutAlert, ShortageAlert, StockAlerts } from '@/domain/stockAlerts';
-import { toCalendarDate } from '@/utils/formatDate';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useIsPro } from './useEntitlement';
 
@@ -10,9 +10,9 @@ export function useStockAlerts(): StockAlerts | undefined {
   const { clock } = useServices();
   const isPro = useIsPro();
   // The forecast's window moves with the date, even when nothing is saved.
-  const today = toCalendarDate(clock.getTime());
+  const todayMs = useStartOfToday();
   const { data } = useDatabaseQuery(
-    ['stockAlerts', today],
+    ['stockAlerts', todayMs],
     database => getStockAlerts(database, clock.getTime()),
     { isEnabled: isPro, keepsPreviousData: true },
   );

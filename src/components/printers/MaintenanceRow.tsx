@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import { SwipeableRow } from '@/components/common/SwipeableRow';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import type { Maintenance } from '@/domain/records/maintenance';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatDate } from '@/utils/formatDate';
@@ -20,7 +20,7 @@ interface MaintenanceRowProps {
 
 export function MaintenanceRow({ entry, currency }: MaintenanceRowProps): ReactNode {
   const { navigate } = useAppNavigation();
-  const { clock } = useServices();
+  const todayMs = useStartOfToday();
   const deleteMaintenance = useDeleteMaintenance();
   const { label, icon } = MAINTENANCE_APPEARANCES[entry.type];
 
@@ -36,7 +36,7 @@ export function MaintenanceRow({ entry, currency }: MaintenanceRowProps): ReactN
         icon={icon}
         title={label}
         subtitle={joinDetails([
-          formatDate(entry.date, clock.getTime()),
+          formatDate(entry.date, todayMs),
           `at ${formatHours(entry.atPrinterHours)}`,
         ])}
         value={entry.cost === null ? undefined : formatMoney(entry.cost, currency)}

@@ -7,7 +7,7 @@ import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
 import { PrinterPickerSheet } from '@/components/printers/PrinterPickerSheet';
 import { ProjectPickerSheet } from '@/components/projects/ProjectPickerSheet';
 import { SpoolPickerSheet } from '@/components/spools/SpoolPickerSheet';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { usePrintLinks } from '@/hooks/usePrints';
 import type { PrintListParams } from '@/navigation/types';
 import { OUTCOME_OPTIONS, OUTCOME_APPEARANCES } from './outcomeAppearances';
@@ -22,7 +22,7 @@ interface PrintFilterBarProps {
 }
 
 export function PrintFilterBar({ filter, onChange }: PrintFilterBarProps): ReactNode {
-  const { clock } = useServices();
+  const todayMs = useStartOfToday();
   const [openMenu, setOpenMenu] = useState<MenuName | null>(null);
   const { printerId, projectId, todoId, spoolId } = filter;
   const links = usePrintLinks({
@@ -36,7 +36,7 @@ export function PrintFilterBar({ filter, onChange }: PrintFilterBarProps): React
   // Other screens link to the list with these filters, which have no menu.
   const removableChips = [
     {
-      label: describeDateRange(filter, clock.getTime()),
+      label: describeDateRange(filter, todayMs),
       changes: { fromDate: undefined, toDate: undefined },
     },
     { label: filter.material, changes: { material: undefined } },

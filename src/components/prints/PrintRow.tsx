@@ -5,7 +5,7 @@ import { RowContainer } from '@/components/common/RowContainer';
 import { StarRating } from '@/components/common/StarRating';
 import { StatusPill } from '@/components/common/StatusPill';
 import { PrintCover } from '@/components/photos/PrintCover';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import type { PrintListItem } from '@/database/printJobs/listPrintJobs';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
@@ -23,7 +23,7 @@ interface PrintRowProps {
 
 export const PrintRow = memo(function PrintRow({ print }: PrintRowProps): ReactNode {
   const { navigate } = useAppNavigation();
-  const { clock } = useServices();
+  const todayMs = useStartOfToday();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width < SIDE_BY_SIDE_MIN_WIDTH * fontScale;
 
@@ -46,7 +46,7 @@ export const PrintRow = memo(function PrintRow({ print }: PrintRowProps): ReactN
           {print.name}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {joinDetails([formatDate(print.startedAt, clock.getTime()), print.printerName])}
+          {joinDetails([formatDate(print.startedAt, todayMs), print.printerName])}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {joinDetails([formatGrams(print.totalGrams), formatDuration(print.durationMin)])}

@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { PrintThumbnail } from '@/components/common/PrintThumbnail';
 import { StarRating } from '@/components/common/StarRating';
 import { StatusPill } from '@/components/common/StatusPill';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import type { PrintDetail } from '@/database/printJobs/getPrintDetail';
 import { getColorHexes } from '@/domain/spoolLabel';
 import { SPACING } from '@/theme';
@@ -20,7 +20,7 @@ interface PrintSummaryProps {
 }
 
 export function PrintSummary({ detail: { printJob, printer } }: PrintSummaryProps): ReactNode {
-  const { clock } = useServices();
+  const todayMs = useStartOfToday();
   return (
     <View style={styles.summary}>
       <PrintThumbnail
@@ -38,7 +38,7 @@ export function PrintSummary({ detail: { printJob, printer } }: PrintSummaryProp
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {joinDetails([
-            formatDateTime(printJob.startedAt, clock.getTime()),
+            formatDateTime(printJob.startedAt, todayMs),
             printer?.name ?? printJob.printerName,
             formatDuration(printJob.durationMin),
           ])}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { StatusPill } from '@/components/common/StatusPill';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import type { Project } from '@/domain/records/project';
 import { SPACING } from '@/theme';
 import { formatShortDate } from '@/utils/formatDate';
@@ -18,7 +18,7 @@ function describeDates({ startDate, endDate }: Project, nowMs: number): string |
 }
 
 export function ProjectSummary({ project }: { project: Project }): ReactNode {
-  const { clock } = useServices();
+  const todayMs = useStartOfToday();
   return (
     <View style={styles.summary}>
       <AppText role="heading" aria-level={2} variant="title">
@@ -26,7 +26,7 @@ export function ProjectSummary({ project }: { project: Project }): ReactNode {
       </AppText>
       <View style={styles.details}>
         <StatusPill {...PROJECT_STATUS_APPEARANCES[project.status]} />
-        <AppText color="textSecondary">{describeDates(project, clock.getTime())}</AppText>
+        <AppText color="textSecondary">{describeDates(project, todayMs)}</AppText>
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/common/ListRow';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import type { SpoolHistoryEntry } from '@/domain/spoolHistory';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatDate } from '@/utils/formatDate';
@@ -14,8 +14,8 @@ interface SpoolHistoryRowProps {
 
 export function SpoolHistoryRow({ entry }: SpoolHistoryRowProps): ReactNode {
   const { navigate } = useAppNavigation();
-  const { clock } = useServices();
-  const subtitle = formatDate(entry.at, clock.getTime());
+  const todayMs = useStartOfToday();
+  const subtitle = formatDate(entry.at, todayMs);
   const value = formatGramsChange(entry.deltaG);
 
   if (entry.kind === 'adjustment') {

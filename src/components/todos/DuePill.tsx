@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StatusPill } from '@/components/common/StatusPill';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { countDaysUntil } from '@/domain/todoGroup';
 import { formatDate, toCalendarDate } from '@/utils/formatDate';
 import { formatCount } from '@/utils/formatNumber';
 
 export function DuePill({ dueDate }: { dueDate: string }): ReactNode {
-  const nowMs = useServices().clock.getTime();
-  const dayCount = countDaysUntil(dueDate, toCalendarDate(nowMs));
+  const todayMs = useStartOfToday();
+  const dayCount = countDaysUntil(dueDate, toCalendarDate(todayMs));
 
   if (dayCount < 0) {
     return <StatusPill tone="error" label={`${formatCount(-dayCount, 'day')} late`} />;
@@ -16,6 +16,9 @@ export function DuePill({ dueDate }: { dueDate: string }): ReactNode {
     return <StatusPill tone="error" label="Due today" />;
   }
   return (
-    <StatusPill tone={dayCount === 1 ? 'warning' : 'neutral'} label={formatDate(dueDate, nowMs)} />
+    <StatusPill
+      tone={dayCount === 1 ? 'warning' : 'neutral'}
+      label={formatDate(dueDate, todayMs)}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { FilterChip } from '@/components/common/FilterChip';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import type { Todo } from '@/domain/records/todo';
 import { formatRecipient, formatTodoTitle } from '@/domain/todoLabel';
 import { useTodoActions } from '@/hooks/useTodoActions';
@@ -15,13 +15,13 @@ import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
 import { TodoStatusSheet } from './TodoStatusSheet';
 
 export function TodoSummary({ todo }: { todo: Todo }): ReactNode {
-  const { clock } = useServices();
+  const todayMs = useStartOfToday();
   const { setStatus } = useTodoActions(todo);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { label, icon } = TODO_STATUS_APPEARANCES[todo.status];
   const details = joinDetails([
     formatRecipient(todo),
-    todo.dueDate && `Due ${formatShortDate(todo.dueDate, clock.getTime())}`,
+    todo.dueDate && `Due ${formatShortDate(todo.dueDate, todayMs)}`,
   ]);
 
   return (

@@ -13,7 +13,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { PrintFilterBar } from '@/components/prints/PrintFilterBar';
 import { buildMonthSections } from '@/components/prints/printListText';
 import { SwipeablePrintRow } from '@/components/prints/SwipeablePrintRow';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { usePrintActions } from '@/hooks/usePrintActions';
 import { usePrintList } from '@/hooks/usePrints';
 import { useShortcut } from '@/hooks/useShortcut';
@@ -24,15 +24,12 @@ export function PrintListScreen({
   route: { params: filter = {} },
 }: ScreenProps<'PrintList'>): ReactNode {
   const { navigate } = useAppNavigation();
-  const { clock } = useServices();
+  const todayMs = useStartOfToday();
   const { logPrint } = usePrintActions();
   const [searchText, setSearchText] = useState('');
   const printsQuery = usePrintList({ ...filter, searchText });
   const prints = printsQuery.data;
-  const sections = useMemo(
-    () => buildMonthSections(prints ?? [], clock.getTime()),
-    [prints, clock],
-  );
+  const sections = useMemo(() => buildMonthSections(prints ?? [], todayMs), [prints, todayMs]);
   const isFiltered = searchText !== '' || Object.values(filter).some(Boolean);
   const isLogbookEmpty = !isFiltered && prints?.length === 0 && !printsQuery.isPlaceholderData;
   useShortcut('new', logPrint);

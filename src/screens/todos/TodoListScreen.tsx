@@ -11,7 +11,7 @@ import { TodoListEmptyState } from '@/components/todos/TodoListEmptyState';
 import { TodoRow } from '@/components/todos/TodoRow';
 import { buildTodoSections } from '@/components/todos/todoSections';
 import { UnpaidBanner } from '@/components/todos/UnpaidBanner';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useShortcut } from '@/hooks/useShortcut';
 import { useTodoCounts, useTodoList } from '@/hooks/useTodos';
@@ -24,7 +24,7 @@ export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
   const [searchText, setSearchText] = useState('');
   const { navigate } = useAppNavigation();
   const openEditor = useOpenEditor();
-  const today = toCalendarDate(useServices().clock.getTime());
+  const today = toCalendarDate(useStartOfToday());
   const todosQuery = useTodoList({ status: filter, searchText });
   const counts = useTodoCounts().data;
   const sections = useMemo(
