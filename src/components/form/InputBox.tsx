@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { AppTextInput, type AppTextInputProps } from '@/components/common/AppTextInput';
 import { useFieldStyles } from './useFieldStyles';
+import { useSelectOnFocus } from './useSelectOnFocus';
 
 export interface InputBoxProps extends Omit<AppTextInputProps, 'ref' | 'onFocus' | 'onBlur'> {
   ref?: Ref<{ focus: () => void }>;
@@ -24,6 +25,7 @@ export function InputBox({
   prefix,
   unit,
   isInvalid = false,
+  selectTextOnFocus = false,
   onFocus,
   onBlur,
   style,
@@ -32,6 +34,7 @@ export function InputBox({
   const fieldStyles = useFieldStyles();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const selectOnFocus = useSelectOnFocus(selectTextOnFocus);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
@@ -56,6 +59,7 @@ export function InputBox({
           autoComplete="off"
           onFocus={() => {
             setIsFocused(true);
+            selectOnFocus.selectText(inputProps.value ?? '');
             onFocus?.();
           }}
           onBlur={() => {
@@ -63,6 +67,7 @@ export function InputBox({
             onBlur?.();
           }}
           style={[inputProps.multiline ? styles.multiline : styles.singleLine, style]}
+          {...selectOnFocus.inputProps}
           {...inputProps}
         />
         {unit !== undefined && (
