@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
@@ -8,7 +7,6 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { FormRow } from '@/components/form/FormRow';
-import { acceptChoice, acceptNumber, acceptText } from '@/components/form/inputSchemas';
 import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
@@ -17,25 +15,15 @@ import { useDatabase } from '@/contexts/DatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { createRecord, updateRecord } from '@/database/records/writeRecords';
 import { roundPrinterHours } from '@/domain/maintenanceSchedule';
-import { MAINTENANCE_TYPES, maintenanceFieldsSchema } from '@/domain/records/maintenance';
+import { MAINTENANCE_TYPES } from '@/domain/records/maintenance';
 import type { MaintenanceEditorData } from '@/hooks/usePrinterEditorData';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { toCalendarDate } from '@/utils/formatDate';
 import { formatNumberInput } from '@/utils/formatNumber';
 import { MAINTENANCE_APPEARANCES } from './maintenanceAppearances';
+import { maintenanceFormSchema, type MaintenanceFormValues } from './maintenanceFormSchema';
 import { useDeleteMaintenance } from './useDeleteMaintenance';
-
-const { shape } = maintenanceFieldsSchema;
-
-const formSchema = z.object({
-  type: shape.type,
-  date: acceptChoice(shape.date),
-  atPrinterHours: acceptNumber(shape.atPrinterHours),
-  cost: acceptNumber(shape.cost),
-  note: acceptText(shape.note),
-});
-
-type FormValues = z.output<typeof formSchema>;
+import { usePrinterHoursAutofill } from './usePrinterHoursAutofill';
 
 const TYPE_OPTIONS = MAINTENANCE_TYPES.map(type => ({
   value: type,
@@ -52,7 +40,7 @@ export function MaintenanceForm(props: MaintenanceFormProps): ReactNode {
   const { clock } = useServices();
   const { goBack } = useAppNavigation();
   const deleteMaintenance = useDeleteMaintenance();
-  const form = useEditorForm(formSchema, {
+  const form = useEditorForm(maintenanceFormSchema, {
     type: maintenance?.type ?? 'cleaning',
     date: maintenance?.date ?? toCalendarDate(clock.getTime()),
     atPrinterHours: formatNumberInput(
@@ -61,9 +49,13 @@ export function MaintenanceForm(props: MaintenanceFormProps): ReactNode {
     cost: formatNumberInput(maintenance?.cost),
     note: maintenance?.note ?? '',
   });
+  usePrinterHoursAutofill(form, printer, { isEnabled: maintenance === null });
   const { control } = form;
 
-  async function saveMaintenance(values: FormValues, changes: Partial<FormValues>): Promise<void> {
+  async function saveMaintenance(
+    values: MaintenanceFormValues,
+    changes: Partial<MaintenanceFormValues>,
+  ): Promise<void> {
     if (maintenance) {
       await updateRecord(database, 'maintenance', maintenance.id, changes);
     } else {

@@ -66,6 +66,22 @@ export async function listPrinters(reader: DatabaseReader, id?: string): Promise
   }));
 }
 
+/** Returns the hours of the printer's live prints that started at or after `startAt`. */
+export async function getPrintedHoursSince(
+  reader: DatabaseReader,
+  printerId: string,
+  startAt: string,
+): Promise<number> {
+  const { durationMin } = await reader.sql
+    .selectFrom('printJobs')
+    .select(sql<number>`total(durationMin)`.as('durationMin'))
+    .where('printerId', '=', printerId)
+    .where('deletedAt', 'is', null)
+    .where('startedAt', '>=', startAt)
+    .executeTakeFirstOrThrow();
+  return durationMin / MINUTES_PER_HOUR;
+}
+
 export async function getPrinter(
   reader: DatabaseReader,
   id: string,

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { createTestServices } from '../../../../test/createTestServices';
 import { seedMaintenance, seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
+import { FakeClock } from '../../../../test/fakes/FakeClock';
 import { renderApp } from '../../../../test/renderApp';
 
 const openDetail = printer => ['PrinterDetail', { printerId: printer.id }];
@@ -83,4 +85,53 @@ it('tells a free user that Pro shows the full history', async () => {
   await renderApp({ seed: seedFiveEntries, route: openDetail });
 
   expect(await screen.findByText('Pro shows the full history')).toBeOnTheScreen();
+});
+
+describe('a backdated entry', () => {
+  /** 1900 h before the logbook, 2 h yesterday evening and 10 h this morning. */
+  async function openNewEntry() {
+    const { user } = await renderApp({
+      services: createTestServices({ clock: new FakeClock('2027-01-15T18:00') }),
+      seed: async database => {
+        const printer = await seedPrinter(database, { initialHours: 1900 });
+        const spool = await seedSpool(database);
+        const seedPrint = (localTime, durationMin) =>
+          seedPrintJob(database, {
+            printer,
+            spool,
+            durationMin,
+            startedAt: new Date(localTime).toISOString(),
+          });
+        await seedPrint('2027-01-14T20:00', 120);
+        await seedPrint('2027-01-15T07:00', 600);
+        return printer;
+      },
+      route: printer => ['MaintenanceEditor', { printerId: printer.id }],
+    });
+    await screen.findByDisplayValue('1912');
+    return user;
+  }
+
+  async function chooseYesterday(user) {
+    await user.press(screen.getByRole('button', { name: /^Date/ }));
+    await user.press(await screen.findByText('Yesterday'));
+  }
+
+  it('gets the printer hours of its date', async () => {
+    const user = await openNewEntry();
+
+    await chooseYesterday(user);
+
+    expect(await screen.findByDisplayValue('1902')).toBeOnTheScreen();
+  });
+
+  it('keeps the hours that the user typed', async () => {
+    const user = await openNewEntry();
+    await user.paste(screen.getByLabelText('Printer hours'), '1905');
+
+    await chooseYesterday(user);
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(await screen.findByText(/1,?905 h/)).toBeOnTheScreen();
+  });
 });

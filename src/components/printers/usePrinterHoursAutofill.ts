@@ -1,0 +1,35 @@
+import { addDays } from 'date-fns/addDays';
+import { useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { EditorForm } from '@/components/form/useEditorForm';
+import { getPrintedHoursSince, type PrinterSummary } from '@/database/printers/readPrinters';
+import { roundPrinterHours } from '@/domain/maintenanceSchedule';
+import { useEditorQuery } from '@/hooks/useDatabaseQuery';
+import { toLocalDate } from '@/utils/formatDate';
+import { formatNumberInput } from '@/utils/formatNumber';
+import type { MaintenanceFormInput, MaintenanceFormValues } from './maintenanceFormSchema';
+
+/** Sets the hours field to the printer's hours at the end of the chosen date, unless it was edited. */
+export function usePrinterHoursAutofill(
+  form: EditorForm<MaintenanceFormInput, MaintenanceFormValues>,
+  printer: PrinterSummary,
+  { isEnabled }: { isEnabled: boolean },
+): void {
+  const date = useWatch({ control: form.control, name: 'date' });
+  const autofilledText = useRef(form.getValues('atPrinterHours'));
+  const { data: hoursText } = useEditorQuery(['printerHours', date], async database => {
+    if (!isEnabled || date === null) {
+      return null;
+    }
+    const endOfDate = addDays(toLocalDate(date), 1).toISOString();
+    const laterHours = await getPrintedHoursSince(database, printer.id, endOfDate);
+    return formatNumberInput(roundPrinterHours(Math.max(0, printer.totalHours - laterHours)));
+  });
+
+  useEffect(() => {
+    if (hoursText && form.getValues('atPrinterHours') === autofilledText.current) {
+      autofilledText.current = hoursText;
+      form.setValue('atPrinterHours', hoursText);
+    }
+  }, [form, hoursText]);
+}
