@@ -5,6 +5,7 @@ import { useUpgrade } from '@/contexts/UpgradeContext';
 import { createSpools, updateSpool } from '@/database/spools/writeSpools';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { convertColorsToFields, type SpoolFormValues } from './spoolFormSchema';
+import { useConfirmSpoolNumber } from './useConfirmSpoolNumber';
 
 /** Returns the spool form's save handler, which updates `spoolId` or else creates spools. */
 export function useSaveSpool(spoolId: string | undefined): SaveHandler<SpoolFormValues> {
@@ -12,6 +13,7 @@ export function useSaveSpool(spoolId: string | undefined): SaveHandler<SpoolForm
   const { runWithinLimit } = useUpgrade();
   const { showToast } = useToast();
   const { completeEditor } = useAppNavigation();
+  const confirmSpoolNumber = useConfirmSpoolNumber();
 
   async function saveNewSpools(values: SpoolFormValues): Promise<boolean> {
     const { colors, remainingG, quantity, ...fields } = values;
@@ -44,5 +46,16 @@ export function useSaveSpool(spoolId: string | undefined): SaveHandler<SpoolForm
     completeEditor(id);
   }
 
-  return (values, changes) => (spoolId ? saveChanges(spoolId, changes) : saveNewSpools(values));
+  return async (values, changes) => {
+    if (spoolId && changes.spoolNumber === undefined) {
+      return saveChanges(spoolId, changes);
+    }
+    const spoolNumber = await confirmSpoolNumber(values.spoolNumber, values.quantity);
+    if (spoolNumber === null) {
+      return false;
+    }
+    return spoolId
+      ? saveChanges(spoolId, { ...changes, spoolNumber })
+      : saveNewSpools({ ...values, spoolNumber });
+  };
 }

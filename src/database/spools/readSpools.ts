@@ -52,6 +52,25 @@ export async function getNextSpoolNumber({ sql }: DatabaseReader): Promise<numbe
   return (highest?.spoolNumber ?? 0) + 1;
 }
 
+/** Returns the lowest-numbered unarchived spool in the range, which includes both ends. */
+export async function findSpoolInNumberRange(
+  { sql }: DatabaseReader,
+  firstNumber: number,
+  lastNumber: number,
+): Promise<SpoolWithStock | null> {
+  const row = await sql
+    .selectFrom('spools')
+    .selectAll()
+    .where('deletedAt', 'is', null)
+    .where('archived', '=', 0)
+    .where('spoolNumber', '>=', firstNumber)
+    .where('spoolNumber', '<=', lastNumber)
+    .orderBy('spoolNumber')
+    .limit(1)
+    .executeTakeFirst();
+  return row ? convertSpoolRow(row) : null;
+}
+
 /** Returns the instant of each spool's latest weigh-in. A spool without one has no entry. */
 export async function getLatestWeighIns(
   { sql }: DatabaseReader,

@@ -137,3 +137,36 @@ it('keeps the input and offers Retry when the write fails', async () => {
   await screen.findByRole('button', { name: 'Retry' });
   expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Sunlu');
 });
+
+describe('a number that another spool has', () => {
+  async function saveWithNumber(spoolNumber, quantity) {
+    const app = await renderApp({
+      seed: database => seedSpool(database, { spoolNumber: 7 }),
+      route: ['SpoolEditor'],
+    });
+    await fillBlackPetg(app.user);
+    await replaceText(app.user, 'Spool number', spoolNumber);
+    await replaceText(app.user, 'Quantity', quantity);
+    await pressSave(app.user);
+    return app;
+  }
+
+  it.each([
+    { choice: 'Use #8', expectedNumbers: [7, 8] },
+    { choice: 'Use it twice', expectedNumbers: [7, 7] },
+  ])('gives $expectedNumbers after "$choice"', async ({ choice, expectedNumbers }) => {
+    const { user, database } = await saveWithNumber('7', '1');
+
+    await user.press(await screen.findByRole('button', { name: choice }));
+    await screen.findByRole('button', { name: 'Adjust weight' });
+
+    const spools = await listAllSpools(database);
+    expect(spools.map(spool => spool.spoolNumber)).toEqual(expectedNumbers);
+  });
+
+  it('is found inside the range of a quantity', async () => {
+    await saveWithNumber('6', '3');
+
+    expect(await screen.findByText('#7 is taken')).toBeOnTheScreen();
+  });
+});
