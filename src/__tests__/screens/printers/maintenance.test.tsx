@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getPrinter } from '@/database/printers/readPrinters';
 import { createTestServices } from '../../../../test/createTestServices';
 import { seedMaintenance, seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
@@ -90,7 +91,7 @@ it('tells a free user that Pro shows the full history', async () => {
 describe('a backdated entry', () => {
   /** 1900 h before the logbook, 2 h yesterday evening and 10 h this morning. */
   async function openNewEntry() {
-    const { user } = await renderApp({
+    const app = await renderApp({
       services: createTestServices({ clock: new FakeClock('2027-01-15T18:00') }),
       seed: async database => {
         const printer = await seedPrinter(database, { initialHours: 1900 });
@@ -109,7 +110,7 @@ describe('a backdated entry', () => {
       route: printer => ['MaintenanceEditor', { printerId: printer.id }],
     });
     await screen.findByDisplayValue('1912');
-    return user;
+    return app;
   }
 
   async function chooseYesterday(user) {
@@ -118,7 +119,7 @@ describe('a backdated entry', () => {
   }
 
   it('gets the printer hours of its date', async () => {
-    const user = await openNewEntry();
+    const { user } = await openNewEntry();
 
     await chooseYesterday(user);
 
@@ -126,12 +127,13 @@ describe('a backdated entry', () => {
   });
 
   it('keeps the hours that the user typed', async () => {
-    const user = await openNewEntry();
+    const { user, database, seeded } = await openNewEntry();
     await user.paste(screen.getByLabelText('Printer hours'), '1905');
 
     await chooseYesterday(user);
     await user.press(screen.getByRole('button', { name: 'Save' }));
+    await screen.findByRole('heading', { name: 'Printers' });
 
-    expect(await screen.findByText(/1,?905 h/)).toBeOnTheScreen();
+    expect(await getPrinter(database, seeded.id)).toMatchObject({ lastMaintenanceHours: 1905 });
   });
 });
