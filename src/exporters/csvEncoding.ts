@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
+import { FORMULA_PATTERN } from '@/domain/csvFormula';
 
 export type CsvCell = string | number | null;
 export type CsvColumn<Item> = [header: string, getCell: (item: Item) => CsvCell];
@@ -12,8 +13,6 @@ export interface CsvEncoder<Item> {
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
-/** Papa's default pattern misses text that has a line break or leading spaces. */
-const FORMULA_PATTERN = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
 
 /** Where the decimal separator is a comma, spreadsheets expect semicolons between cells. */
 export function createCsvEncoder<Item>(
@@ -21,6 +20,7 @@ export function createCsvEncoder<Item>(
   decimalSeparator: string,
 ): CsvEncoder<Item> {
   const hasDecimalComma = decimalSeparator === ',';
+  // Papa's default pattern misses text that has a line break or leading spaces.
   const config = { delimiter: hasDecimalComma ? ';' : ',', escapeFormulae: FORMULA_PATTERN };
   const formatLines = (rows: CsvCell[][]): string =>
     rows.length === 0 ? '' : Papa.unparse(rows, { ...config, newline: LINE_END }) + LINE_END;

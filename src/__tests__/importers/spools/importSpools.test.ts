@@ -53,7 +53,10 @@ it('adds only the corrected row of a file that was imported with a problem', asy
   const database = await openTestDatabase();
   await importText(database, `${HEADER},Sunlu,PLA,Black,1000,4OO,\n${UNNUMBERED_ROW}`);
 
-  const added = await importText(database, `${HEADER},Sunlu,PLA,Black,1000,400,\n${UNNUMBERED_ROW}`);
+  const added = await importText(
+    database,
+    `${HEADER},Sunlu,PLA,Black,1000,400,\n${UNNUMBERED_ROW}`,
+  );
 
   expect(added).toMatchObject([{ initialWeightG: 400 }]);
 });
@@ -72,7 +75,11 @@ it('adds a deleted spool again, once', async () => {
 it('keeps free numbers, and numbers other spools after the highest', async () => {
   const database = await openTestDatabase();
   await seedSpool(database, { spoolNumber: 3 });
-  const rows = ['3,eSun,ABS,Red,1000,1000,', ',eSun,ABS,Blue,1000,1000,', '9,eSun,ABS,Grey,1000,1000,'];
+  const rows = [
+    '3,eSun,ABS,Red,1000,1000,',
+    ',eSun,ABS,Blue,1000,1000,',
+    '9,eSun,ABS,Grey,1000,1000,',
+  ];
 
   const added = await importText(database, HEADER + rows.join('\n'));
 
@@ -117,6 +124,15 @@ describe('this app’s own CSV', () => {
     const csv = await exportBytes(source, 'spools', separator);
 
     expect(await importText(await openTestDatabase(), csv)).toMatchObject([FIELDS]);
+  });
+
+  it('carries text that starts with a full-width formula character', async () => {
+    const source = await openLogbook();
+    await seedSpool(source.database, { brand: '＠Home' });
+
+    const csv = await exportBytes(source, 'spools');
+
+    expect(await importText(await openTestDatabase(), csv)).toMatchObject([{ brand: '＠Home' }]);
   });
 
   it('adds nothing to its own logbook, even after an edit', async () => {

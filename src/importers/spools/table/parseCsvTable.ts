@@ -3,6 +3,7 @@ import { findMaterial } from '@/domain/materialNames';
 import { ImportError } from '@/importers/ImportError';
 import { matchHeader } from './headerNames';
 import { MAX_COLUMN_COUNT, type Table, type TableRow } from './InventoryTable';
+import { unescapeFormula } from '@/domain/csvFormula';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -11,8 +12,6 @@ const MIN_KNOWN_HEADER_COUNT = 2;
 const TOTAL_LABEL_PATTERN = /^((grand |sub)?totals?|sum(me)?|gesamt)\s*:?$/i;
 const RULE_LINE_PATTERN = /^([-=_*~]*|```\w*)$/;
 const UNIT_PATTERN = /^[([]?(k?g|grams|lbs?|oz|%|mm?|°?c|[$€£]|eur|usd|gbp|g\/cm[3³]|)[)\]]?$/i;
-/** Exports put an apostrophe before text that a spreadsheet would run as a formula. */
-const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@\t\r])/;
 
 interface HeaderCandidate {
   delimiter: string;
@@ -106,7 +105,7 @@ function parseRows(text: string, delimiter: string): TableRow[] {
 }
 
 function cleanCell(cell: string): string {
-  return cell.trim().replace(FORMULA_ESCAPE_PATTERN, '');
+  return unescapeFormula(cell.trim());
 }
 
 /** Returns false for an empty row, a ruled line, a repeated header and a row of totals. */
