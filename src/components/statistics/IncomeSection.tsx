@@ -6,7 +6,7 @@ import { Section } from '@/components/common/Section';
 import type { IncomeStatistics } from '@/database/statistics/getStatistics';
 import { useCurrency } from '@/hooks/useCostSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { formatMoney } from '@/utils/formatMoney';
+import { roundMoney, formatMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/formatNumber';
 import { HeadlineFigure } from './HeadlineFigure';
 
@@ -17,7 +17,7 @@ interface IncomeSectionProps {
 export function IncomeSection({ income: { paid, unpaidAmount } }: IncomeSectionProps): ReactNode {
   const currency = useCurrency();
   const { navigate } = useAppNavigation();
-  const isLoss = paid.profit < 0;
+  const isLoss = roundMoney(paid.profit, currency) < 0;
 
   return (
     <Section title="Income and profit">

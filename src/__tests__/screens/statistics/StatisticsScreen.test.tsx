@@ -3,6 +3,7 @@ import { createTestServices } from '../../../../test/createTestServices';
 import { seedPrinter, seedPrintJob, seedSpool, seedTodo } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton, pressRadio } from '../../../../test/screenActions';
 
 async function seedLogbook(database) {
   await seedPrintJob(database, {
@@ -40,17 +41,17 @@ it('says so when only other periods have prints', async () => {
 });
 
 it('totals the chosen period', async () => {
-  const { user } = await renderStatistics();
+  await renderStatistics();
 
-  await user.press(await screen.findByRole('radio', { name: 'Last year' }));
+  await pressRadio('Last year');
 
   expect(await screen.findByRole('radio', { name: 'Filament: 50 g' })).toBeOnTheScreen();
 });
 
 it('charts the chosen figure', async () => {
-  const { user } = await renderStatistics();
+  await renderStatistics();
 
-  await user.press(await screen.findByRole('radio', { name: 'Cost: $3.00' }));
+  await pressRadio('Cost: $3.00');
 
   expect(await screen.findByRole('radio', { name: 'January 2027: $2.00' })).toBeOnTheScreen();
 });
@@ -67,11 +68,28 @@ it('shows the income of paid to-dos', async () => {
   expect(await screen.findByLabelText('Income: $30.00')).toBeOnTheScreen();
 });
 
-it("opens a month's prints", async () => {
-  const { user } = await renderStatistics();
+it('does not call a profit that rounds to 0.00 a loss', async () => {
+  await renderStatistics({
+    seed: async database => {
+      const todo = await seedTodo(database, { agreedPrice: 1, paidOn: '2027-01-12' });
+      await seedPrintJob(database, {
+        printer: await seedPrinter(database),
+        spool: await seedSpool(database),
+        todoId: todo.id,
+        grams: 50.1,
+        startedAt: '2027-01-10T12:00:00.000Z',
+      });
+    },
+  });
 
-  await user.press(await screen.findByRole('radio', { name: 'November 2026: 1 print' }));
-  await user.press(await screen.findByRole('button', { name: /^November 2026/ }));
+  expect(await screen.findByText(/on 1 paid to-do$/)).toHaveTextContent('Profit on 1 paid to-do');
+});
+
+it("opens a month's prints", async () => {
+  await renderStatistics();
+
+  await pressRadio('November 2026: 1 print');
+  await pressButton(/^November 2026/);
 
   expect(await screen.findByText('Bracket')).toBeOnTheScreen();
   expect(screen.queryByText('Planter')).not.toBeOnTheScreen();
@@ -82,9 +100,9 @@ it.each([
   ['printer', /^Voron/],
   ['outcome', /^Failed/],
 ])('opens the prints of one %s', async (_filter, name) => {
-  const { user } = await renderStatistics();
+  await renderStatistics();
 
-  await user.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
 
   expect(await screen.findByText('Bracket')).toBeOnTheScreen();
   expect(screen.queryByText('Planter')).not.toBeOnTheScreen();
