@@ -13,7 +13,7 @@ import type { Spool, SpoolFields } from '@/domain/records/spool';
 import type { Todo, TodoFields } from '@/domain/records/todo';
 import { buildSpoolSnapshot } from '@/domain/spoolLabel';
 
-export function buildPrinterFields(overrides: Partial<PrinterFields> = {}): PrinterFields {
+function buildPrinterFields(overrides: Partial<PrinterFields> = {}): PrinterFields {
   return {
     name: 'MK4S',
     model: null,

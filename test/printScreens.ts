@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { updateCostSettings } from '@/database/costSettings';
 import type { Database } from '@/database/Database';
 import { getSpool } from '@/database/spools/readSpools';
 import type { PrinterFields } from '@/domain/records/printer';
 import type { SpoolFields } from '@/domain/records/spool';
 import { seedPrinter, seedPrintJob, seedSpool, type PrintJobOptions } from './factories';
+import { enterText, pressButton } from './screenActions';
 
 interface EquipmentOptions {
   printer?: Partial<PrinterFields>;
@@ -24,20 +25,6 @@ export async function seedEquipment(database: Database, options: EquipmentOption
 export async function seedLoggedPrint(database: Database, fields: Partial<PrintJobOptions> = {}) {
   const equipment = await seedEquipment(database);
   return { ...equipment, printJob: await seedPrintJob(database, { ...equipment, ...fields }) };
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function pressRadio(name: string) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function enterText(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  fireEvent.changeText(input, text);
-  fireEvent(input, 'blur');
 }
 
 /** Fills the required fields of a print editor whose printer and spool are preselected. */

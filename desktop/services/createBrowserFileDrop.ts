@@ -1,6 +1,6 @@
 import type { DroppedFile, FileDrop } from '@/services/FileDrop';
 import { createRangeReader } from './browserFiles';
-import { ListenerList } from './ListenerList';
+import { ListenerList } from '@/utils/ListenerList';
 
 export function createBrowserFileDrop(): FileDrop {
   const dropListeners = new ListenerList<DroppedFile[]>();

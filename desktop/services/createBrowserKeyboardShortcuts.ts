@@ -1,5 +1,5 @@
 import type { KeyboardShortcuts, Shortcut } from '@/services/KeyboardShortcuts';
-import { ListenerList } from './ListenerList';
+import { ListenerList } from '@/utils/ListenerList';
 import { matchShortcut } from './matchShortcut';
 
 /** react-native-web renders each `Modal` outside the root element, and closes it on Escape. */

@@ -1,5 +1,5 @@
 import type { Notifications } from '@/services/Notifications';
-import { ListenerList } from './ListenerList';
+import { ListenerList } from '@/utils/ListenerList';
 
 export function createBrowserNotifications(): Notifications {
   const pressListeners = new ListenerList<string>();

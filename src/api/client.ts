@@ -2,7 +2,7 @@ import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import type { ServerTransport } from '@/services/ServerTransport';
 import { ApiError, convertToApiError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const HTTP_NO_CONTENT = 204;
 
 export type ApiClient = AxiosInstance;

@@ -6,8 +6,8 @@ import { useRequiredContext } from './useRequiredContext';
 export interface Upgrade {
   /** Opens the Upgrade sheet. Resolves when it closes, with whether the user now has Pro. */
   showUpgrade: () => Promise<boolean>;
-  /** Resolves true if `addCount` more records fit. If they do not, offers Pro first. */
-  checkLimit: (type: LimitedType, addCount?: number) => Promise<boolean>;
+  /** Resolves true if one more record fits. If it does not, offers Pro first. */
+  checkLimit: (type: LimitedType) => Promise<boolean>;
   /**
    * Runs `write`. If it throws `LimitError`, offers Pro and runs it again after a purchase.
    * Resolves null if the user declines.

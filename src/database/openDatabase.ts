@@ -7,6 +7,7 @@ import { migrateDatabase } from './migrations/migrateDatabase';
 import { createSqlDialect } from './sqlDialect';
 import { refreshStaleStock } from './stock/refreshStaleStock';
 import type { OutboxRow, Tables } from './tables';
+import { ListenerList } from '@/utils/ListenerList';
 
 export interface DatabaseOptions {
   sqlDriver: SqlDriver;
@@ -33,7 +34,7 @@ function createDatabase(
   { clock, getIsPro }: DatabaseOptions,
   storedClockOffsetMs: number,
 ): Database {
-  const listeners = new Set<(event: CommitEvent) => void>();
+  const listeners = new ListenerList<CommitEvent>();
   let clockOffsetMs = storedClockOffsetMs;
 
   return {
@@ -54,15 +55,12 @@ function createDatabase(
         return workResult;
       });
       if (!isSilent) {
-        listeners.forEach(listener => listener({ hasLocalChanges: outboxRows.length > 0 }));
+        listeners.notifyAll({ hasLocalChanges: outboxRows.length > 0 });
       }
       return result;
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listener => listeners.subscribe(listener),
 
     async setClockOffset(offsetMs) {
       clockOffsetMs = Math.round(offsetMs);

@@ -30,7 +30,7 @@ export function getPaymentState({ agreedPrice, paidOn, status }: PaymentFields):
 }
 
 /** Returns the amount that was paid or is owed. */
-export function calculateIncome(todo: PaymentFields): number {
+function calculateIncome(todo: PaymentFields): number {
   return getPaymentState(todo) === 'unpriced' ? 0 : (todo.agreedPrice ?? 0);
 }
 

@@ -27,11 +27,7 @@ export type StockState = 'inStock' | 'low' | 'empty';
  * Returns the stock before it is clamped to 0. A usage that was recorded before the latest
  * adjustment but is not included in it came from another device, and was already on the scale.
  */
-export function calculateBalance({
-  initialWeightG,
-  usages,
-  latestAdjustment,
-}: StockLedger): number {
+function calculateBalance({ initialWeightG, usages, latestAdjustment }: StockLedger): number {
   if (latestAdjustment === null) {
     return roundGrams(initialWeightG - sumGrams(usages));
   }

@@ -12,7 +12,7 @@ export function countDaysUntil(dueDate: string, today: string): number {
   return (Date.parse(dueDate) - Date.parse(today)) / MS_PER_DAY;
 }
 
-export function getDueGroup(dueDate: string | null, today: string): DueGroup {
+function getDueGroup(dueDate: string | null, today: string): DueGroup {
   if (dueDate === null) {
     return 'undated';
   }

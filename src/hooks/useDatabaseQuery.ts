@@ -11,7 +11,7 @@ import { usePane } from '@/contexts/PaneContext';
 import type { Database } from '@/database/Database';
 import type { PageRange } from '@/database/PageRange';
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 export interface PagedQuery<Item> {
   /** The items of all loaded pages. */

@@ -123,7 +123,7 @@ export const ROUTE_DEFINITIONS: Record<RouteName, RouteDefinition> = {
   },
 };
 
-export function isRouteName(name: string): name is RouteName {
+function isRouteName(name: string): name is RouteName {
   return name in ROUTE_DEFINITIONS;
 }
 

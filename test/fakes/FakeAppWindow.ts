@@ -1,15 +1,15 @@
 import type { AppWindow } from '@/services/AppWindow';
 import type { Unsubscribe } from '@/services/Subscription';
 
-import { ListenerSet } from './ListenerSet';
+import { ListenerList } from '@/utils/ListenerList';
 
 export class FakeAppWindow implements AppWindow {
   isUpdateInstalled = false;
   unloadGuardCount = 0;
-  private readonly updateListeners = new ListenerSet<() => void>();
+  private readonly updateListeners = new ListenerList<() => void>();
 
   subscribeToUpdate(listener: (installUpdate: () => void) => void): Unsubscribe {
-    return this.updateListeners.add(listener);
+    return this.updateListeners.subscribe(listener);
   }
 
   preventUnload(): Unsubscribe {
@@ -20,7 +20,7 @@ export class FakeAppWindow implements AppWindow {
   }
 
   offerUpdate(): void {
-    this.updateListeners.emit(() => {
+    this.updateListeners.notifyAll(() => {
       this.isUpdateInstalled = true;
     });
   }

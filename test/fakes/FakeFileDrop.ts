@@ -1,26 +1,26 @@
 import type { DroppedFile, FileDrop } from '@/services/FileDrop';
 import type { Unsubscribe } from '@/services/Subscription';
 
-import { ListenerSet } from './ListenerSet';
+import { ListenerList } from '@/utils/ListenerList';
 
 export class FakeFileDrop implements FileDrop {
-  private readonly dropListeners = new ListenerSet<DroppedFile[]>();
-  private readonly dragListeners = new ListenerSet<boolean>();
+  private readonly dropListeners = new ListenerList<DroppedFile[]>();
+  private readonly dragListeners = new ListenerList<boolean>();
 
   subscribeToDrop(listener: (files: DroppedFile[]) => void): Unsubscribe {
-    return this.dropListeners.add(listener);
+    return this.dropListeners.subscribe(listener);
   }
 
   subscribeToDrag(listener: (isDragging: boolean) => void): Unsubscribe {
-    return this.dragListeners.add(listener);
+    return this.dragListeners.subscribe(listener);
   }
 
   startDrag(): void {
-    this.dragListeners.emit(true);
+    this.dragListeners.notifyAll(true);
   }
 
   dropFiles(files: DroppedFile[]): void {
-    this.dragListeners.emit(false);
-    this.dropListeners.emit(files);
+    this.dragListeners.notifyAll(false);
+    this.dropListeners.notifyAll(files);
   }
 }

@@ -2,13 +2,13 @@ import type { Notifications, StockNotification } from '@/services/Notifications'
 import type { Unsubscribe } from '@/services/Subscription';
 
 import type { FakePermissionService } from './FakePermissionService';
-import { ListenerSet } from './ListenerSet';
+import { ListenerList } from '@/utils/ListenerList';
 
 export class FakeNotifications implements Notifications {
   readonly shownNotifications: StockNotification[] = [];
   /** The user's answer to the permission prompt. */
   promptAnswer: 'granted' | 'denied' = 'granted';
-  private readonly pressListeners = new ListenerSet<string>();
+  private readonly pressListeners = new ListenerList<string>();
 
   constructor(private readonly permissions: FakePermissionService) {}
 
@@ -25,10 +25,10 @@ export class FakeNotifications implements Notifications {
   }
 
   subscribeToPress(listener: (spoolId: string) => void): Unsubscribe {
-    return this.pressListeners.add(listener);
+    return this.pressListeners.subscribe(listener);
   }
 
   pressNotification(spoolId: string): void {
-    this.pressListeners.emit(spoolId);
+    this.pressListeners.notifyAll(spoolId);
   }
 }

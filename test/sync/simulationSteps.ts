@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 const HOUR_MS = 3_600_000;
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 /** `position` is the request, or for `crashInTransaction` the SQL statement, that is hit. */
 export interface SyncFault {

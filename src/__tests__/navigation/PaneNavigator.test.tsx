@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { seedPrinter } from '../../../test/factories';
 import { DESKTOP_WIDTH, PHONE_WIDTH, renderApp, resizeWindow } from '../../../test/renderApp';
+import { enterText, pressButton } from '../../../test/screenActions';
 
 function renderPrinterDetail(windowWidth: number) {
   return renderApp({
@@ -71,20 +72,20 @@ describe('navigation', () => {
   });
 
   it('returns a record added from a picker to the editor that asked for it', async () => {
-    const { user } = await renderApp({ route: ['PrintEditor'] });
-    await user.press(await screen.findByRole('button', { name: /^Printer: / }));
-    await user.press(await screen.findByRole('button', { name: /^(Add|New) printer/ }));
-    await user.paste(await screen.findByLabelText('Name'), 'Voron');
+    await renderApp({ route: ['PrintEditor'] });
+    await pressButton(/^Printer: /);
+    await pressButton(/^(Add|New) printer/);
+    await enterText('Name', 'Voron');
 
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Printer: Voron' })).toBeOnTheScreen();
   });
 
   it('leads back from a linked screen to its parent', async () => {
-    const { user } = await renderApp({ route: ['Statistics'] });
+    await renderApp({ route: ['Statistics'] });
 
-    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(await screen.findByRole('heading', { name: 'More' })).toBeOnTheScreen();
   });

@@ -7,7 +7,8 @@ import { createId } from '@/utils/ids';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildPrintJobInput, seedPrinter, seedSpool } from '../../../test/factories';
 import { createInMemoryFile } from '../../../test/files/createInMemoryFile';
-import { renderApp, resizeWindow } from '../../../test/renderApp';
+import { DESKTOP_WIDTH, renderApp, resizeWindow } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 type App = Awaited<ReturnType<typeof renderPrint>>;
 
@@ -29,18 +30,14 @@ function renderPrint(routeName: RouteName, photoCount = 0, services = createTest
   return renderApp({ seed, services, route: ({ printJobId }) => [routeName, { printJobId }] });
 }
 
-async function pressButton({ user }: App, name: string) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function addPhoto(app: App, sourceLabel = 'Choose from library') {
-  await pressButton(app, 'Add photo');
-  await pressButton(app, sourceLabel);
+async function addPhoto(sourceLabel = 'Choose from library') {
+  await pressButton('Add photo');
+  await pressButton(sourceLabel);
 }
 
 /** Saves the editor and returns the ids of the print's photos. */
 async function savePrint(app: App) {
-  await pressButton(app, 'Save');
+  await pressButton('Save');
   await screen.findByRole('button', { name: 'Edit' });
   const photos = await listPrintPhotos(app.database, app.seeded.printJobId);
   return photos.map(photo => photo.id);
@@ -55,9 +52,9 @@ describe('permissions', () => {
     const app = await renderPrint('PrintEditor');
     app.services.permissions.statuses.photoLibrary = 'denied';
 
-    await pressButton(app, 'Add photo');
+    await pressButton('Add photo');
     expect(await screen.findByText(/needs access to add the photos you choose/)).toBeOnTheScreen();
-    await pressButton(app, 'Open settings');
+    await pressButton('Open settings');
 
     await waitFor(() => expect(app.services.permissions.openSettingsCount).toBe(1));
     expect(screen.getByDisplayValue('Spiral planter')).toBeOnTheScreen();
@@ -67,7 +64,7 @@ describe('permissions', () => {
     const app = await renderPrint('PrintEditor');
     app.services.permissions.statuses.photoLibrary = 'denied';
 
-    await addPhoto(app, 'Take photo');
+    await addPhoto('Take photo');
 
     expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
   });
@@ -76,7 +73,7 @@ describe('permissions', () => {
     const app = await renderPrint('PrintEditor');
     app.services.permissions.statuses.camera = 'denied';
 
-    await addPhoto(app, 'Take photo');
+    await addPhoto('Take photo');
 
     expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   });
@@ -85,7 +82,7 @@ describe('permissions', () => {
 describe('editing', () => {
   it('saves an added photo with its file', async () => {
     const app = await renderPrint('PrintEditor');
-    await addPhoto(app);
+    await addPhoto();
     await screen.findByText('1 of 10');
 
     const savedIds = await savePrint(app);
@@ -98,8 +95,8 @@ describe('editing', () => {
     const app = await renderPrint('PrintEditor', 3);
     const [first, second, third] = app.seeded.photoIds;
 
-    await pressButton(app, 'Photo 3');
-    await pressButton(app, 'Use as cover');
+    await pressButton('Photo 3');
+    await pressButton('Use as cover');
 
     expect(await savePrint(app)).toEqual([third, first, second]);
   });
@@ -107,8 +104,8 @@ describe('editing', () => {
   it('removes a photo', async () => {
     const app = await renderPrint('PrintEditor', 2);
 
-    await pressButton(app, 'Cover photo');
-    await pressButton(app, 'Remove photo');
+    await pressButton('Cover photo');
+    await pressButton('Remove photo');
 
     expect(await savePrint(app)).toEqual([app.seeded.photoIds[1]]);
   });
@@ -124,7 +121,7 @@ describe('editing', () => {
     const app = await renderPrint('PrintEditor', 1);
     app.services.photoStorage.writeError = new Error('ENOSPC');
 
-    await addPhoto(app);
+    await addPhoto();
 
     expect(await screen.findByText(/Couldn’t add the photo/)).toBeOnTheScreen();
     expect(screen.getByText('1 of 10')).toBeOnTheScreen();
@@ -132,10 +129,10 @@ describe('editing', () => {
 
   it('keeps the file of a draft photo when the window is resized', async () => {
     const app = await renderPrint('PrintEditor');
-    await addPhoto(app);
+    await addPhoto();
     await screen.findByText('1 of 10');
 
-    resizeWindow(1280);
+    resizeWindow(DESKTOP_WIDTH);
     await savePrint(app);
 
     expect(await app.services.photoStorage.listPhotoIds()).toHaveLength(1);
@@ -166,11 +163,11 @@ describe('dropping files', () => {
 describe('cleanup', () => {
   it('deletes only the new files when an edit is discarded', async () => {
     const app = await renderPrint('PrintEditor', 1);
-    await addPhoto(app);
+    await addPhoto();
     await screen.findByText('2 of 10');
 
-    await pressButton(app, 'Cancel');
-    await pressButton(app, 'Discard');
+    await pressButton('Cancel');
+    await pressButton('Discard');
 
     await waitFor(async () =>
       expect(await app.services.photoStorage.listPhotoIds()).toEqual(app.seeded.photoIds),
@@ -192,9 +189,9 @@ describe('cleanup', () => {
 
 describe('viewing', () => {
   it('opens the viewer from the carousel', async () => {
-    const app = await renderPrint('PrintDetail', 2);
+    await renderPrint('PrintDetail', 2);
 
-    await pressButton(app, 'View photo 1 of 2');
+    await pressButton('View photo 1 of 2');
 
     expect(await screen.findByRole('heading', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
   });

@@ -4,6 +4,7 @@ import type { PermissionStatus } from '@/services/PermissionService';
 import { createTestServices } from '../../../test/createTestServices';
 import { seedPrinter, seedPrintJob, seedSpool, seedTodo } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 /** Leaves 250 g after 750 g of recent usage, which lasts 10 days. */
 async function seedRunOut(database: Database) {
@@ -64,9 +65,9 @@ describe('notification permission', () => {
   });
 
   it('delivers the current alerts once granted', async () => {
-    const { user, services } = await renderApp({ seed: seedRunOut, isPro: true });
+    const { services } = await renderApp({ seed: seedRunOut, isPro: true });
 
-    await user.press(await screen.findByRole('button', { name: 'Notify me' }));
+    await pressButton('Notify me');
 
     await waitFor(() =>
       expect(listTitles(services)).toEqual(['Forest Green runs out in ~10 days']),
@@ -74,10 +75,10 @@ describe('notification permission', () => {
   });
 
   it('leaves the alert on Home alone when denied', async () => {
-    const { user, services } = await renderApp({ seed: seedRunOut, isPro: true });
+    const { services } = await renderApp({ seed: seedRunOut, isPro: true });
     services.notifications.promptAnswer = 'denied';
 
-    await user.press(await screen.findByRole('button', { name: 'Notify me' }));
+    await pressButton('Notify me');
     await waitFor(() => expect(screen.queryByText('Notify me')).toBeNull());
 
     expect(screen.getByText('Runs out in ~10 days')).toBeOnTheScreen();
@@ -85,8 +86,8 @@ describe('notification permission', () => {
   });
 
   it('is not offered again after the user declines', async () => {
-    const { user, restartApp } = await renderApp({ seed: seedRunOut, isPro: true });
-    await user.press(await screen.findByRole('button', { name: 'No thanks' }));
+    const { restartApp } = await renderApp({ seed: seedRunOut, isPro: true });
+    await pressButton('No thanks');
 
     await restartApp();
     await screen.findByText('Runs out in ~10 days');

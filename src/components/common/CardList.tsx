@@ -43,7 +43,6 @@ interface CardListProps<Item> {
   header?: ReactNode;
   /** Shown under the header when there are no rows. */
   empty?: ReactElement;
-  footer?: ReactElement;
   onEndReached?: () => void;
 }
 
@@ -53,7 +52,6 @@ export function CardList<Item extends { id: string }>({
   renderItem,
   header,
   empty,
-  footer,
   onEndReached,
 }: CardListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -80,7 +78,6 @@ export function CardList<Item extends { id: string }>({
       }
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       ListEmptyComponent={empty}
-      ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       // The default anchors the first visible row, which hides a row added above it.

@@ -6,12 +6,9 @@ import { RowContainer } from './RowContainer';
 
 /** A load that finishes within this time shows no placeholder, and so no flash. */
 const REVEAL_DELAY_MS = 200;
+const ROW_COUNT = 4;
 
-interface SkeletonProps {
-  rowCount?: number;
-}
-
-export function Skeleton({ rowCount = 4 }: SkeletonProps): ReactNode {
+export function Skeleton(): ReactNode {
   const styles = useStyles();
   const [isVisible, setIsVisible] = useState(false);
 
@@ -24,7 +21,7 @@ export function Skeleton({ rowCount = 4 }: SkeletonProps): ReactNode {
     <View role="progressbar" aria-label="Loading" style={styles.container}>
       {isVisible && (
         <ListCard>
-          {Array.from({ length: rowCount }, (_, index) => (
+          {Array.from({ length: ROW_COUNT }, (_, index) => (
             <RowContainer key={index}>
               <View style={styles.thumbnail} />
               <View style={styles.lines}>
@@ -41,7 +38,12 @@ export function Skeleton({ rowCount = 4 }: SkeletonProps): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flexGrow: 1 },
-  thumbnail: { width: 48, height: 48, borderRadius: RADIUS.control, backgroundColor: colors.elevated },
+  thumbnail: {
+    width: 48,
+    height: 48,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.elevated,
+  },
   lines: { flex: 1, gap: SPACING.sm },
   line: { width: '40%', height: 12, borderRadius: RADIUS.pill, backgroundColor: colors.elevated },
   longLine: { width: '70%' },

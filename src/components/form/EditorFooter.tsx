@@ -25,7 +25,6 @@ function describeIssue(
 interface EditorFooterProps<Input extends FieldValues, Output> {
   form: EditorForm<Input, Output>;
   fieldLabels: Record<string, string>;
-  saveLabel: string;
   status: SaveStatus;
   onSubmit: () => void;
   children: ReactNode;
@@ -34,7 +33,6 @@ interface EditorFooterProps<Input extends FieldValues, Output> {
 export function EditorFooter<Input extends FieldValues, Output>({
   form,
   fieldLabels,
-  saveLabel,
   status,
   onSubmit,
   children,
@@ -62,7 +60,7 @@ export function EditorFooter<Input extends FieldValues, Output>({
       <View style={styles.row}>
         <View style={styles.summary}>{children || disabledReason}</View>
         <Button
-          label={saveLabel}
+          label="Save"
           disabled={issue !== undefined}
           isLoading={status === 'saving'}
           onPress={onSubmit}

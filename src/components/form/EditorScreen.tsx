@@ -15,7 +15,6 @@ interface EditorScreenProps<Input extends FieldValues, Output> {
   title: string;
   form: EditorForm<Input, Output>;
   onSave: SaveHandler<Output>;
-  saveLabel?: string;
   /** Shown beside Save, for example a live total. */
   footer?: ReactNode;
   children: ReactNode;
@@ -26,7 +25,6 @@ export function EditorScreen<Input extends FieldValues, Output extends FieldValu
   title,
   form,
   onSave,
-  saveLabel = 'Save',
   footer,
   children,
 }: EditorScreenProps<Input, Output>): ReactNode {
@@ -50,7 +48,6 @@ export function EditorScreen<Input extends FieldValues, Output extends FieldValu
         <EditorFooter
           form={form}
           fieldLabels={fieldLabels}
-          saveLabel={saveLabel}
           status={status}
 
           onSubmit={submitForm}

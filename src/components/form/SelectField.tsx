@@ -11,14 +11,12 @@ interface SelectFieldProps<Input extends FieldValues, Output> extends FieldProps
 > {
   /** Undefined while loading. */
   options: readonly PickerOption[] | undefined;
-  /** Adds a row with this label that sets the field to null. */
-  noneLabel?: string;
 }
 
 export function SelectField<Input extends FieldValues, Output>(
   props: SelectFieldProps<Input, Output>,
 ): ReactNode {
-  const { label, hint, options, noneLabel } = props;
+  const { label, hint, options } = props;
   const field = useField<Input, Output, string | null>(props);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options?.find(option => option.value === field.value);
@@ -29,7 +27,7 @@ export function SelectField<Input extends FieldValues, Output>(
         ref={field.ref}
         label={label}
         valueText={selectedOption?.label ?? null}
-        placeholder={noneLabel ?? 'Choose'}
+        placeholder="Choose"
         leading={selectedOption?.renderLeading?.()}
         error={field.error}
         hint={hint}
@@ -40,11 +38,6 @@ export function SelectField<Input extends FieldValues, Output>(
         title={label}
         options={options}
         selectedValue={field.value}
-        noneOption={
-          noneLabel === undefined
-            ? undefined
-            : { label: noneLabel, onPress: () => field.commitValue(null) }
-        }
         onSelect={field.commitValue}
         onClose={() => setIsOpen(false)}
       />

@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionSheet, type MenuAction } from '@/components/common/ActionSheet';
@@ -24,7 +24,7 @@ export function PhotoTile({ photoId, index, onMakeCover, onRemove }: PhotoTilePr
   const coverAction: MenuAction = { label: 'Use as cover', icon: Star, onPress: onMakeCover };
   const removeAction: MenuAction = {
     label: 'Remove photo',
-    icon: Trash2,
+    icon: Trash,
     tone: 'error',
     onPress: onRemove,
   };

@@ -13,15 +13,10 @@ const VISIBLE_PRINT_COUNT = 5;
 interface RecentPrintsProps {
   filter: { printerId: string } | { projectId: string } | { todoId: string };
   title?: string;
-  emptyMessage?: string;
 }
 
 /** A section with a record's latest prints, and a link to all of them. */
-export function RecentPrints({
-  filter,
-  title = 'Prints',
-  emptyMessage = 'No prints logged yet.',
-}: RecentPrintsProps): ReactNode {
+export function RecentPrints({ filter, title = 'Prints' }: RecentPrintsProps): ReactNode {
   const { navigate } = useAppNavigation();
   const printsQuery = useRecentPrints(filter, VISIBLE_PRINT_COUNT + 1);
   const hasMore = (printsQuery.data?.length ?? 0) > VISIBLE_PRINT_COUNT;
@@ -37,7 +32,7 @@ export function RecentPrints({
         {prints =>
           prints.length === 0 ? (
             <Card>
-              <AppText color="textSecondary">{emptyMessage}</AppText>
+              <AppText color="textSecondary">No prints logged yet.</AppText>
             </Card>
           ) : (
             <ListCard>

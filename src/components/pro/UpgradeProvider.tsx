@@ -29,14 +29,14 @@ export function UpgradeProvider({ children }: { children: ReactNode }): ReactNod
     return {
       showUpgrade: () => offerPro(null),
 
-      async checkLimit(type, addCount = 1) {
+      async checkLimit(type) {
         if (entitlementStore.getState().entitlement.isPro) {
           return true;
         }
         // The write enforces the cap as well, so a failed count need not block the action.
         const usage = await getLimitUsage(database).catch(() => null);
-        const isBlocked = usage !== null && exceedsFreeLimit(type, usage[type], addCount);
-        return isBlocked ? offerPro({ type, addCount }) : true;
+        const isBlocked = usage !== null && exceedsFreeLimit(type, usage[type], 1);
+        return isBlocked ? offerPro({ type, addCount: 1 }) : true;
       },
 
       async runWithinLimit(write) {

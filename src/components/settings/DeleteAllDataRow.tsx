@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { IconBadge } from '@/components/common/IconBadge';
@@ -11,7 +11,7 @@ export function DeleteAllDataRow(): ReactNode {
   const deleteAllData = useDeleteAllData();
   return (
     <ListRow
-      leading={<IconBadge icon={Trash2} tone="error" />}
+      leading={<IconBadge icon={Trash} tone="error" />}
       tone="error"
       title="Delete all data"
       subtitle="Erases the logbook on this device"

@@ -1,6 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
@@ -20,7 +20,7 @@ export function AccountSection({ email }: { email: string }): ReactNode {
           onPress={() => void confirmSignOut()}
         />
         <ListRow
-          icon={Trash2}
+          icon={Trash}
           tone="error"
           title={isDeleting ? 'Deleting…' : 'Delete account and cloud copy'}
           disabled={isDeleting}

@@ -64,7 +64,7 @@ export const PROBLEM_DESCRIPTIONS: Record<SyncProblem, SyncDescription> = {
 };
 
 /** `just now`, `5 min ago`, or from an hour on a date and time. */
-export function formatSyncTime(instant: string, nowMs: number): string {
+function formatSyncTime(instant: string, nowMs: number): string {
   const elapsedMin = Math.floor((nowMs - Date.parse(instant)) / MS_PER_MINUTE);
   if (elapsedMin >= MINUTES_PER_HOUR) {
     return formatDateTime(instant, nowMs);

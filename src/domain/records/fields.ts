@@ -4,11 +4,11 @@ import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 4000;
-export const MAX_MONEY_AMOUNT = 1e12;
+const MAX_MONEY_AMOUNT = 1e12;
 export const MAX_SPOOL_WEIGHT_G = 25_000;
 export const MIN_USAGE_WEIGHT_G = 0.1;
-export const MAX_USAGE_WEIGHT_G = 5000;
-export const MAX_DURATION_MIN = 20_000;
+const MAX_USAGE_WEIGHT_G = 5000;
+const MAX_DURATION_MIN = 20_000;
 export const MAX_PRINTER_HOURS = 1_000_000;
 
 export function createTextSchema(maxLength: number): z.ZodString {

@@ -9,34 +9,35 @@ import {
   joinLines,
 } from '../../../../test/files/slicerFiles';
 import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/screenActions';
 
 const GCODE_FILE = createInMemoryFile('Dice_tower_0.2mm_PLA_MK4S_1h30m.gcode', buildPrusaGcode());
 const UNSLICED_FILE = createInMemoryFile('Box.3mf', buildZip({ '3D/3dmodel.model': '<model/>' }));
 
-async function seedWorkshop(database) {
+async function seedPrinterAndSpools(database) {
   const printer = await seedPrinter(database);
   await seedSpool(database, { material: 'PETG', colorName: 'Jet Black', colorHex: '#111111' });
   return { printer, spool: await seedSpool(database) };
 }
 
 async function fillFromFile(file, route = ['PrintEditor']) {
-  const app = await renderApp({ seed: seedWorkshop, route });
+  const app = await renderApp({ seed: seedPrinterAndSpools, route });
   app.services.filePicker.file = file;
-  await app.user.press(await screen.findByRole('button', { name: 'Fill from slicer file' }));
+  await pressButton('Fill from slicer file');
   return app;
 }
 
-async function saveAndWaitForDetail(user) {
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+async function saveAndWaitForDetail() {
+  await pressButton('Save');
   await screen.findByRole('heading', { name: 'Print' });
 }
 
 describe('picking a file', () => {
   it('saves the print with its name, time and settings', async () => {
-    const { user, database } = await fillFromFile(GCODE_FILE);
+    const { database } = await fillFromFile(GCODE_FILE);
     await screen.findByText('1 h 30 min · 12.5 g · PLA');
 
-    await saveAndWaitForDetail(user);
+    await saveAndWaitForDetail();
 
     expect(await database.sql.selectFrom('printJobs').selectAll().execute()).toMatchObject([
       { name: 'Dice tower', durationMin: 90, layerMm: 0.2, nozzleC: 215, bedC: 60, infillPct: 15 },
@@ -44,10 +45,10 @@ describe('picking a file', () => {
   });
 
   it('keeps the thumbnail as a photo', async () => {
-    const { user, database } = await fillFromFile(GCODE_FILE);
+    const { database } = await fillFromFile(GCODE_FILE);
     await screen.findByText('1 h 30 min · 12.5 g · PLA');
 
-    await saveAndWaitForDetail(user);
+    await saveAndWaitForDetail();
 
     expect(await database.sql.selectFrom('photos').selectAll().execute()).toHaveLength(1);
   });
@@ -57,7 +58,7 @@ describe('picking a file', () => {
     await user.press(await screen.findByText('Plate 2 · Lid'));
     await screen.findByText('Filled from Box.3mf');
 
-    await saveAndWaitForDetail(user);
+    await saveAndWaitForDetail();
 
     expect(await listAllSpools(database)).toMatchObject([
       { material: 'PETG', remainingG: 992 },
@@ -95,7 +96,11 @@ describe('picking a file', () => {
 
 describe('dropping a file', () => {
   async function dropFile(file, options = {}) {
-    const app = await renderApp({ seed: seedWorkshop, windowWidth: DESKTOP_WIDTH, ...options });
+    const app = await renderApp({
+      seed: seedPrinterAndSpools,
+      windowWidth: DESKTOP_WIDTH,
+      ...options,
+    });
     app.services.fileDrop.dropFiles([{ ...file, mimeType: '' }]);
     return app;
   }
@@ -123,7 +128,7 @@ describe('dropping a file', () => {
 
   it('offers Pro at the free limit', async () => {
     async function seedFullLogbook(database) {
-      const workshop = await seedWorkshop(database);
+      const workshop = await seedPrinterAndSpools(database);
       await Promise.all(Array.from({ length: 25 }, () => seedPrintJob(database, workshop)));
     }
 

@@ -4,6 +4,7 @@ import { createInMemoryFile } from '../../../../test/files/createInMemoryFile';
 import { exportBytes, openLogbook } from '../../../../test/files/exportLogbook';
 import { renderApp } from '../../../../test/renderApp';
 import { seedPrintWithPhoto } from '../../../../test/seedPrintWithPhoto';
+import { pressButton } from '../../../../test/screenActions';
 
 async function createBackupFile(kind = 'backup') {
   const logbook = await openLogbook();
@@ -14,7 +15,7 @@ async function createBackupFile(kind = 'backup') {
 async function openBackupFile(file) {
   const app = await renderApp({ route: ['Backup'] });
   app.services.filePicker.file = file;
-  await app.user.press(await screen.findByRole('button', { name: /Restore a backup/ }));
+  await pressButton(/Restore a backup/);
   return app;
 }
 
@@ -25,9 +26,9 @@ describe('exporting', () => {
     [/Prints as CSV/, /^nozzlebook-prints-[\d-]{10}\.csv$/],
     [/Spools as CSV/, /^nozzlebook-spools-[\d-]{10}\.csv$/],
   ])('shares a dated file from %s on the free plan', async (name, fileName) => {
-    const { user, services } = await renderApp({ route: ['Backup'] });
+    const { services } = await renderApp({ route: ['Backup'] });
 
-    await user.press(await screen.findByRole('button', { name }));
+    await pressButton(name);
 
     await screen.findByText(/exported$/);
     expect(services.fileSharing.sharedFiles).toMatchObject([
@@ -37,11 +38,11 @@ describe('exporting', () => {
 
   it('offers Retry when the file cannot be written', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-    const { user, services } = await renderApp({ route: ['Backup'] });
+    const { services } = await renderApp({ route: ['Backup'] });
     jest.spyOn(services.fileSharing, 'createFile').mockRejectedValueOnce(new Error('ENOSPC'));
-    await user.press(await screen.findByRole('button', { name: 'Export backup' }));
+    await pressButton('Export backup');
 
-    await user.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Backup exported')).toBeOnTheScreen();
   });
@@ -56,20 +57,20 @@ describe('restoring', () => {
   });
 
   it('restores the logbook on confirmation', async () => {
-    const { user, database } = await openBackupFile(await createBackupFile());
+    const { database } = await openBackupFile(await createBackupFile());
 
-    await user.press(await screen.findByRole('button', { name: 'Restore' }));
+    await pressButton('Restore');
 
     await screen.findByText('Backup restored');
     expect(await listAllSpools(database)).toMatchObject([{ remainingG: 950 }]);
   });
 
   it('says that a second restore has nothing to add', async () => {
-    const { user } = await openBackupFile(await createBackupFile());
-    await user.press(await screen.findByRole('button', { name: 'Restore' }));
+    await openBackupFile(await createBackupFile());
+    await pressButton('Restore');
     await screen.findByText('Backup restored');
 
-    await user.press(screen.getByRole('button', { name: /Restore a backup/ }));
+    await pressButton(/Restore a backup/);
 
     expect(await screen.findByText(/already has everything/)).toBeOnTheScreen();
   });
@@ -87,20 +88,20 @@ describe('restoring', () => {
   });
 
   it('reports a failed write', async () => {
-    const { user, services } = await openBackupFile(await createBackupFile());
+    const { services } = await openBackupFile(await createBackupFile());
     services.photoStorage.writeError = new Error('ENOSPC');
 
-    await user.press(await screen.findByRole('button', { name: 'Restore' }));
+    await pressButton('Restore');
 
     expect(await screen.findByText('Nothing was restored')).toBeOnTheScreen();
   });
 
   it('releases the file when the preview is closed', async () => {
     const file = { ...(await createBackupFile()), release: jest.fn(async () => {}) };
-    const { user } = await openBackupFile(file);
+    await openBackupFile(file);
     await screen.findByRole('button', { name: 'Restore' });
 
-    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await pressButton('Close');
 
     expect(file.release).toHaveBeenCalledTimes(1);
   });

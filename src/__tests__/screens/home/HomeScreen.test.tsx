@@ -1,4 +1,4 @@
-import { act, screen, type UserEventInstance } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Database } from '@/database/Database';
 
@@ -6,6 +6,7 @@ import { createTestServices } from '../../../../test/createTestServices';
 import { seedPrinter, seedPrintJob, seedSpool, seedTodo } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton, pressRadio } from '../../../../test/screenActions';
 
 /** Logs a print at the last minute of December and two at the ends of January, in local time. */
 async function seedPrintsAroundJanuary(database: Database) {
@@ -28,28 +29,28 @@ function renderHomeInJanuary() {
   return renderApp({ services, seed: seedPrintsAroundJanuary });
 }
 
-async function logPrint(user: UserEventInstance, outcome: string) {
-  await user.press(await screen.findByRole('button', { name: 'Log print' }));
-  await user.paste(await screen.findByLabelText('Name'), 'Benchy');
-  await user.paste(screen.getByLabelText('Print time, hours'), '1');
-  await user.paste(screen.getByLabelText(/^Grams of/), '15');
-  await user.press(screen.getByRole('radio', { name: outcome }));
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+async function logPrint(outcome: string) {
+  await pressButton('Log print');
+  await enterText('Name', 'Benchy');
+  await enterText('Print time, hours', '1');
+  await enterText(/^Grams of/, '15');
+  await pressRadio(outcome);
+  await pressButton('Save');
   await screen.findByRole('button', { name: 'Duplicate as new print' });
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 }
 
 describe('Home', () => {
   it('acceptance check 5: 3 successes, 1 failure and 1 partial print show 60%', async () => {
-    const { user } = await renderApp({
+    await renderApp({
       seed: database => Promise.all([seedPrinter(database), seedSpool(database)]),
     });
 
-    await logPrint(user, 'Success');
-    await logPrint(user, 'Success');
-    await logPrint(user, 'Success');
-    await logPrint(user, 'Failed');
-    await logPrint(user, 'Partial');
+    await logPrint('Success');
+    await logPrint('Success');
+    await logPrint('Success');
+    await logPrint('Failed');
+    await logPrint('Partial');
 
     expect(await screen.findByText('60%')).toBeOnTheScreen();
   });
@@ -82,20 +83,20 @@ describe('Home', () => {
   );
 
   it('opens this month’s prints from a tile', async () => {
-    const { user } = await renderHomeInJanuary();
+    await renderHomeInJanuary();
 
-    await user.press(await screen.findByRole('button', { name: 'Prints: 2' }));
+    await pressButton('Prints: 2');
 
     expect(await screen.findByText('Calendar')).toBeOnTheScreen();
     expect(screen.queryByText('Bauble')).toBeNull();
   });
 
   it('opens the Empty tab when every spool that it lists is empty', async () => {
-    const { user } = await renderApp({
+    await renderApp({
       seed: database => seedSpool(database, { colorName: 'Cobalt', initialWeightG: 0 }),
     });
 
-    await user.press(await screen.findByRole('button', { name: /^See all spools/ }));
+    await pressButton(/^See all spools/);
 
     expect(await screen.findByRole('heading', { name: 'Spools' })).toBeOnTheScreen();
     expect(await screen.findByText('Cobalt')).toBeOnTheScreen();

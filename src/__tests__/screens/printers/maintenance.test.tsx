@@ -4,6 +4,7 @@ import { createTestServices } from '../../../../test/createTestServices';
 import { seedMaintenance, seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/screenActions';
 
 const openDetail = printer => ['PrinterDetail', { printerId: printer.id }];
 
@@ -30,18 +31,18 @@ it('counts the interval from the hours of the last maintenance', async () => {
 });
 
 it('fills in the printer hours of a new entry', async () => {
-  const { user } = await renderApp({ seed: seedUsedPrinter, route: openDetail });
+  await renderApp({ seed: seedUsedPrinter, route: openDetail });
 
-  await user.press(await screen.findByRole('button', { name: 'Log maintenance' }));
+  await pressButton('Log maintenance');
 
   expect(await screen.findByLabelText('Printer hours')).toHaveDisplayValue('1910');
 });
 
 it('restarts the interval when an entry is saved', async () => {
-  const { user } = await renderApp({ seed: seedUsedPrinter, route: openDetail });
-  await user.press(await screen.findByRole('button', { name: 'Log maintenance' }));
+  await renderApp({ seed: seedUsedPrinter, route: openDetail });
+  await pressButton('Log maintenance');
 
-  await user.press(await screen.findByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByText('Due in 200 h')).toBeOnTheScreen();
 });
@@ -54,21 +55,21 @@ it('shows the banner on Home once the interval is reached', async () => {
 
 it('updates the total cost when an entry is edited', async () => {
   const { user } = await renderApp({ seed: seedUsedPrinter, route: openDetail });
-  await user.press(await screen.findByRole('button', { name: /Cleaning/ }));
+  await pressButton(/Cleaning/);
   await user.clear(await screen.findByLabelText('Cost'));
   await user.type(screen.getByLabelText('Cost'), '9');
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByText('$9.00 in all')).toBeOnTheScreen();
 });
 
 it('deletes an entry from its editor', async () => {
-  const { user } = await renderApp({ seed: seedUsedPrinter, route: openDetail });
-  await user.press(await screen.findByRole('button', { name: /Cleaning/ }));
-  await user.press(await screen.findByRole('button', { name: 'Delete entry' }));
+  await renderApp({ seed: seedUsedPrinter, route: openDetail });
+  await pressButton(/Cleaning/);
+  await pressButton('Delete entry');
 
-  await user.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   expect(await screen.findByText(/other upkeep show here/)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { listPrinters } from '@/database/printers/readPrinters';
 import { seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/screenActions';
 
 async function seedPrinterWithJobs(database) {
   const [printer, spool] = [await seedPrinter(database), await seedSpool(database)];
@@ -12,20 +13,20 @@ async function seedPrinterWithJobs(database) {
 
 async function requestDelete(seed) {
   const app = await renderApp({ seed, route: ({ id }) => ['PrinterDetail', { printerId: id }] });
-  await app.user.press(await screen.findByRole('button', { name: 'More actions' }));
-  await app.user.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('More actions');
+  await pressButton('Delete');
   return app;
 }
 
 it('acceptance check 1: a second printer opens the Upgrade sheet and is not created', async () => {
   const { user, database } = await renderApp({ route: ['PrinterList'] });
-  await user.press(await screen.findByRole('button', { name: 'Add printer' }));
+  await pressButton('Add printer');
   await user.type(await screen.findByLabelText('Name'), 'MK4S');
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByRole('button', { name: 'Log maintenance' });
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
-  await user.press(await screen.findByRole('button', { name: 'Add printer' }));
+  await pressButton('Add printer');
 
   expect(await screen.findByText('Already have Pro? Sign in')).toBeOnTheScreen();
   expect(await listPrinters(database)).toHaveLength(1);
@@ -38,10 +39,10 @@ it('lists a printer with its job count, hours and success rate', async () => {
 });
 
 it('offers to archive a printer that has prints instead of deleting it', async () => {
-  const { user, database } = await requestDelete(seedPrinterWithJobs);
+  const { database } = await requestDelete(seedPrinterWithJobs);
   await screen.findByText('“MK4S” can’t be deleted');
 
-  await user.press(screen.getByRole('button', { name: 'Archive' }));
+  await pressButton('Archive');
 
   await waitFor(async () =>
     expect(await listPrinters(database)).toMatchObject([{ archived: true }]),
@@ -49,10 +50,10 @@ it('offers to archive a printer that has prints instead of deleting it', async (
 });
 
 it('deletes a printer that has no prints', async () => {
-  const { user, database } = await requestDelete(seedPrinter);
+  const { database } = await requestDelete(seedPrinter);
   await screen.findByText('Delete “MK4S”?');
 
-  await user.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   await waitFor(async () => expect(await listPrinters(database)).toEqual([]));
 });

@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../../test/createTestServices';
 import { seedPrintJob } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
-import { enterText, pressButton, seedEquipment } from '../../../../test/printScreens';
+import { seedEquipment } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/screenActions';
 
 function openList(params = {}) {
   return renderApp({

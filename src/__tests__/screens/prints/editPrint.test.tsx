@@ -3,15 +3,13 @@ import { updatePrintJob } from '@/database/printJobs/writePrintJobs';
 import { getLiveRecord } from '@/database/records/readRecords';
 import { deleteRecord, updateRecord } from '@/database/records/writeRecords';
 import {
-  enterText,
   getRemainingGrams,
-  pressButton,
-  pressRadio,
   savePrint,
   seedLoggedPrint,
   waitForPrintDetail,
 } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton, pressRadio } from '../../../../test/screenActions';
 
 function openEditor(seed = seedLoggedPrint) {
   return renderApp({ seed, route: ({ printJob }) => ['PrintEditor', { printJobId: printJob.id }] });

@@ -4,15 +4,13 @@ import { listPrintJobs } from '@/database/printJobs/listPrintJobs';
 import { seedPrintJob, seedTodo } from '../../../../test/factories';
 import {
   enterPrint,
-  enterText,
-  pressButton,
-  pressRadio,
   savePrint,
   seedEquipment,
   seedLoggedPrint,
   waitForPrintDetail,
 } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton, pressRadio } from '../../../../test/screenActions';
 
 const FIRST_PAGE = { offset: 0, limit: 30 };
 

@@ -5,16 +5,14 @@ import { seedPrintJob, seedSpool } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
 import {
   enterPrint,
-  enterText,
   getRemainingGrams,
-  pressButton,
-  pressRadio,
   savePrint,
   seedEquipment,
   seedLoggedPrint,
   waitForPrintDetail,
 } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton, pressRadio } from '../../../../test/screenActions';
 
 async function startDelete(seed) {
   const app = await renderApp({

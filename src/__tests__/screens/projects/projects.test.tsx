@@ -7,8 +7,8 @@ import {
   seedSpool,
   seedTodo,
 } from '../../../../test/factories';
-import { pressButton } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/screenActions';
 
 async function chooseDate(label: string, day: string) {
   await pressButton(new RegExp(`^${label}:`));
@@ -89,8 +89,8 @@ describe('project detail', () => {
 
 describe('project editor', () => {
   async function enterEndBeforeStart() {
-    const { user } = await renderApp({ route: ['ProjectEditor'] });
-    await user.paste(await screen.findByLabelText('Name'), 'Spring market');
+    await renderApp({ route: ['ProjectEditor'] });
+    await enterText('Name', 'Spring market');
     await chooseDate('Start date', 'Tomorrow');
     await chooseDate('End date', 'Today');
   }
@@ -111,9 +111,9 @@ describe('project editor', () => {
   });
 
   it('saves a budget typed with a decimal comma', async () => {
-    const { user } = await renderApp({ route: ['ProjectEditor'] });
-    await user.paste(await screen.findByLabelText('Name'), 'Spring market');
-    await user.paste(screen.getByLabelText('Budget'), '24,99');
+    await renderApp({ route: ['ProjectEditor'] });
+    await enterText('Name', 'Spring market');
+    await enterText('Budget', '24,99');
 
     await pressButton('Save');
 

@@ -3,49 +3,44 @@ import { screen } from '@testing-library/react-native';
 import { getCostSettings } from '@/database/costSettings';
 
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/screenActions';
 
-async function renderCostSettings() {
-  const app = await renderApp({ route: ['CostSettings'] });
-  const replaceText = async (label: RegExp, text: string) => {
-    const input = await screen.findByLabelText(label);
-    await app.user.clear(input);
-    await app.user.type(input, text);
-  };
-  return { ...app, replaceText };
+function renderCostSettings() {
+  return renderApp({ route: ['CostSettings'] });
 }
 
 describe('Cost settings', () => {
   it('saves a rate with the digits that were typed', async () => {
-    const { user, database, replaceText } = await renderCostSettings();
+    const { database } = await renderCostSettings();
 
-    await replaceText(/^Electricity/, '0,2845');
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await enterText(/^Electricity/, '0,2845');
+    await pressButton('Save');
     await screen.findByText('Cost settings saved');
 
     expect(await getCostSettings(database)).toMatchObject({ kwhPrice: 0.2845, markupPct: 30 });
   });
 
   it('stores no defaults when nothing was changed', async () => {
-    const { user, database } = await renderCostSettings();
+    const { database } = await renderCostSettings();
 
-    await user.press(await screen.findByRole('button', { name: 'Save' }));
+    await pressButton('Save');
     await screen.findByRole('heading', { name: 'Settings' });
 
     expect(await database.sql.selectFrom('costSettings').selectAll().execute()).toEqual([]);
   });
 
   it('prices an example print as the settings are typed', async () => {
-    const { replaceText } = await renderCostSettings();
+    await renderCostSettings();
 
-    await replaceText(/^Labour/, '10');
+    await enterText(/^Labour/, '10');
 
     expect(await screen.findByText('sells for $33.15')).toBeOnTheScreen();
   });
 
   it('disables Save for a failure allowance above 100%', async () => {
-    const { replaceText } = await renderCostSettings();
+    await renderCostSettings();
 
-    await replaceText(/^Failure allowance/, '101');
+    await enterText(/^Failure allowance/, '101');
 
     expect(await screen.findByRole('button', { name: 'Save', disabled: true })).toBeOnTheScreen();
   });
@@ -53,7 +48,7 @@ describe('Cost settings', () => {
   it('says that another currency converts nothing', async () => {
     const { user } = await renderCostSettings();
 
-    await user.press(await screen.findByRole('button', { name: 'Currency: US Dollar' }));
+    await pressButton('Currency: US Dollar');
     await user.type(await screen.findByPlaceholderText('Search'), 'jpy');
     await user.press(await screen.findByText('Japanese Yen'));
 

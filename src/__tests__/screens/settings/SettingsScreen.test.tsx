@@ -6,6 +6,7 @@ import { loadEntitlementStore } from '@/store/entitlementStore';
 
 import { seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton, pressRadio } from '../../../../test/screenActions';
 
 async function seedLogbook(database: Database) {
   await seedPrintJob(database, {
@@ -14,30 +15,28 @@ async function seedLogbook(database: Database) {
   });
 }
 
-async function renderSettings(options: { isPro?: boolean } = {}) {
-  const app = await renderApp({ route: ['Settings'], seed: seedLogbook, ...options });
-  const pressButton = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  const deleteAllData = async () => {
-    await pressButton(/^Delete all data/);
-    await pressButton('Delete everything');
-    await screen.findByText('All data deleted');
-  };
-  return { ...app, pressButton, deleteAllData };
+function renderSettings(options: { isPro?: boolean } = {}) {
+  return renderApp({ route: ['Settings'], seed: seedLogbook, ...options });
+}
+
+async function deleteAllData() {
+  await pressButton(/^Delete all data/);
+  await pressButton('Delete everything');
+  await screen.findByText('All data deleted');
 }
 
 describe('Settings', () => {
   it('keeps the chosen appearance after a restart', async () => {
-    const { user, restartApp } = await renderSettings();
+    const { restartApp } = await renderSettings();
 
-    await user.press(screen.getByRole('radio', { name: 'Light' }));
+    await pressRadio('Light');
     await restartApp(['Settings']);
 
     expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
   });
 
   it('records a restored purchase as restored', async () => {
-    const { services, pressButton } = await renderSettings();
+    const { services } = await renderSettings();
     await services.billing.purchase();
 
     await pressButton(/^Restore purchase/);
@@ -48,7 +47,7 @@ describe('Settings', () => {
   });
 
   it('says when there is no purchase to restore', async () => {
-    const { pressButton } = await renderSettings();
+    await renderSettings();
 
     await pressButton(/^Restore purchase/);
 
@@ -56,7 +55,7 @@ describe('Settings', () => {
   });
 
   it('offers Pro when a free user turns on sync', async () => {
-    const { pressButton } = await renderSettings();
+    await renderSettings();
 
     await pressButton(/^Sync/);
 
@@ -66,7 +65,7 @@ describe('Settings', () => {
 
 describe('Delete all data', () => {
   it('says what will be erased', async () => {
-    const { pressButton } = await renderSettings();
+    await renderSettings();
 
     await pressButton(/^Delete all data/);
 
@@ -76,7 +75,7 @@ describe('Delete all data', () => {
   });
 
   it('erases nothing when cancelled', async () => {
-    const { database, pressButton } = await renderSettings();
+    const { database } = await renderSettings();
 
     await pressButton(/^Delete all data/);
     await pressButton('Cancel');
@@ -85,7 +84,7 @@ describe('Delete all data', () => {
   });
 
   it('erases the records', async () => {
-    const { database, deleteAllData } = await renderSettings();
+    const { database } = await renderSettings();
 
     await deleteAllData();
 
@@ -93,7 +92,7 @@ describe('Delete all data', () => {
   });
 
   it('erases the photo files', async () => {
-    const { services, deleteAllData } = await renderSettings();
+    const { services } = await renderSettings();
     await services.photoStorage.importImage('photo', { uri: 'file:///photo.jpg' });
 
     await deleteAllData();
@@ -102,7 +101,7 @@ describe('Delete all data', () => {
   });
 
   it('signs out', async () => {
-    const { database, services, restartApp, deleteAllData } = await renderSettings({ isPro: true });
+    const { database, services, restartApp } = await renderSettings({ isPro: true });
     await database.sql
       .updateTable('syncState')
       .set({ accountEmail: 'maker@example.com' })
@@ -116,7 +115,7 @@ describe('Delete all data', () => {
   });
 
   it('keeps Pro', async () => {
-    const { deleteAllData, restartApp } = await renderSettings({ isPro: true });
+    const { restartApp } = await renderSettings({ isPro: true });
 
     await deleteAllData();
     await restartApp(['Settings']);

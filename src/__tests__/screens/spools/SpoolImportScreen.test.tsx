@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { listAllSpools } from '@/database/spools/readSpools';
 import { createInMemoryFile } from '../../../../test/files/createInMemoryFile';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton, pressRadio } from '../../../../test/screenActions';
 
 const HEADER = 'Brand,Material,Colour,Weight (g),Remaining (g),Price\n';
 const ROW = 'Sunlu,PLA,Black,1000,640,15\n';
@@ -9,14 +10,14 @@ const ROW = 'Sunlu,PLA,Black,1000,640,15\n';
 async function openInventory(text) {
   const app = await renderApp({ route: ['SpoolImport'] });
   app.services.filePicker.file = createInMemoryFile('spools.csv', text);
-  await app.user.press(await screen.findByRole('button', { name: 'Choose a file' }));
+  await pressButton('Choose a file');
   return app;
 }
 
 it('imports the previewed spools', async () => {
-  const { user, database } = await openInventory(HEADER + ROW);
+  const { database } = await openInventory(HEADER + ROW);
 
-  await user.press(await screen.findByRole('button', { name: 'Import 1 spool' }));
+  await pressButton('Import 1 spool');
 
   await screen.findByText('1 spool added');
   expect(await listAllSpools(database)).toMatchObject([{ colorName: 'Black', remainingG: 640 }]);
@@ -47,9 +48,11 @@ it('names a problem row and its cause', async () => {
 });
 
 it('reads a field from the column that the user chooses', async () => {
-  const { user } = await openInventory('Brand,Material,Colour,Weight,Price,Now\nSunlu,PLA,Red,1000,15,420');
-  await user.press(await screen.findByRole('button', { name: /Columns/ }));
-  await user.press(screen.getByRole('button', { name: 'Remaining: No column' }));
+  const { user } = await openInventory(
+    'Brand,Material,Colour,Weight,Price,Now\nSunlu,PLA,Red,1000,15,420',
+  );
+  await pressButton(/Columns/);
+  await pressButton('Remaining: No column');
 
   await user.press(await screen.findByText('Now'));
 
@@ -72,38 +75,38 @@ describe('an ambiguous date', () => {
   });
 
   it('follows the answer', async () => {
-    const { user } = await openInventory(TEXT);
+    await openInventory(TEXT);
 
-    await user.press(await screen.findByRole('radio', { name: '2 January 2024' }));
+    await pressRadio('2 January 2024');
 
     expect(await screen.findByText(/2 Jan 2024/)).toBeOnTheScreen();
   });
 });
 
 it('has nothing to import the second time', async () => {
-  const { user } = await openInventory(HEADER + ROW);
-  await user.press(await screen.findByRole('button', { name: 'Import 1 spool' }));
+  await openInventory(HEADER + ROW);
+  await pressButton('Import 1 spool');
 
-  await user.press(await screen.findByRole('button', { name: 'Import another file' }));
+  await pressButton('Import another file');
 
   expect(await screen.findByText('You have all of these already.')).toBeOnTheScreen();
 });
 
 describe('over the free cap', () => {
   it('imports the spools that fit', async () => {
-    const { user, database } = await openInventory(HEADER + ROW.repeat(7));
+    const { database } = await openInventory(HEADER + ROW.repeat(7));
 
-    await user.press(await screen.findByRole('button', { name: 'First 5 only' }));
+    await pressButton('First 5 only');
 
     await screen.findByText(/2 spools didn’t fit the free plan/);
     expect(await listAllSpools(database)).toHaveLength(5);
   });
 
   it('imports all of them after a purchase', async () => {
-    const { user } = await openInventory(HEADER + ROW.repeat(7));
-    await user.press(await screen.findByRole('button', { name: 'Import 7 spools' }));
+    await openInventory(HEADER + ROW.repeat(7));
+    await pressButton('Import 7 spools');
 
-    await user.press(await screen.findByRole('button', { name: /Get Pro for/ }));
+    await pressButton(/Get Pro for/);
 
     expect(await screen.findByText('7 spools added')).toBeOnTheScreen();
   });

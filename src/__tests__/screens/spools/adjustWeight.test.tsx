@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getSpool } from '@/database/spools/readSpools';
 import { seedPrinter, seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton, pressRadio } from '../../../../test/screenActions';
 
 async function openAdjustWeight(spoolFields = {}) {
   const app = await renderApp({
@@ -11,14 +12,14 @@ async function openAdjustWeight(spoolFields = {}) {
     },
     route: spool => ['SpoolDetail', { spoolId: spool.id }],
   });
-  await app.user.press(await screen.findByRole('button', { name: 'Adjust weight' }));
+  await pressButton('Adjust weight');
   await screen.findByLabelText('Empty spool');
   return app;
 }
 
 async function saveWeight(user, label, text) {
   await user.type(screen.getByLabelText(label), text);
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByRole('button', { name: 'Adjust weight' });
 }
 
@@ -27,8 +28,8 @@ it('acceptance check 6: a spool adjusted to 140 g is in the Low tab and on Home'
 
   await saveWeight(user, 'Filament weight', '140');
 
-  await user.press(screen.getByRole('button', { name: 'Back' }));
-  await user.press(await screen.findByRole('radio', { name: 'Low 1' }));
+  await pressButton('Back');
+  await pressRadio('Low 1');
   expect(await screen.findByRole('button', { name: /Forest Green/ })).toHaveTextContent(/140 g/);
   await user.press(screen.getByLabelText('Home'));
   await screen.findByText('Running low');

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getSpool } from '@/database/spools/readSpools';
 import { seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/screenActions';
 
 async function requestDeleteOfUsedSpool() {
   const app = await renderApp({
@@ -12,33 +13,33 @@ async function requestDeleteOfUsedSpool() {
     },
     route: spool => ['SpoolDetail', { spoolId: spool.id }],
   });
-  await app.user.press(await screen.findByRole('button', { name: 'More actions' }));
-  await app.user.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('More actions');
+  await pressButton('Delete');
   return { ...app, readSpool: () => getSpool(app.database, app.seeded.id) };
 }
 
 it('archives a used spool when the user chooses Archive', async () => {
-  const { user, readSpool } = await requestDeleteOfUsedSpool();
+  const { readSpool } = await requestDeleteOfUsedSpool();
   await screen.findByText('Archive “Forest Green” instead?');
 
-  await user.press(screen.getByRole('button', { name: 'Archive' }));
+  await pressButton('Archive');
 
   await waitFor(async () => expect(await readSpool()).toMatchObject({ archived: true }));
 });
 
 it('deletes a used spool when the user chooses Delete anyway', async () => {
-  const { user, readSpool } = await requestDeleteOfUsedSpool();
+  const { readSpool } = await requestDeleteOfUsedSpool();
 
-  await user.press(await screen.findByRole('button', { name: 'Delete anyway' }));
+  await pressButton('Delete anyway');
 
   await waitFor(async () => expect(await readSpool()).toBeNull());
 });
 
 it('brings the spool and its stock back on Undo', async () => {
-  const { user, readSpool } = await requestDeleteOfUsedSpool();
-  await user.press(await screen.findByRole('button', { name: 'Delete anyway' }));
+  const { readSpool } = await requestDeleteOfUsedSpool();
+  await pressButton('Delete anyway');
 
-  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   await waitFor(async () => expect(await readSpool()).toMatchObject({ remainingG: 950 }));
 });

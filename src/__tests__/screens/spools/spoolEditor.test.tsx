@@ -3,25 +3,17 @@ import { updateRecord } from '@/database/records/writeRecords';
 import { getSpool, listAllSpools } from '@/database/spools/readSpools';
 import { seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton, pressRadio } from '../../../../test/screenActions';
 
 async function fillBlackPetg(user) {
   await user.type(await screen.findByLabelText('Brand'), 'Sunlu');
-  await user.press(screen.getByRole('radio', { name: 'PETG' }));
-  await user.press(screen.getByRole('radio', { name: 'Black' }));
+  await pressRadio('PETG');
+  await pressRadio('Black');
   await user.type(screen.getByLabelText('Spool price'), '24,99');
 }
 
-async function replaceText(user, label, text) {
-  await user.clear(await screen.findByLabelText(label));
-  await user.type(screen.getByLabelText(label), text);
-}
-
-function pressSave(user) {
-  return user.press(screen.getByRole('button', { name: 'Save' }));
-}
-
-async function saveAndWaitForDetail(user) {
-  await pressSave(user);
+async function saveAndWaitForDetail() {
+  await pressButton('Save');
   await screen.findByRole('button', { name: 'Adjust weight' });
 }
 
@@ -29,7 +21,7 @@ it('saves a full spool with the palette colour and a decimal comma price', async
   const { user, database } = await renderApp({ route: ['SpoolEditor'] });
   await fillBlackPetg(user);
 
-  await saveAndWaitForDetail(user);
+  await saveAndWaitForDetail();
 
   expect(await listAllSpools(database)).toMatchObject([
     { colorName: 'Black', colorHex: '#111111', material: 'PETG', price: 24.99, remainingG: 1000 },
@@ -43,9 +35,9 @@ it('numbers a quantity of spools upwards from the highest number', async () => {
     route: ['SpoolEditor'],
   });
   await fillBlackPetg(user);
-  await replaceText(user, 'Quantity', '10');
+  await enterText('Quantity', '10');
 
-  await pressSave(user);
+  await pressButton('Save');
 
   expect(await screen.findByText('Added 10 spools, #41 to #50')).toBeOnTheScreen();
 });
@@ -53,9 +45,9 @@ it('numbers a quantity of spools upwards from the highest number', async () => {
 it('creates no spool when the quantity exceeds the free cap', async () => {
   const { user, database } = await renderApp({ route: ['SpoolEditor'] });
   await fillBlackPetg(user);
-  await replaceText(user, 'Quantity', '10');
+  await enterText('Quantity', '10');
 
-  await pressSave(user);
+  await pressButton('Save');
 
   await screen.findByText('Already have Pro? Sign in');
   expect(await listAllSpools(database)).toEqual([]);
@@ -64,10 +56,10 @@ it('creates no spool when the quantity exceeds the free cap', async () => {
 it('saves a second colour on the same spool', async () => {
   const { user, database } = await renderApp({ route: ['SpoolEditor'] });
   await fillBlackPetg(user);
-  await user.press(screen.getByRole('button', { name: 'Add colour' }));
-  await user.press(screen.getByRole('radio', { name: 'Blue' }));
+  await pressButton('Add colour');
+  await pressRadio('Blue');
 
-  await saveAndWaitForDetail(user);
+  await saveAndWaitForDetail();
 
   expect(await listAllSpools(database)).toMatchObject([
     { colorHex: '#111111', extraColorHexes: ['#2F62E0'] },
@@ -91,21 +83,21 @@ it.each([
   { label: 'Net weight', text: '1,000', message: 'Write 1000 or 1' },
   { label: 'Spool price', text: '12abc', message: 'Enter a number' },
 ])('shows an inline error for $label "$text"', async ({ label, text, message }) => {
-  const { user } = await renderApp({ route: ['SpoolEditor'] });
+  await renderApp({ route: ['SpoolEditor'] });
 
-  await replaceText(user, label, text);
+  await enterText(label, text);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 it('duplicates a used spool as a full one with the next number', async () => {
-  const { user, database } = await renderApp({
+  const { database } = await renderApp({
     seed: database => seedSpool(database, { initialWeightG: 90 }),
     route: spool => ['SpoolEditor', { duplicateOfId: spool.id }],
   });
   await screen.findByLabelText('Brand');
 
-  await saveAndWaitForDetail(user);
+  await saveAndWaitForDetail();
 
   expect(await listAllSpools(database)).toMatchObject([
     { spoolNumber: 1, remainingG: 90 },
@@ -114,14 +106,14 @@ it('duplicates a used spool as a full one with the next number', async () => {
 });
 
 it('keeps a field that changed elsewhere while the editor was open', async () => {
-  const { user, database, seeded } = await renderApp({
+  const { database, seeded } = await renderApp({
     seed: seedSpool,
     route: spool => ['SpoolEditor', { spoolId: spool.id }],
   });
-  await replaceText(user, 'Brand', 'Elegoo');
+  await enterText('Brand', 'Elegoo');
   await updateRecord(database, 'spool', seeded.id, { location: 'Shelf' });
 
-  await saveAndWaitForDetail(user);
+  await saveAndWaitForDetail();
 
   expect(await getSpool(database, seeded.id)).toMatchObject({ brand: 'Elegoo', location: 'Shelf' });
 });
@@ -132,7 +124,7 @@ it('keeps the input and offers Retry when the write fails', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   services.sqlDriver.shouldFail = sql => sql.startsWith('insert');
 
-  await pressSave(user);
+  await pressButton('Save');
 
   await screen.findByRole('button', { name: 'Retry' });
   expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Sunlu');

@@ -9,6 +9,7 @@ import { FakeClock } from '../../../../test/fakes/FakeClock';
 import { renderApp } from '../../../../test/renderApp';
 import { createServerServices } from '../../../../test/sync/createServerServices';
 import { createProSession, TEST_EMAIL } from '../../../../test/sync/TestDevice';
+import { enterText, pressButton } from '../../../../test/screenActions';
 
 async function openSignIn({ isPro = true, previousAccountId = null as string | null } = {}) {
   const clock = new FakeClock();
@@ -22,8 +23,8 @@ async function openSignIn({ isPro = true, previousAccountId = null as string | n
   });
 
   async function submitEmail(email = TEST_EMAIL) {
-    await user.paste(await screen.findByLabelText('Email'), email);
-    await user.press(screen.getByRole('button', { name: 'Send code' }));
+    await enterText('Email', email);
+    await pressButton('Send code');
   }
 
   async function pasteCode(formatText = (code: string) => code) {
@@ -132,12 +133,12 @@ it('says that a code has expired after 10 minutes', async () => {
 });
 
 it('offers a new code after 30 s', async () => {
-  const { user, clock, submitEmail } = await openSignIn();
+  const { clock, submitEmail } = await openSignIn();
   await submitEmail();
   await screen.findByText('You can ask for a new code in 30 s');
   clock.advanceTime(30_000);
 
-  await user.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(await screen.findByText(/^We sent a new code/)).toBeOnTheScreen();
 });
@@ -179,11 +180,11 @@ describe('to another account than the last', () => {
   });
 
   it('signs in once the merge is confirmed', async () => {
-    const { user, submitEmail, pasteCode } = await openSignIn({ previousAccountId: createId() });
+    const { submitEmail, pasteCode } = await openSignIn({ previousAccountId: createId() });
     await submitEmail();
     await pasteCode();
 
-    await user.press(await screen.findByRole('button', { name: 'Merge and sync' }));
+    await pressButton('Merge and sync');
 
     expect(await screen.findByText('Signed in. Sync is on.')).toBeOnTheScreen();
   });

@@ -9,6 +9,7 @@ import { createServerServices, storeSession } from '../../../../test/sync/create
 import { createSyncedDevices } from '../../../../test/sync/createSyncedDevices';
 import { TEST_EMAIL } from '../../../../test/sync/TestDevice';
 import { seedProject } from '../../../../test/factories';
+import { enterText, pressButton } from '../../../../test/screenActions';
 
 interface DeviceOptions<Seeded> {
   route?: RouteArguments;
@@ -36,15 +37,15 @@ async function renderSignedInApp<Seeded>(
 it('acceptance check 10: an edit in airplane mode is pending, then reaches the second device', async () => {
   const { server, printJob } = await createSyncedDevices();
   const route: RouteArguments = ['PrintDetail', { printJobId: printJob.id }];
-  const { user, services } = await renderSignedInApp(server, { route, windowWidth: DESKTOP_WIDTH });
+  const { services } = await renderSignedInApp(server, { route, windowWidth: DESKTOP_WIDTH });
   await screen.findByRole('button', { name: 'Sync: Synced just now' });
   services.networkMonitor.setOnline(false);
 
-  await user.press(await screen.findByRole('button', { name: 'Edit' }));
-  await user.paste(await screen.findByLabelText('Name'), 'Spiral vase');
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Edit');
+  await enterText('Name', 'Spiral vase');
+  await pressButton('Save');
   await screen.findByRole('heading', { name: 'Spiral vase' });
-  await user.press(await screen.findByRole('button', { name: 'Sync: Offline' }));
+  await pressButton('Sync: Offline');
   expect(await screen.findByText('1 change')).toBeOnTheScreen();
 
   services.networkMonitor.setOnline(true);
@@ -76,12 +77,12 @@ it('shows a refused token on Home', async () => {
 it('lists a rejected record with its reason until Retry succeeds', async () => {
   const { server, account } = await createSyncedDevices();
   account.dataset.rejectionCode = 'quota_exceeded';
-  const { user } = await renderSignedInApp(server, { seed: seedProject });
+  await renderSignedInApp(server, { seed: seedProject });
   await screen.findByText('Project · Spring market');
   expect(screen.getByText(/^Your cloud storage is full/)).toBeOnTheScreen();
   account.dataset.rejectionCode = null;
 
-  await user.press(screen.getByRole('button', { name: /^Retry/ }));
+  await pressButton(/^Retry/);
 
   expect(await screen.findByText('Synced just now')).toBeOnTheScreen();
 });
@@ -89,7 +90,7 @@ it('lists a rejected record with its reason until Retry succeeds', async () => {
 it('turns sync off after signing out', async () => {
   const { user } = await renderSignedInApp(new InMemoryServer());
 
-  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
   await screen.findByText('Sign out?');
   await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
 
@@ -98,10 +99,10 @@ it('turns sync off after signing out', async () => {
 
 it('deletes the account after a confirmation', async () => {
   const server = new InMemoryServer();
-  const { user } = await renderSignedInApp(server);
+  await renderSignedInApp(server);
 
-  await user.press(await screen.findByRole('button', { name: 'Delete account and cloud copy' }));
-  await user.press(await screen.findByRole('button', { name: 'Delete account' }));
+  await pressButton('Delete account and cloud copy');
+  await pressButton('Delete account');
 
   await screen.findByText('Sync is off');
   expect(server.accounts.findAccount(TEST_EMAIL)).toBeUndefined();
@@ -109,11 +110,11 @@ it('deletes the account after a confirmation', async () => {
 
 it('signs out on Delete all data and leaves the cloud copy', async () => {
   const { server, account } = await createSyncedDevices();
-  const { user, services, database } = await renderSignedInApp(server, { route: ['Settings'] });
+  const { services, database } = await renderSignedInApp(server, { route: ['Settings'] });
   await screen.findByText('Synced just now');
 
-  await user.press(screen.getByRole('button', { name: /^Delete all data/ }));
-  await user.press(await screen.findByRole('button', { name: 'Delete everything' }));
+  await pressButton(/^Delete all data/);
+  await pressButton('Delete everything');
 
   await screen.findByText('All data deleted');
   expect(services.secureStorage.token).toBeNull();

@@ -5,8 +5,8 @@ import type { TodoFields } from '@/domain/records/todo';
 import { createTestServices } from '../../../../test/createTestServices';
 import { seedPrinter, seedPrintJob, seedSpool, seedTodo } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
-import { pressButton } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/screenActions';
 
 /** Shows a to-do of 4 pieces, each 50 g (cost 1.00) and 60 min, and its failed print if given. */
 async function renderTodoDetail(fields: Partial<TodoFields> = {}, failedPrintGrams?: number) {

@@ -4,8 +4,8 @@ import { updateRecord } from '@/database/records/writeRecords';
 import { seedPrinter, seedSpool, seedTodo } from '../../../../test/factories';
 import { createInMemoryFile } from '../../../../test/files/createInMemoryFile';
 import { buildPrusaGcode } from '../../../../test/files/slicerFiles';
-import { pressButton } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/screenActions';
 
 async function renderNewTodoEditor() {
   const app = await renderApp({
@@ -24,7 +24,7 @@ async function renderNewTodoEditor() {
 }
 
 it('saves a to-do that has only a title', async () => {
-  const { enterText } = await renderNewTodoEditor();
+  await renderNewTodoEditor();
   await enterText('Title', 'Dice tower');
 
   await pressButton('Save');
@@ -36,7 +36,7 @@ it.each([
   ['0', 'Enter 1 to 9999'],
   ['1.5', 'Use a whole number'],
 ])('refuses a quantity of %s', async (quantity, expected) => {
-  const { enterText } = await renderNewTodoEditor();
+  await renderNewTodoEditor();
 
   await enterText('Quantity', quantity);
 
@@ -64,7 +64,7 @@ it('fills the title, estimates and spool from a slicer file', async () => {
 });
 
 it('shows the live cost and price of all pieces', async () => {
-  const { enterText } = await renderNewTodoEditor();
+  await renderNewTodoEditor();
   await pressButton('Fill from slicer file');
 
   await enterText('Quantity', '8');
@@ -74,11 +74,11 @@ it('shows the live cost and price of all pieces', async () => {
 });
 
 it('keeps the draft while a project is added from the editor', async () => {
-  const { user, enterText } = await renderNewTodoEditor();
+  await renderNewTodoEditor();
   await enterText('Title', 'Dice tower');
   await pressButton('Project: None');
   await pressButton('New project');
-  await user.paste(await screen.findByLabelText('Name'), 'Club night');
+  await enterText('Name', 'Club night');
 
   await pressButton('Save');
 
@@ -87,14 +87,14 @@ it('keeps the draft while a project is added from the editor', async () => {
 });
 
 it('keeps a change that was synced while the editor was open', async () => {
-  const { user, database, seeded } = await renderApp({
+  const { database, seeded } = await renderApp({
     seed: seedTodo,
     route: todo => ['TodoEditor', { todoId: todo.id }],
   });
-  await user.paste(await screen.findByLabelText('Recipient'), 'Chess club');
+  await enterText('Recipient', 'Chess club');
   await updateRecord(database, 'todo', seeded.id, { status: 'done' });
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   await waitFor(async () =>
     expect(await getLiveRecord(database, 'todo', seeded.id)).toMatchObject({

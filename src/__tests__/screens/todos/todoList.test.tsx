@@ -3,6 +3,7 @@ import { createTestServices } from '../../../../test/createTestServices';
 import { seedTodo } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton, pressRadio } from '../../../../test/screenActions';
 
 async function renderTodoList() {
   const app = await renderApp({
@@ -55,34 +56,34 @@ it('widens a search without results to finished to-dos', async () => {
   const { user } = await renderTodoList();
   await user.paste(screen.getByRole('searchbox'), 'bookshop');
 
-  await user.press(await screen.findByRole('button', { name: 'Search all to-dos' }));
+  await pressButton('Search all to-dos');
 
   expect(await screen.findByText('Lamp shade')).toBeOnTheScreen();
 });
 
 it('totals what is unpaid', async () => {
-  const { user } = await renderTodoList();
+  await renderTodoList();
 
-  await user.press(await screen.findByRole('radio', { name: 'Unpaid 1' }));
+  await pressRadio('Unpaid 1');
 
   expect(await screen.findByText('$35.00 still to be paid')).toBeOnTheScreen();
 });
 
 it('filters by one status', async () => {
-  const { user } = await renderTodoList();
-  await user.press(screen.getByRole('button', { name: 'Status filter: Any' }));
+  await renderTodoList();
+  await pressButton('Status filter: Any');
 
-  await user.press(await screen.findByRole('button', { name: 'Delivered' }));
+  await pressButton('Delivered');
 
   expect(await screen.findByText('Lamp shade')).toBeOnTheScreen();
   expect(screen.queryByText('Dice tower')).toBeNull();
 });
 
 it('changes a status from the row', async () => {
-  const { user } = await renderTodoList();
-  await user.press(screen.getByRole('button', { name: 'Status of Dice tower: Planned' }));
+  await renderTodoList();
+  await pressButton('Status of Dice tower: Planned');
 
-  await user.press(await screen.findByRole('button', { name: 'Printing' }));
+  await pressButton('Printing');
 
   expect(
     await screen.findByRole('button', { name: 'Status of Dice tower: Printing' }),
@@ -90,12 +91,12 @@ it('changes a status from the row', async () => {
 });
 
 it('brings a to-do that was marked done back on Undo', async () => {
-  const { user } = await renderTodoList();
-  await user.press(screen.getByRole('button', { name: 'Status of Dice tower: Planned' }));
-  await user.press(await screen.findByRole('button', { name: 'Done' }));
+  await renderTodoList();
+  await pressButton('Status of Dice tower: Planned');
+  await pressButton('Done');
   await waitFor(() => expect(screen.queryByText('Dice tower')).toBeNull());
 
-  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(
     await screen.findByRole('button', { name: 'Status of Dice tower: Planned' }),
@@ -103,22 +104,22 @@ it('brings a to-do that was marked done back on Undo', async () => {
 });
 
 it("marks a delivered commission as paid from the row's actions", async () => {
-  const { user } = await renderTodoList();
-  await user.press(await screen.findByRole('radio', { name: 'Unpaid 1' }));
+  await renderTodoList();
+  await pressRadio('Unpaid 1');
   fireEvent(await screen.findByText('Lamp shade'), 'longPress');
 
-  await user.press(await screen.findByRole('button', { name: 'Mark paid' }));
+  await pressButton('Mark paid');
 
   expect(await screen.findByText('Nothing unpaid')).toBeOnTheScreen();
 });
 
 it('offers Pro at the free cap of 10 to-dos', async () => {
-  const { user } = await renderApp({
+  await renderApp({
     seed: database => Promise.all(Array.from({ length: 10 }, () => seedTodo(database))),
     route: ['TodoList'],
   });
 
-  await user.press(screen.getByRole('button', { name: 'Add to-do' }));
+  await pressButton('Add to-do');
 
   expect(await screen.findByText('Upgrade to Pro')).toBeOnTheScreen();
 });

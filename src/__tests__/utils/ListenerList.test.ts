@@ -1,4 +1,4 @@
-import { ListenerList } from '../services/ListenerList';
+import { ListenerList } from '@/utils/ListenerList';
 
 function subscribeTwoListeners() {
   const listeners = new ListenerList();
