@@ -29,6 +29,19 @@ test('acceptance check 8: saving a started print links it and sets the to-do to 
   await expect(page.getByRole('button', { name: /^Dice tower.*50 g/ })).toBeVisible();
 });
 
+test('Start print focuses the first required field that the to-do leaves empty', async ({
+  page,
+}) => {
+  await addPrinterAndSpool(page);
+  await openPreview(page, '/to-dos/edit');
+  await fillFields(page, { Title: 'Dice tower', 'Print time, hours': '2' });
+  await saveEditor(page);
+
+  await clickButton(page, 'Start print');
+
+  await expect(page.getByRole('textbox', { name: 'Grams of Orange' })).toBeFocused();
+});
+
 test('a swipe reveals the next status of a to-do', async ({ page }) => {
   await openPreview(page, '/to-dos/edit');
   await fillFields(page, { Title: 'Dice tower' });

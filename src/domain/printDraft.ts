@@ -5,8 +5,8 @@ import type { Todo } from './records/todo';
 export interface DraftUsage {
   spoolId: string | null;
   grams: number | null;
-  /** The colour of a copied spool that is archived or deleted, and needs a replacement. */
-  unavailableSpoolName?: string;
+  /** A copied spool that is archived or deleted, and needs a replacement. */
+  unavailableSpool?: { id: string; colorName: string };
 }
 
 type DerivedField = keyof PrintCost | 'printerName' | 'rates';
@@ -61,7 +61,7 @@ export function buildDuplicateDraft(
     usages: source.usages.map(({ spoolId, grams, spool }) =>
       usableSpoolIds.includes(spoolId)
         ? { spoolId, grams }
-        : { spoolId: null, grams, unavailableSpoolName: spool.colorName },
+        : { spoolId: null, grams, unavailableSpool: { id: spoolId, colorName: spool.colorName } },
     ),
   };
 }

@@ -5,6 +5,7 @@ import {
   listLowStockSpools,
   listSelectableSpools,
   listSpools,
+  type SelectableSpoolOptions,
   type SpoolFilter,
   type SpoolListItem,
   type SpoolTabTotals,
@@ -38,14 +39,13 @@ export function useLowStockSpools(limit: number): UseQueryResult<SpoolListItem[]
   );
 }
 
-export function useSelectableSpools(options: {
-  isEnabled: boolean;
-  includesArchived: boolean;
-}): UseQueryResult<SpoolWithStock[]> {
-  const { isEnabled, includesArchived } = options;
+export function useSelectableSpools({
+  isEnabled,
+  ...options
+}: SelectableSpoolOptions & { isEnabled: boolean }): UseQueryResult<SpoolWithStock[]> {
   return useDatabaseQuery(
-    ['selectableSpools', includesArchived],
-    database => listSelectableSpools(database, includesArchived),
+    ['selectableSpools', options],
+    database => listSelectableSpools(database, options),
     { isEnabled },
   );
 }

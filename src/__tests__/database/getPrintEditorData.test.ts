@@ -88,7 +88,7 @@ it('leaves an archived spool out of a duplicate and keeps its grams', async () =
   await updateRecord(database, 'spool', spool.id, { archived: true });
 
   expect((await getDraft({ duplicateOfId: printJob.id })).usages).toEqual([
-    { spoolId: null, grams: 50, unavailableSpoolName: 'Forest Green' },
+    { spoolId: null, grams: 50, unavailableSpool: { id: spool.id, colorName: 'Forest Green' } },
   ]);
 });
 

@@ -8,6 +8,7 @@ import {
 import { adjustSpoolWeight, createSpools } from '@/database/spools/writeSpools';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { buildSpoolFields, seedPrinter, seedPrintJob, seedSpool } from '../../../test/factories';
+import { FakeClock } from '../../../test/fakes/FakeClock';
 
 const FIRST_PAGE = { offset: 0, limit: 30 };
 
@@ -68,9 +69,25 @@ it('lists low and empty spools for Home, without archived ones', async () => {
 });
 
 it('leaves archived spools out of the picker', async () => {
-  const spools = await listSelectableSpools(await openInventory(), false);
+  const spools = await listSelectableSpools(await openInventory());
 
   expect(getNames(spools).sort()).toEqual(['Amber', 'Cobalt', 'Grün']);
+});
+
+it('lists the same filament, then the same material, first for a spool that is replaced', async () => {
+  const database = await openTestDatabase({ clock: new FakeClock() });
+  await seedSpool(database, { material: 'PLA', colorName: 'Amber' });
+  await seedSpool(database, { material: 'PETG', colorName: 'Cobalt' });
+  await seedSpool(database, { material: 'PETG', colorName: 'Slate' });
+  const { id } = await seedSpool(database, {
+    material: 'PETG',
+    colorName: 'Slate',
+    archived: true,
+  });
+
+  const spools = await listSelectableSpools(database, { replacedSpoolId: id });
+
+  expect(getNames(spools)).toEqual(['Slate', 'Cobalt', 'Amber']);
 });
 
 it('counts the full spares of a low spool', async () => {

@@ -43,6 +43,16 @@ describe('versions and the outbox', () => {
     expect(await getLiveRecord(database, 'spool', spool.id)).toEqual(spool);
   });
 
+  it('starts the cost settings at their defaults', async () => {
+    expect(await getCostSettings(await openTestDatabase())).toMatchObject({
+      currency: 'USD',
+      kwhPrice: 0.15,
+      labourPerHour: 0,
+      markupPct: 30,
+      failurePct: 10,
+    });
+  });
+
   it('applies changed cost settings over the defaults', async () => {
     const database = await openTestDatabase();
 

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, useIsWideLayout } from '@/theme';
-import { normalizeSearchText, splitSearchTerms } from '@/utils/searchText';
+import { searchItems } from '@/utils/searchText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -35,18 +35,8 @@ export interface PickerListProps<Value extends string> {
   addOption?: { label: string; onPress: () => void };
 }
 
-function filterOptions<Value extends string>(
-  options: readonly PickerOption<Value>[],
-  searchText: string,
-): readonly PickerOption<Value>[] {
-  const terms = splitSearchTerms(searchText);
-  if (terms.length === 0) {
-    return options;
-  }
-  return options.filter(({ label, description = '', keywords = '' }) => {
-    const optionText = normalizeSearchText(`${label} ${description} ${keywords}`);
-    return terms.every(term => optionText.includes(term));
-  });
+function getOptionText({ label, description = '', keywords = '' }: PickerOption): string {
+  return `${label} ${description} ${keywords}`;
 }
 
 export function PickerList<Value extends string>({
@@ -58,7 +48,10 @@ export function PickerList<Value extends string>({
 }: PickerListProps<Value>): ReactNode {
   const isWide = useIsWideLayout();
   const [searchText, setSearchText] = useState('');
-  const matches = useMemo(() => filterOptions(options ?? [], searchText), [options, searchText]);
+  const matches = useMemo(
+    () => searchItems(options ?? [], searchText, getOptionText),
+    [options, searchText],
+  );
   const checkMark = <Icon icon={Check} color="accent" />;
 
   if (options === undefined) {

@@ -20,9 +20,18 @@ function buildSpoolOption(spool: SpoolWithStock): PickerOption {
   };
 }
 
-export function SpoolPickerSheet(props: RecordPickerProps<SpoolWithStock>): ReactNode {
-  const { isOpen, includesArchived = false } = props;
-  const { data: spools } = useSelectableSpools({ isEnabled: isOpen, includesArchived });
+export interface SpoolPickerSheetProps extends RecordPickerProps<SpoolWithStock> {
+  /** Spools of the same filament as this one are listed first. */
+  replacedSpoolId?: string;
+}
+
+export function SpoolPickerSheet({ replacedSpoolId, ...props }: SpoolPickerSheetProps): ReactNode {
+  const { isOpen, includesArchived } = props;
+  const { data: spools } = useSelectableSpools({
+    isEnabled: isOpen,
+    includesArchived,
+    replacedSpoolId,
+  });
   return (
     <RecordPickerSheet
       {...props}

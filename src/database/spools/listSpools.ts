@@ -104,17 +104,26 @@ export async function getSpoolListItem(
   return spool ?? null;
 }
 
+export interface SelectableSpoolOptions {
+  includesArchived?: boolean;
+  /** A spool to replace, even a deleted one. Its filament, then its material, is listed first. */
+  replacedSpoolId?: string;
+}
+
 /** Returns the spools that a print can use: those with stock first, then by recent use. */
 export async function listSelectableSpools(
   reader: DatabaseReader,
-  includesArchived: boolean,
+  { includesArchived = false, replacedSpoolId = '' }: SelectableSpoolOptions = {},
 ): Promise<SpoolWithStock[]> {
+  const replacedSpool = sql`from spools as replaced where replaced.id = ${replacedSpoolId}`;
+  const similarityOrder = sql`filamentKey is not (select replaced.filamentKey ${replacedSpool}),
+    material is not (select replaced.material ${replacedSpool})`;
   const rows = await reader.sql
     .selectFrom('spools')
     .selectAll()
     .where('deletedAt', 'is', null)
     .where('archived', 'in', includesArchived ? [0, 1] : [0])
-    .orderBy(sql`archived, remainingG = 0, ${SORT_ORDERS.recent}`)
+    .orderBy(sql`archived, remainingG = 0, ${similarityOrder}, ${SORT_ORDERS.recent}`)
     .execute();
   return rows.map(convertSpoolRow);
 }

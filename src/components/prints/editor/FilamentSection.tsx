@@ -28,7 +28,7 @@ export function FilamentSection({ usageRows, ...rowProps }: FilamentSectionProps
           <UsageRow
             key={row.id}
             index={index}
-            unavailableSpoolName={row.unavailableSpoolName}
+            unavailableSpoolName={row.unavailableSpool?.colorName}
             onPressSpool={() => changeSpool(index)}
             {...rowProps}
           />

@@ -9,7 +9,7 @@ import { useField } from '@/components/form/useField';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
 import { getAvailableGrams } from '@/domain/printStock';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { getMaterialName } from '@/domain/spoolLabel';
+import { describeSpool } from '@/domain/spoolLabel';
 import { RADIUS, SPACING, useTheme } from '@/theme';
 import { formatGrams } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
@@ -21,7 +21,7 @@ const GRAMS_INPUT_WIDTH = 88;
 
 function describeStock(availableG: number, grams: number): string {
   if (grams > availableG) {
-    return `only ${formatGrams(availableG)} left`;
+    return `Only ${formatGrams(availableG)} left`;
   }
   return grams > 0
     ? `${formatGrams(availableG - grams)} after this`
@@ -65,8 +65,9 @@ export function UsageRow({
   const grams = roundGrams(Math.max(0, parseNumberOrNull(gramsField.value) ?? 0));
   const availableG = spool ? getAvailableGrams(spool, data.stockReturns) : 0;
   const subtitle = spoolLabel
-    ? joinDetails([getMaterialName(spoolLabel), spool && describeStock(availableG, grams)])
+    ? describeSpool(spoolLabel)
     : unavailableSpoolName && `Replaces ${unavailableSpoolName}, which is no longer in use`;
+  const stockText = spool && describeStock(availableG, grams);
 
   return (
     <View style={styles.container}>
@@ -74,7 +75,7 @@ export function UsageRow({
         <Touchable
           ref={spoolField.ref}
           aria-label={`Spool: ${spoolLabel?.colorName ?? 'Choose'}`}
-          accessibilityHint={subtitle}
+          accessibilityHint={joinDetails([subtitle, stockText])}
           onPress={onPressSpool}
           style={styles.spoolButton}
         >
@@ -88,11 +89,13 @@ export function UsageRow({
               {spoolLabel?.colorName ?? 'Choose a spool'}
             </AppText>
             {subtitle !== undefined && (
-              <AppText
-                variant="caption"
-                color={spool && grams > availableG ? 'warning' : 'textSecondary'}
-              >
+              <AppText variant="caption" color="textSecondary">
                 {subtitle}
+              </AppText>
+            )}
+            {stockText !== undefined && (
+              <AppText variant="caption" color={grams > availableG ? 'warning' : 'textSecondary'}>
+                {stockText}
               </AppText>
             )}
           </View>

@@ -25,7 +25,7 @@ const { shape } = printJobFieldsSchema;
 const usageSchema = z.object({
   spoolId: acceptChoice(spoolUsageSchema.shape.spoolId),
   grams: acceptNumber(spoolUsageSchema.shape.grams),
-  unavailableSpoolName: z.string().optional(),
+  unavailableSpool: z.custom<DraftUsage['unavailableSpool']>().optional(),
 });
 
 /** In the order of the fields on screen, since the footer names the first invalid one. */
@@ -58,9 +58,9 @@ export type PrintForm = EditorForm<PrintInput, PrintValues>;
 export function buildUsageInput({
   spoolId,
   grams,
-  unavailableSpoolName,
+  unavailableSpool,
 }: DraftUsage): PrintInput['usages'][number] {
-  return { spoolId, grams: formatNumberInput(grams), unavailableSpoolName };
+  return { spoolId, grams: formatNumberInput(grams), unavailableSpool };
 }
 
 export function listSpoolIds(usages: readonly { spoolId: string | null }[]): string[] {

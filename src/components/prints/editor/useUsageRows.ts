@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useFieldArray, type FieldArrayWithId } from 'react-hook-form';
-import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
+import type { SpoolPickerSheetProps } from '@/components/spools/SpoolPickerSheet';
 import type { DraftUsage } from '@/domain/printDraft';
 import type { StockShortage } from '@/domain/printStock';
 import { MIN_USAGE_WEIGHT_G } from '@/domain/records/fields';
@@ -13,13 +13,14 @@ import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 /** What the open spool picker is for. */
 interface SpoolRequest {
   selectedId?: string | null;
+  replacedSpoolId?: string;
   onSelect: (spoolId: string) => void;
   onRemove?: () => void;
 }
 
 export interface UsageRows {
   rows: FieldArrayWithId<PrintInput, 'usages'>[];
-  pickerProps: RecordPickerProps<{ id: string }>;
+  pickerProps: SpoolPickerSheetProps;
   addSpool: () => void;
   changeSpool: (index: number) => void;
   replaceUsages: (usages: readonly DraftUsage[]) => void;
@@ -45,6 +46,7 @@ export function useUsageRows(form: PrintForm): UsageRows {
   function splitUsage({ spoolId, grams, availableG }: StockShortage): void {
     const index = findRowIndex(spoolId);
     setRequest({
+      replacedSpoolId: spoolId,
       onSelect: otherSpoolId => {
         if (availableG < MIN_USAGE_WEIGHT_G) {
           setSpool(index, otherSpoolId);
@@ -62,6 +64,7 @@ export function useUsageRows(form: PrintForm): UsageRows {
     pickerProps: {
       isOpen: request !== null,
       selectedId: request?.selectedId ?? '',
+      replacedSpoolId: request?.replacedSpoolId,
       excludedIds: listSpoolIds(form.getValues('usages')).filter(id => id !== request?.selectedId),
       clearLabel: 'Remove from this print',
       onSelect: spool => request?.onSelect(spool.id),
@@ -85,6 +88,7 @@ export function useUsageRows(form: PrintForm): UsageRows {
     changeSpool: index =>
       setRequest({
         selectedId: form.getValues(`usages.${index}.spoolId`),
+        replacedSpoolId: fields[index]?.unavailableSpool?.id,
         onSelect: spoolId => setSpool(index, spoolId),
         onRemove: fields.length > 1 ? () => remove(index) : undefined,
       }),
