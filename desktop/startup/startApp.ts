@@ -2,6 +2,7 @@ import '@fontsource-variable/inter';
 import '../styles.css';
 import type { AppProps } from '@/App';
 import { acquireLogbookLock } from './acquireLogbookLock';
+import { installVisualTabOrder } from './installVisualTabOrder';
 import { isStorageAvailable } from './isStorageAvailable';
 
 /** Renders the app once this window has sole use of the logbook in `namespace`. */
@@ -19,5 +20,6 @@ export async function startApp(
 
   await acquireLogbookLock(namespace, async () => (await ui).renderNotice('openElsewhere'));
   const appProps = await createAppProps();
+  installVisualTabOrder();
   (await ui).renderApp(appProps);
 }
