@@ -127,6 +127,31 @@ test.describe('in a wide window', () => {
     await expect(page.getByRole('button', { name: 'Cancel' })).toBeFocused();
   });
 
+  test('Tab visits the rows of a list from top to bottom after they were reordered', async ({
+    page,
+  }) => {
+    await openPreview(page, '/spools', { scenario: 'sample' });
+    await page.getByRole('button', { name: /^Sort/ }).click();
+    await page.getByRole('button', { name: /number/i }).click();
+    await page.getByRole('button', { name: /#1(?!\d)/ }).focus();
+
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(page.getByRole('button', { name: /#2(?!\d)/ })).toBeFocused();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(page.getByRole('button', { name: /#3(?!\d)/ })).toBeFocused();
+  });
+
+  test('Enter in a one-line field saves the editor', async ({ page }) => {
+    await openPreview(page, '/printers/edit');
+
+    await page.getByRole('textbox', { name: 'Name' }).fill('MK4S');
+    await page.keyboard.press('Enter');
+
+    await expect(page.getByRole('heading', { name: 'MK4S' })).toBeVisible();
+  });
+
   test('Escape closes the editor that N opened', async ({ page }) => {
     await openPreview(page, '/prints', { scenario: 'empty' });
     await page.keyboard.press('n');

@@ -2,11 +2,13 @@ import { useCallback, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Screen } from '@/components/common/Screen';
+import { useServices } from '@/contexts/ServicesContext';
 import { SPACING } from '@/theme';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { FieldLabelContext } from './FieldLabelContext';
 import { FormScrollView } from './FormScrollView';
+import { SubmitFormContext } from './SubmitFormContext';
 import type { EditorForm } from './useEditorForm';
 import { useEditorSave, type SaveHandler } from './useEditorSave';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -29,6 +31,7 @@ export function EditorScreen<Input extends FieldValues, Output extends FieldValu
   children,
 }: EditorScreenProps<Input, Output>): ReactNode {
   const bottomInset = useBottomInset();
+  const { keyboardShortcuts } = useServices();
   const { status, submitForm } = useEditorSave(form, onSave);
   const [fieldLabels, setFieldLabels] = useState<Record<string, string>>({});
   const registerLabel = useCallback((name: string, label: string) => {
@@ -43,7 +46,11 @@ export function EditorScreen<Input extends FieldValues, Output extends FieldValu
     >
       <Screen header={<EditorHeader title={title} />}>
         <FormScrollView contentContainerStyle={styles.content}>
-          <FieldLabelContext value={registerLabel}>{children}</FieldLabelContext>
+          <FieldLabelContext value={registerLabel}>
+            <SubmitFormContext value={keyboardShortcuts ? submitForm : null}>
+              {children}
+            </SubmitFormContext>
+          </FieldLabelContext>
         </FormScrollView>
         <EditorFooter
           form={form}

@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { AppTextInput, type AppTextInputProps } from '@/components/common/AppTextInput';
+import { SubmitFormContext } from './SubmitFormContext';
 import { useFieldStyles } from './useFieldStyles';
 import { useSelectOnFocus } from './useSelectOnFocus';
 
@@ -35,6 +36,8 @@ export function InputBox({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const selectOnFocus = useSelectOnFocus(selectTextOnFocus);
+  const submitForm = useContext(SubmitFormContext);
+  const submitsOnEnter = submitForm !== null && !inputProps.multiline;
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
@@ -67,6 +70,7 @@ export function InputBox({
             onBlur?.();
           }}
           style={[inputProps.multiline ? styles.multiline : styles.singleLine, style]}
+          {...(submitsOnEnter && { onSubmitEditing: submitForm, submitBehavior: 'submit' })}
           {...selectOnFocus.inputProps}
           {...inputProps}
         />
