@@ -35,7 +35,7 @@ async function importPhoto(page: Page, image: Buffer) {
   return storedPhoto;
 }
 
-async function swipeLeft(page: Page, target: Locator) {
+async function swipePhoto(page: Page, target: Locator) {
   const { x, y, width, height } = await target.boundingBox();
   await page.mouse.move(x + width * 0.9, y + height / 2);
   await page.mouse.down();
@@ -95,7 +95,7 @@ test('a swipe turns the carousel without opening the viewer', async ({ page }) =
   await openPreview(page, '/prints', { scenario: 'sample' });
   await openSamplePrintWithPhotos(page);
 
-  await swipeLeft(page, page.getByRole('button', { name: 'View photo 1 of 3' }));
+  await swipePhoto(page, page.getByRole('button', { name: 'View photo 1 of 3' }));
 
   await expect(page.getByRole('button', { name: 'View photo 2 of 3' })).toBeVisible();
   await expect(page).not.toHaveURL(/photos/);
@@ -109,7 +109,7 @@ test.describe('the viewer', () => {
   });
 
   test('turns to the next photo on a swipe', async ({ page }) => {
-    await swipeLeft(page, page.getByRole('img', { name: 'Photo 1 of this print' }));
+    await swipePhoto(page, page.getByRole('img', { name: 'Photo 1 of this print' }));
 
     await expect(page.getByRole('heading', { name: 'Photo 2 of 3' })).toBeVisible();
   });
@@ -119,7 +119,7 @@ test.describe('the viewer', () => {
     await photo.dblclick();
     await expect(page.getByRole('button', { name: 'Zoom out' })).toBeVisible();
 
-    await swipeLeft(page, photo);
+    await swipePhoto(page, photo);
 
     await expect(page.getByRole('heading', { name: 'Photo 1 of 3' })).toBeVisible();
   });

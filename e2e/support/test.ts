@@ -26,7 +26,9 @@ export const test = baseTest.extend<Fixtures>({
 
       await provide(pattern => allowedPatterns.push(pattern));
 
-      const unexpectedErrors = errors.filter(error => !allowedPatterns.some(p => p.test(error)));
+      const unexpectedErrors = errors.filter(
+        error => !allowedPatterns.some(pattern => pattern.test(error)),
+      );
       expect(unexpectedErrors, 'console errors').toEqual([]);
     },
     { auto: true },

@@ -2,8 +2,7 @@ import { listPrintJobs, listPrintJobsByMonth } from '@/database/printJobs/listPr
 import { deleteRecord, updateRecord } from '@/database/records/writeRecords';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { seedPrinter, seedPrintJob, seedProject, seedSpool } from '../../../test/factories';
-
-const FIRST_PAGE = { offset: 0, limit: 30 };
+import { ALL_ROWS } from '@/database/PageRange';
 
 async function seedLogbook() {
   const database = await openTestDatabase();
@@ -39,7 +38,7 @@ async function seedLogbook() {
 }
 
 async function listNames(database, filter) {
-  return (await listPrintJobs(database, filter, FIRST_PAGE)).map(print => print.name);
+  return (await listPrintJobs(database, filter, ALL_ROWS)).map(print => print.name);
 }
 
 it('lists the newest print first', async () => {
@@ -81,7 +80,7 @@ it('shows the current name of a renamed printer', async () => {
   const { database, printer } = await seedLogbook();
   await updateRecord(database, 'printer', printer.id, { name: 'Core One' });
 
-  expect(await listPrintJobs(database, { searchText: 'Hook' }, FIRST_PAGE)).toMatchObject([
+  expect(await listPrintJobs(database, { searchText: 'Hook' }, ALL_ROWS)).toMatchObject([
     { printerName: 'Core One' },
   ]);
 });

@@ -10,7 +10,7 @@ import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { buildSpoolFields, seedPrinter, seedPrintJob, seedSpool } from '../../../test/factories';
 import { FakeClock } from '../../../test/fakes/FakeClock';
 
-const FIRST_PAGE = { offset: 0, limit: 30 };
+import { ALL_ROWS } from '@/database/PageRange';
 
 async function openInventory() {
   const database = await openTestDatabase();
@@ -27,7 +27,7 @@ function getNames(spools) {
 
 async function listNames(filter) {
   const defaults = { tab: 'active', searchText: '', sort: 'number' };
-  return getNames(await listSpools(await openInventory(), { ...defaults, ...filter }, FIRST_PAGE));
+  return getNames(await listSpools(await openInventory(), { ...defaults, ...filter }, ALL_ROWS));
 }
 
 it.each([

@@ -10,8 +10,7 @@ import {
   seedSpool,
   seedTodo,
 } from '../../../test/factories';
-
-const FIRST_PAGE = { offset: 0, limit: 30 };
+import { ALL_ROWS } from '@/database/PageRange';
 
 let database: Database;
 
@@ -36,7 +35,7 @@ it.each<[ProjectFilter, string[]]>([
   await seedProject(database, { name: 'Market', status: 'active' });
   await seedProject(database, { name: 'Workshop', status: 'done' });
 
-  const projects = await listProjects(database, filter, FIRST_PAGE);
+  const projects = await listProjects(database, filter, ALL_ROWS);
 
   expect(projects.map(project => project.name)).toEqual(expected);
 });
@@ -46,7 +45,7 @@ it("includes failed prints in a project's total", async () => {
   await seedPrintJob(database, { ...links, grams: 200 });
   await seedPrintJob(database, { ...links, grams: 350, outcome: 'failed' });
 
-  expect(await listProjects(database, {}, FIRST_PAGE)).toMatchObject([
+  expect(await listProjects(database, {}, ALL_ROWS)).toMatchObject([
     { printCount: 2, printCost: 11 },
   ]);
 });
@@ -65,7 +64,7 @@ it('counts only open to-dos', async () => {
   await seedTodo(database, { projectId });
   await seedTodo(database, { projectId, status: 'done' });
 
-  expect(await listProjects(database, {}, FIRST_PAGE)).toMatchObject([{ openTodoCount: 1 }]);
+  expect(await listProjects(database, {}, ALL_ROWS)).toMatchObject([{ openTodoCount: 1 }]);
 });
 
 it('totals commissions against their own prints', async () => {

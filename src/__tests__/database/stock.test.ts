@@ -128,18 +128,24 @@ describe('stock on one device', () => {
 });
 
 describe('stock after a weigh-in', () => {
-  it.each([
-    { choice: 'returns the grams', keepsWeight: false, expectedG: 980 },
-    { choice: 'keeps the weight', keepsWeight: true, expectedG: 880 },
-  ])('$choice when an earlier print is deleted', async ({ keepsWeight, expectedG }) => {
+  it('returns the grams when an earlier print is deleted', async () => {
     const [device] = await openDevices();
     const printJob = await device.logPrint(100);
     await device.weighSpool(880);
-    const preservedSpoolIds = [device.spool.id].filter(() => keepsWeight);
 
-    await deletePrintJob(device.database, printJob.id, { preservedSpoolIds });
+    await deletePrintJob(device.database, printJob.id);
 
-    expect(await device.getStock()).toBe(expectedG);
+    expect(await device.getStock()).toBe(980);
+  });
+
+  it('keeps the weight when an earlier print is deleted and its spool is preserved', async () => {
+    const [device] = await openDevices();
+    const printJob = await device.logPrint(100);
+    await device.weighSpool(880);
+
+    await deletePrintJob(device.database, printJob.id, { preservedSpoolIds: [device.spool.id] });
+
+    expect(await device.getStock()).toBe(880);
   });
 
   it('keeps the weight when that delete is undone', async () => {

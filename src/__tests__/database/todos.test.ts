@@ -10,8 +10,7 @@ import {
   seedSpool,
   seedTodo,
 } from '../../../test/factories';
-
-const FIRST_PAGE = { offset: 0, limit: 30 };
+import { ALL_ROWS } from '@/database/PageRange';
 
 let database: Database;
 
@@ -20,7 +19,7 @@ beforeEach(async () => {
 });
 
 async function listTitles(filter: TodoFilter) {
-  const todos = await listTodos(database, filter, FIRST_PAGE);
+  const todos = await listTodos(database, filter, ALL_ROWS);
   return todos.map(todo => todo.title);
 }
 
@@ -69,7 +68,7 @@ it('lists a link to a deleted project as no link', async () => {
 
   await deleteRecord(database, 'project', project.id);
 
-  expect(await listTodos(database, { status: 'all' }, FIRST_PAGE)).toMatchObject([
+  expect(await listTodos(database, { status: 'all' }, ALL_ROWS)).toMatchObject([
     { projectId: null, projectName: null },
   ]);
 });

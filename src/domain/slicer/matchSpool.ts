@@ -29,7 +29,7 @@ export function matchSpool(
   const rankedSpools = spools
     .filter(spool => !spool.archived && spool.remainingG > 0 && hasMaterial(spool, filament))
     .map(spool => ({ spool, penalties: listPenalties(spool, filament, selectedSpoolId) }))
-    .sort((a, b) => comparePenalties(a.penalties, b.penalties));
+    .sort((first, second) => comparePenalties(first.penalties, second.penalties));
   return rankedSpools[0]?.spool ?? null;
 }
 

@@ -18,12 +18,9 @@ export type SlicerFileErrorCode = keyof typeof MESSAGES;
 
 /** A refused file. The message is written for the user. */
 export class SlicerFileError extends Error {
-  readonly code: SlicerFileErrorCode;
-
-  constructor(code: SlicerFileErrorCode) {
+  constructor(readonly code: SlicerFileErrorCode) {
     super(MESSAGES[code]);
     this.name = 'SlicerFileError';
-    this.code = code;
   }
 }
 

@@ -44,7 +44,7 @@ function guessFromHeaders(headers: string[]): ColumnMapping {
       const penalty = findHeaderUnit(header) === '%' ? PERCENTAGE_RANK_PENALTY : 0;
       return matchHeader(header).map(({ field, rank }) => ({ field, rank: rank + penalty, index }));
     })
-    .sort((left, right) => left.rank - right.rank);
+    .sort((first, second) => first.rank - second.rank);
 
   const mapping: ColumnMapping = {};
   for (const { field, index } of matches) {

@@ -31,12 +31,9 @@ export class UnansweredQuestionError extends ImportError {
 
 /** Answers the questions that reading a table raises, and lists the first of each id. */
 export class QuestionLog {
-  private readonly answers: Answers;
   private readonly questionsById = new Map<string, AskedQuestion>();
 
-  constructor(answers: Answers) {
-    this.answers = answers;
-  }
+  constructor(private readonly answers: Answers) {}
 
   /** Returns the answer to `question`. Throws `UnansweredQuestionError` if there is none. */
   requireAnswer<Value extends string>(question: Question<Value>): Value {

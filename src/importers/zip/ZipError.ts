@@ -2,11 +2,11 @@ export type ZipErrorCode = 'notZip' | 'truncated' | 'corrupted' | 'unsupported' 
 
 /** The message is technical. Callers choose the user's text by `code`. */
 export class ZipError extends Error {
-  readonly code: ZipErrorCode;
-
-  constructor(code: ZipErrorCode, message: string) {
+  constructor(
+    readonly code: ZipErrorCode,
+    message: string,
+  ) {
     super(message);
     this.name = 'ZipError';
-    this.code = code;
   }
 }

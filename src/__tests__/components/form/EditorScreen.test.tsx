@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   enterPrint,
-  enterText,
   getRemainingGrams,
-  pressButton,
   savePrint,
   seedEquipment,
   waitForPrintDetail,
 } from '../../../../test/printScreens';
 import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/screenActions';
 
 function openEditor() {
   return renderApp({ seed: seedEquipment, route: ['PrintEditor'] });

@@ -7,21 +7,21 @@ import { unavailableBilling } from '@/services/unavailableBilling';
 import { createTestServices } from '../../../../test/createTestServices';
 import { seedMaintenance, seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/screenActions';
 
 const PURCHASE_LABEL = 'Get Pro for €14.99';
 
 async function addSecondPrinter(services = createTestServices()) {
   const app = await renderApp({ services, seed: seedPrinter });
-  const pressButton = async (name: string) =>
-    app.user.press(await screen.findByRole('button', { name }));
+
   await pressButton('Add printer');
-  return { ...app, pressButton };
+  return app;
 }
 
 async function saveSecondPrinter() {
   const app = await renderApp({ route: ['PrinterEditor'], seed: seedPrinter });
-  await app.user.type(await screen.findByLabelText('Name'), 'Voron 2.4');
-  await app.user.press(screen.getByRole('button', { name: 'Save' }));
+  await enterText('Name', 'Voron 2.4');
+  await pressButton('Save');
   await screen.findByRole('heading', { name: 'Upgrade to Pro' });
   return app;
 }
@@ -42,14 +42,14 @@ describe('Upgrade sheet', () => {
   it('acceptance check 9: a purchase at 25 prints saves print 26 and shows all maintenance', async () => {
     const { user, database } = await renderApp({ seed: seedFullLogbook });
 
-    await user.press(await screen.findByRole('button', { name: 'Log print' }));
-    await user.press(await screen.findByRole('button', { name: PURCHASE_LABEL }));
-    await user.paste(await screen.findByLabelText('Name'), 'Print 26');
-    await user.paste(screen.getByLabelText('Print time, hours'), '1');
-    await user.paste(screen.getByLabelText(/^Grams of/), '15');
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Log print');
+    await pressButton(PURCHASE_LABEL);
+    await enterText('Name', 'Print 26');
+    await enterText('Print time, hours', '1');
+    await enterText(/^Grams of/, '15');
+    await pressButton('Save');
     await screen.findByRole('button', { name: 'Duplicate as new print' });
-    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
     await user.press(await screen.findByLabelText('More'));
     await user.press(await screen.findByText('Printers'));
     await user.press(await screen.findByText('MK4S'));
@@ -65,7 +65,7 @@ describe('Upgrade sheet', () => {
   });
 
   it('opens the blocked editor after a purchase', async () => {
-    const { pressButton } = await addSecondPrinter();
+    await addSecondPrinter();
 
     await pressButton(PURCHASE_LABEL);
 
@@ -73,7 +73,7 @@ describe('Upgrade sheet', () => {
   });
 
   it('keeps Pro after a restart', async () => {
-    const { pressButton, restartApp } = await addSecondPrinter();
+    const { restartApp } = await addSecondPrinter();
     await pressButton(PURCHASE_LABEL);
     await screen.findByText(/^Pro is unlocked/);
 
@@ -86,7 +86,7 @@ describe('Upgrade sheet', () => {
     ['cancel', /^Purchase cancelled/],
     ['failure', /^The store couldn’t complete the purchase/],
   ] as const)('explains a %s and stays free', async (outcome, message) => {
-    const { services, pressButton } = await addSecondPrinter();
+    const { services } = await addSecondPrinter();
     services.billing.outcome = outcome;
 
     await pressButton(PURCHASE_LABEL);
@@ -105,17 +105,17 @@ describe('Upgrade sheet', () => {
   });
 
   it('saves the blocked draft after a purchase', async () => {
-    const { user } = await saveSecondPrinter();
+    await saveSecondPrinter();
 
-    await user.press(await screen.findByRole('button', { name: PURCHASE_LABEL }));
+    await pressButton(PURCHASE_LABEL);
 
     expect(await screen.findByRole('heading', { name: 'Voron 2.4' })).toBeOnTheScreen();
   });
 
   it('keeps the blocked draft when the user declines', async () => {
-    const { user } = await saveSecondPrinter();
+    await saveSecondPrinter();
 
-    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await pressButton('Close');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Voron 2.4');
   });

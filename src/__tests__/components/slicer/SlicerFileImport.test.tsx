@@ -128,8 +128,8 @@ describe('dropping a file', () => {
 
   it('offers Pro at the free limit', async () => {
     async function seedFullLogbook(database) {
-      const workshop = await seedPrinterAndSpools(database);
-      await Promise.all(Array.from({ length: 25 }, () => seedPrintJob(database, workshop)));
+      const equipment = await seedPrinterAndSpools(database);
+      await Promise.all(Array.from({ length: 25 }, () => seedPrintJob(database, equipment)));
     }
 
     await dropFile(GCODE_FILE, { seed: seedFullLogbook });

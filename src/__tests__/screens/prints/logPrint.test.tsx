@@ -11,8 +11,7 @@ import {
 } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 import { enterText, pressButton, pressRadio } from '../../../../test/screenActions';
-
-const FIRST_PAGE = { offset: 0, limit: 30 };
+import { ALL_ROWS } from '@/database/PageRange';
 
 it('acceptance check 2: a 50 g print leaves 950 g and costs 1.00 in filament', async () => {
   await renderApp({ seed: seedEquipment, route: ['PrintList'] });
@@ -85,7 +84,7 @@ describe('Stopped at', () => {
 
     await savePrint();
 
-    expect(await listPrintJobs(database, {}, FIRST_PAGE)).toMatchObject([
+    expect(await listPrintJobs(database, {}, ALL_ROWS)).toMatchObject([
       { totalGrams: 50, durationMin: 150, outcome: 'failed' },
     ]);
   });
@@ -96,7 +95,7 @@ describe('Stopped at', () => {
     await pressRadio('Success');
     await savePrint();
 
-    expect(await listPrintJobs(database, {}, FIRST_PAGE)).toMatchObject([
+    expect(await listPrintJobs(database, {}, ALL_ROWS)).toMatchObject([
       { totalGrams: 200, durationMin: 600 },
     ]);
   });
@@ -109,7 +108,7 @@ it('repeats a print in three taps', async () => {
   await pressButton('Duplicate as new print');
   await savePrint();
 
-  expect(await listPrintJobs(database, {}, FIRST_PAGE)).toMatchObject([
+  expect(await listPrintJobs(database, {}, ALL_ROWS)).toMatchObject([
     { name: 'Spiral planter', totalGrams: 50 },
     { name: 'Spiral planter', totalGrams: 50 },
   ]);

@@ -36,6 +36,6 @@ function findMostFrequentHeight(comments: string[]): number | null {
   for (const comment of comments.filter(line => line.startsWith(HEIGHT_PREFIX))) {
     counts.set(comment, (counts.get(comment) ?? 0) + 1);
   }
-  const [mostFrequent] = [...counts].reverse().sort(([, a], [, b]) => b - a);
+  const [mostFrequent] = [...counts].reverse().sort(([, first], [, second]) => second - first);
   return parsePositiveNumber(mostFrequent?.[0].slice(HEIGHT_PREFIX.length));
 }

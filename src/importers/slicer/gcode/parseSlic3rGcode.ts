@@ -64,7 +64,7 @@ function findLegacyTotals(comments: string[]): { weights: string[]; lengths: str
 function listUsedSlots(excerpt: GcodeExcerpt, header: Map<string, string>): number[] {
   const listedSlots = parseList(header.get('filament')).map(number => Number(number) - 1);
   if (listedSlots.length > 0 && listedSlots.every(slot => slot >= 0)) {
-    return listedSlots.sort((a, b) => a - b);
+    return listedSlots.sort((first, second) => first - second);
   }
   const tools = listSelectedTools(excerpt);
   return tools.length > 0 ? tools : [0];

@@ -15,7 +15,7 @@ export interface Temperatures {
 /** Returns the zero-based tools that the excerpt selects, in ascending order. */
 export function listSelectedTools({ head, tail }: GcodeExcerpt): number[] {
   const tools = [...`${head}\n${tail}`.matchAll(TOOL_COMMAND)].map(match => Number(match[1]));
-  return [...new Set(tools)].sort((a, b) => a - b);
+  return [...new Set(tools)].sort((first, second) => first - second);
 }
 
 /** Returns the last temperatures set before the third layer, for the first of `usedTools`. */
