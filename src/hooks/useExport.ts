@@ -3,6 +3,9 @@ import { useDatabase } from '@/contexts/DatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { createExportFile, type ExportKind } from '@/exporters/createExportFile';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { countVisibleRecords, type RecordCounts } from '@/database/export/readExportedRecords';
 
 export interface ExportState {
   /** The export that is being written, or null. */
@@ -12,6 +15,10 @@ export interface ExportState {
 
 function getLocaleDecimalSeparator(): string {
   return (0.5).toLocaleString().includes(',') ? ',' : '.';
+}
+
+export function useExportedRecordCounts(): UseQueryResult<RecordCounts> {
+  return useDatabaseQuery(['visibleRecordCounts'], countVisibleRecords);
 }
 
 /** Writes one export at a time and hands it to the share sheet. */

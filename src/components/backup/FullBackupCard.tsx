@@ -8,17 +8,16 @@ import { Card } from '@/components/common/Card';
 import { IconBadge } from '@/components/common/IconBadge';
 import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { countVisibleRecords } from '@/database/export/readExportedRecords';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ExportState } from '@/hooks/useExport';
 import { SPACING } from '@/theme';
 import { formatNumber, MISSING_VALUE } from '@/utils/formatNumber';
 import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
+import { useExportedRecordCounts } from '@/hooks/useExport';
 
 const SHOWN_TYPES = ['printJob', 'spool', 'photo'] as const;
 
 export function FullBackupCard({ activeExport, startExport }: ExportState): ReactNode {
-  const counts = useDatabaseQuery(['visibleRecordCounts'], countVisibleRecords).data;
+  const counts = useExportedRecordCounts().data;
   const isExporting = activeExport?.kind === 'backup';
 
   return (

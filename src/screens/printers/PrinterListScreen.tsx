@@ -4,28 +4,21 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/CardList';
 import { EmptyState } from '@/components/common/EmptyState';
-import { IconButton } from '@/components/common/IconButton';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PrinterRow } from '@/components/printers/PrinterRow';
 import { usePrinterActions } from '@/hooks/usePrinterActions';
 import { usePrinters } from '@/hooks/usePrinters';
-import { useShortcut } from '@/hooks/useShortcut';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 
 export function PrinterListScreen(): ReactNode {
   const printersQuery = usePrinters();
   const printers = printersQuery.data ?? [];
   const { addPrinter } = usePrinterActions();
-  useShortcut('new', addPrinter);
 
   return (
     <Screen
-      header={
-        <ScreenHeader title="Printers" variant="large">
-          <IconButton icon={Plus} label="Add printer" variant="primary" onPress={addPrinter} />
-        </ScreenHeader>
-      }
+      header={<ListScreenHeader title="Printers" addLabel="Add printer" onAdd={addPrinter} />}
     >
       <CardList
         sections={[

@@ -5,10 +5,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/CardList';
 import { EmptyState } from '@/components/common/EmptyState';
-import { IconButton } from '@/components/common/IconButton';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/common/SearchField';
 import { PrintFilterBar } from '@/components/prints/PrintFilterBar';
 import { buildMonthSections } from '@/components/prints/printListText';
@@ -16,9 +14,9 @@ import { SwipeablePrintRow } from '@/components/prints/SwipeablePrintRow';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import { usePrintActions } from '@/hooks/usePrintActions';
 import { usePrintList } from '@/hooks/usePrints';
-import { useShortcut } from '@/hooks/useShortcut';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 
 export function PrintListScreen({
   route: { params: filter = {} },
@@ -32,7 +30,6 @@ export function PrintListScreen({
   const sections = useMemo(() => buildMonthSections(prints ?? [], todayMs), [prints, todayMs]);
   const isFiltered = searchText !== '' || Object.values(filter).some(Boolean);
   const isLogbookEmpty = !isFiltered && prints?.length === 0 && !printsQuery.isPlaceholderData;
-  useShortcut('new', logPrint);
 
   function clearFilters(): void {
     setSearchText('');
@@ -57,13 +54,7 @@ export function PrintListScreen({
   );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title="Prints" variant="large">
-          <IconButton icon={Plus} label="Log print" variant="primary" onPress={() => logPrint()} />
-        </ScreenHeader>
-      }
-    >
+    <Screen header={<ListScreenHeader title="Prints" addLabel="Log print" onAdd={logPrint} />}>
       {isLogbookEmpty ? (
         <EmptyState
           icon={Layers}

@@ -1,17 +1,14 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { CardList } from '@/components/common/CardList';
-import { IconButton } from '@/components/common/IconButton';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/common/SearchField';
 import { ProjectListEmptyState } from '@/components/projects/ProjectListEmptyState';
 import { ProjectRow } from '@/components/projects/ProjectRow';
 import { PROJECT_STATUS_OPTIONS } from '@/components/projects/projectStatusAppearances';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useProjectList } from '@/hooks/useProjects';
-import { useShortcut } from '@/hooks/useShortcut';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 
 export function ProjectListScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
@@ -30,15 +27,10 @@ export function ProjectListScreen(): ReactNode {
   );
 
   const addProject = (): void => openEditor('project', 'ProjectEditor');
-  useShortcut('new', addProject);
 
   return (
     <Screen
-      header={
-        <ScreenHeader title="Projects" variant="large">
-          <IconButton icon={Plus} label="Add project" variant="primary" onPress={addProject} />
-        </ScreenHeader>
-      }
+      header={<ListScreenHeader title="Projects" addLabel="Add project" onAdd={addProject} />}
     >
       <CardList
         sections={sections}

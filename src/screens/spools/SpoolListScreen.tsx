@@ -1,25 +1,22 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { CardList } from '@/components/common/CardList';
-import { ChipBar } from '@/components/common/ChipBar';
-import { FilterChip } from '@/components/common/FilterChip';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/common/SearchField';
-import { SORT_LABELS, TAB_LABELS } from '@/components/spools/spoolLabels';
+import { SORT_LABELS } from '@/components/spools/spoolLabels';
 import { SpoolListEmptyState } from '@/components/spools/SpoolListEmptyState';
 import { SpoolSortButton } from '@/components/spools/SpoolSortButton';
 import { SwipeableSpoolRow } from '@/components/spools/SwipeableSpoolRow';
-import { SPOOL_TABS, type SpoolSort } from '@/domain/spoolList';
-import { useShortcut } from '@/hooks/useShortcut';
+import { type SpoolSort } from '@/domain/spoolList';
 import { useSpoolActions } from '@/hooks/useSpoolActions';
 import { useSpoolList, useSpoolTabTotals } from '@/hooks/useSpools';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatWeight } from '@/utils/formatNumber';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
+import { SpoolTabBar } from '@/components/spools/SpoolTabBar';
 
 export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode {
   const tab = route.params?.tab ?? 'active';
@@ -29,7 +26,6 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
   const { addSpool } = useSpoolActions();
   const spoolsQuery = useSpoolList({ tab, searchText, sort });
   const totals = useSpoolTabTotals(searchText).data;
-  useShortcut('new', addSpool);
 
   const stockG = tab === 'archived' ? 0 : totals?.[tab].stockG;
   const sections = useMemo(() => {
@@ -40,11 +36,10 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
   return (
     <Screen
       header={
-        <ScreenHeader title="Spools" variant="large">
+        <ListScreenHeader title="Spools" addLabel="Add spool" onAdd={addSpool}>
           <IconButton icon={FileUp} label="Import spools" onPress={() => navigate('SpoolImport')} />
           <SpoolSortButton sort={sort} onChange={setSort} />
-          <IconButton icon={Plus} label="Add spool" variant="primary" onPress={addSpool} />
-        </ScreenHeader>
+        </ListScreenHeader>
       }
     >
       <CardList
@@ -58,17 +53,11 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
               value={searchText}
               onChangeText={setSearchText}
             />
-            <ChipBar>
-              {SPOOL_TABS.map(chipTab => (
-                <FilterChip
-                  key={chipTab}
-                  role="radio"
-                  label={`${TAB_LABELS[chipTab]} ${totals?.[chipTab].spoolCount || ''}`.trim()}
-                  isSelected={chipTab === tab}
-                  onPress={() => navigate('SpoolList', { tab: chipTab })}
-                />
-              ))}
-            </ChipBar>
+            <SpoolTabBar
+              selectedTab={tab}
+              totals={totals}
+              onChange={nextTab => navigate('SpoolList', { tab: nextTab })}
+            />
           </>
         }
         empty={

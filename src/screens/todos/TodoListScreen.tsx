@@ -1,10 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { CardList } from '@/components/common/CardList';
-import { IconButton } from '@/components/common/IconButton';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/common/SearchField';
 import { TodoFilterBar } from '@/components/todos/TodoFilterBar';
 import { TodoListEmptyState } from '@/components/todos/TodoListEmptyState';
@@ -13,11 +10,11 @@ import { buildTodoSections } from '@/components/todos/todoSections';
 import { UnpaidBanner } from '@/components/todos/UnpaidBanner';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
-import { useShortcut } from '@/hooks/useShortcut';
 import { useTodoCounts, useTodoList } from '@/hooks/useTodos';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { toCalendarDate } from '@/utils/formatDate';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 
 export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
   const filter = route.params?.status ?? 'open';
@@ -33,16 +30,9 @@ export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
   );
 
   const addTodo = (): void => openEditor('todo', 'TodoEditor');
-  useShortcut('new', addTodo);
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title="To-dos" variant="large">
-          <IconButton icon={Plus} label="Add to-do" variant="primary" onPress={addTodo} />
-        </ScreenHeader>
-      }
-    >
+    <Screen header={<ListScreenHeader title="To-dos" addLabel="Add to-do" onAdd={addTodo} />}>
       <CardList
         sections={sections}
         renderItem={todo => <TodoRow todo={todo} />}
