@@ -1,23 +1,30 @@
-import initializeSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
+import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { SqlRow, SqlValue } from '@/services/SqlDriver';
 import { getDirectory } from '../services/opfs';
+import { StatementExecutor } from './StatementExecutor';
 import { waitUntilFilesClosed } from './waitUntilFilesClosed';
 
 const POOL_DIRECTORY_NAME = 'database';
 
 // The SAH pool reports every file as locked, so SQLite would never roll back the journal of an
 // interrupted commit. WAL recovery does not make that check, and needs exclusive locking here.
+// An OPFS write costs far more for the call than for its bytes, so the pages are large. The cache
+// holds 32 MiB, and a checkpoint follows 16 MiB of WAL, all of which the next start reads.
 const CONNECTION_PRAGMAS = `
   pragma locking_mode = exclusive;
+  pragma page_size = 32768;
   pragma journal_mode = wal;
+  pragma synchronous = full;
+  pragma cache_size = 1024;
+  pragma wal_autocheckpoint = 512;
   pragma temp_store = memory;
 `;
 
 // sqlite-wasm warns at each start that its other OPFS VFS, which is not used, is unavailable.
 Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
 
-let database: Database | undefined;
+let executor: StatementExecutor | undefined;
 
 async function openDatabase(namespace: string): Promise<void> {
   const [sqlite] = await Promise.all([
@@ -28,21 +35,20 @@ async function openDatabase(namespace: string): Promise<void> {
   const pool = await sqlite.installOpfsSAHPoolVfs({
     directory: `${namespace}/${POOL_DIRECTORY_NAME}`,
   });
-  database = new pool.OpfsSAHPoolDb('/logbook.sqlite');
+  const database = new pool.OpfsSAHPoolDb('/logbook.sqlite');
   database.exec(CONNECTION_PRAGMAS);
+  executor = new StatementExecutor(sqlite, database);
 }
 
 function executeStatement(sql: string, parameters: readonly SqlValue[]): SqlRow[] {
-  if (!database) {
+  if (!executor) {
     throw new Error('executeStatement was called before openDatabase.');
   }
-  const bindings = parameters.length > 0 ? [...parameters] : undefined;
-  // The schema has no blob column, and no integer beyond the range of a number.
-  return database.selectObjects(sql, bindings) as SqlRow[];
+  return executor.execute(sql, parameters);
 }
 
 function closeDatabase(): void {
-  database?.close();
+  executor?.close();
 }
 
 const sqliteWorkerApi = { openDatabase, executeStatement, closeDatabase };
