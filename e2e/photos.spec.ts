@@ -101,6 +101,22 @@ test('a swipe turns the carousel without opening the viewer', async ({ page }) =
   await expect(page).not.toHaveURL(/photos/);
 });
 
+test('a short mouse drag on the carousel does not open the viewer', async ({ page }) => {
+  await openPreview(page, '/prints', { scenario: 'sample' });
+  await openSamplePrintWithPhotos(page);
+  const photo = page.getByRole('button', { name: 'View photo 1 of 3' });
+
+  // There is no photo before the first, so this drag ends on the photo where it began.
+  await photo.hover({ position: { x: 100, y: 100 } });
+  await page.mouse.down();
+  await photo.hover({ position: { x: 160, y: 100 }, force: true });
+  await photo.hover({ position: { x: 200, y: 100 }, force: true });
+  await page.mouse.up();
+
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await expect(page).not.toHaveURL(/photos/);
+});
+
 test.describe('the viewer', () => {
   test.beforeEach(async ({ page }) => {
     await openPreview(page, '/prints', { scenario: 'sample' });

@@ -4,6 +4,20 @@ import { addPhotoFile, openSamplePrintWithPhotos } from '../support/photos';
 describeScreens('photos', [
   { name: 'carousel', path: '/prints', prepare: openSamplePrintWithPhotos, readyText: '1 / 3' },
   {
+    name: 'placeholder',
+    path: '/prints',
+    async prepare(page) {
+      await page.evaluate(async () => {
+        const root = await navigator.storage.getDirectory();
+        const logbook = await root.getDirectoryHandle('preview-sample-1');
+        await logbook.removeEntry('photos', { recursive: true });
+      });
+      await page.reload();
+      await openSamplePrintWithPhotos(page);
+    },
+    readyText: 'This photo isn’t on this device yet',
+  },
+  {
     name: 'viewer',
     path: '/prints',
     async prepare(page) {

@@ -1,8 +1,7 @@
-import { resolve } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { PreviewQuery } from '../../dev/browser/previewOptions';
-import { PROJECT_DIRECTORY } from './environment';
+import { captureScreenshots } from './captureScreenshots';
 import { openPreview } from './openPreview';
 import { test as baseTest, expect } from './test';
 
@@ -47,15 +46,14 @@ export function describeScreens(feature: string, states: ScreenState[]) {
   for (const state of states) {
     const title = `${feature}-${state.name}`;
 
-    test(title, async ({ page, screenAction, allowConsoleErrors }, { project }) => {
+    test(title, async ({ page, screenAction, allowConsoleErrors }) => {
       if (state.allowedConsoleErrors) {
         allowConsoleErrors(state.allowedConsoleErrors);
       }
       await showState(page, state);
 
       if (screenAction === 'capture') {
-        const path = resolve(PROJECT_DIRECTORY, 'screenshots', project.name, `${title}.png`);
-        await page.screenshot({ path, animations: 'disabled' });
+        await captureScreenshots(page, title);
       } else {
         expect(await listSeriousViolations(page)).toEqual([]);
       }

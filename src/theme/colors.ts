@@ -2,7 +2,8 @@ import { parseHexChannels } from '../utils/parseHexChannels';
 
 export type Tone = 'accent' | 'success' | 'warning' | 'error' | 'info' | 'neutral';
 export type TextColor = Tone | 'text' | 'textSecondary' | 'onAccent';
-type SurfaceColor = 'background' | 'surface' | 'elevated' | 'border' | 'backdrop';
+type SurfaceColor =
+  'background' | 'surface' | 'elevated' | 'border' | 'backdrop' | 'filamentBackdrop';
 
 export interface Palette {
   /** Every `TextColor` except `onAccent` has 4.5:1 contrast on the three backgrounds. */
@@ -30,6 +31,7 @@ export const DARK_PALETTE: Palette = {
     elevated: '#303338',
     border: '#34373C',
     backdrop: '#000000A6',
+    filamentBackdrop: '#6C727B',
     text: '#F5F6F7',
     textSecondary: '#A9AEB5',
     onAccent: '#06231F',
@@ -50,6 +52,7 @@ export const LIGHT_PALETTE: Palette = {
     elevated: '#E9EBEE',
     border: '#DDE0E4',
     backdrop: '#12141666',
+    filamentBackdrop: '#B4BAC2',
     text: '#121416',
     textSecondary: '#565C64',
     onAccent: '#FFFFFF',
@@ -70,7 +73,7 @@ export function createTint(colorHex: string, opacity = TINT_OPACITY): string {
   return `${colorHex}${alpha.toString(16).padStart(2, '0')}`;
 }
 
-/** True for near-black on the dark theme and near-white on the light one. */
+/** True for near-black on the dark theme and near-white on the light one, which need `filamentBackdrop`. */
 export function isLowContrast(colorHex: string, isDark: boolean): boolean {
   const [red, green, blue] = parseHexChannels(colorHex);
   const luma = (0.299 * red + 0.587 * green + 0.114 * blue) / 255;

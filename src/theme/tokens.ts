@@ -8,7 +8,7 @@ export const ICON_SIZE = { sm: 14, md: 18, lg: 22 } as const;
 
 export const MIN_TARGET_SIZE = 44;
 export const DIALOG_WIDTH = 560;
-export const MAX_CONTENT_WIDTH = 1080;
+export const MAX_CONTENT_WIDTH = 1280;
 export const TRANSITION_DURATION_MS = 180;
 
 export const TYPOGRAPHY = {

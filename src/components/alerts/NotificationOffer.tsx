@@ -23,15 +23,15 @@ export function NotificationOffer({ onAnswer }: NotificationOfferProps): ReactNo
       </View>
       <View style={styles.buttons}>
         <Button
-          variant="tonal"
-          label="Notify me"
-          onPress={() => runAction(() => onAnswer(true))}
-          style={styles.button}
-        />
-        <Button
           variant="secondary"
           label="No thanks"
           onPress={() => runAction(() => onAnswer(false))}
+          style={styles.button}
+        />
+        <Button
+          variant="tonal"
+          label="Notify me"
+          onPress={() => runAction(() => onAnswer(true))}
           style={styles.button}
         />
       </View>

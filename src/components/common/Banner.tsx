@@ -26,7 +26,7 @@ export function Banner({
   onPress,
   action,
 }: BannerProps): ReactNode {
-  const color = useTheme().colors[tone];
+  const color = useTheme().fills[tone];
   const style = [
     styles.banner,
     { backgroundColor: createTint(color, 0.1), borderColor: createTint(color, 0.4) },

@@ -1,27 +1,46 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, useIsWideLayout } from '@/theme';
 
+/** The width of a card on a 320 px phone, which every card holds. */
+const CARD_MIN_WIDTH = 288;
+/** The width that a row with a picture, two lines and a pill needs. */
+export const LIST_MIN_WIDTH = 340;
+
 interface ColumnsProps {
+  /** A falsy column is omitted, and the other takes its width. */
   first: ReactNode;
   second: ReactNode;
+  /** At normal text size. Columns that would be narrower are stacked. */
+  minColumnWidth?: number;
 }
 
-/** Two columns of a full-width screen: side by side in the wide layout, stacked on a phone. */
-export function Columns({ first, second }: ColumnsProps): ReactNode {
+/** Two equal columns where the wide layout has room for both, and one column otherwise. */
+export function Columns({
+  first,
+  second,
+  minColumnWidth = CARD_MIN_WIDTH,
+}: ColumnsProps): ReactNode {
   const isWide = useIsWideLayout();
-  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = [
+    styles.column,
+    isWide && [styles.wideColumn, { flexBasis: minColumnWidth * fontScale }],
+  ];
+
+  if (!first && !second) {
+    return null;
+  }
   return (
     <View style={isWide ? styles.row : styles.column}>
-      <View style={columnStyle}>{first}</View>
-      <View style={columnStyle}>{second}</View>
+      {first ? <View style={columnStyle}>{first}</View> : null}
+      {second ? <View style={columnStyle}>{second}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.md },
   column: { gap: SPACING.md },
-  wideColumn: { flex: 1 },
+  wideColumn: { flexGrow: 1, flexShrink: 1 },
 });

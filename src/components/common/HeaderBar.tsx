@@ -28,7 +28,9 @@ export function HeaderBar({
   return (
     <View style={[!isFlat && styles.raised, { paddingTop: isInDialog ? 0 : insets.top }]}>
       <View style={styles.bar}>
-        <View style={[styles.leading, !isTitleLarge && styles.balanced]}>{leading}</View>
+        <View style={[styles.leading, !isTitleLarge && [styles.balanced, styles.filled]]}>
+          {leading}
+        </View>
         <AppText
           role="heading"
           variant={isTitleLarge ? 'title' : 'heading'}
@@ -38,7 +40,14 @@ export function HeaderBar({
         >
           {title}
         </AppText>
-        <View style={[styles.trailing, isTitleLarge ? styles.inset : styles.balanced]}>
+        <View
+          style={[
+            styles.trailing,
+            isTitleLarge
+              ? styles.inset
+              : [styles.balanced, trailing !== undefined && styles.filled],
+          ]}
+        >
           {trailing}
         </View>
       </View>
@@ -59,7 +68,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   leading: { flexDirection: 'row' },
   trailing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-  balanced: { flexGrow: 1, flexBasis: 0, minWidth: 88 },
+  balanced: { flexGrow: 1, flexBasis: 0 },
+  filled: { minWidth: 88 },
   inset: { gap: SPACING.sm, paddingRight: SPACING.md },
   title: { flexShrink: 1 },
   largeTitle: { flex: 1, paddingHorizontal: SPACING.md },

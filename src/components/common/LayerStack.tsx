@@ -20,18 +20,13 @@ interface LayerStackProps {
 export function LayerStack({ layerWidths, colorHexes, size }: LayerStackProps): ReactNode {
   const { colors, isDark } = useTheme();
   const [firstColorHex = colors.accent] = colorHexes;
-  const tileColorHex = isLowContrast(firstColorHex, isDark) ? colors.text : firstColorHex;
+  const hasFaintColor = colorHexes.some(colorHex => isLowContrast(colorHex, isDark));
+  const backgroundColor = hasFaintColor ? colors.filamentBackdrop : createTint(firstColorHex, 0.2);
   const layerPitch = STACK_HEIGHT / layerWidths.length;
   const layerHeight = layerPitch - LAYER_GAP;
 
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.tile,
-        { width: size, height: size, backgroundColor: createTint(tileColorHex, 0.2) },
-      ]}
-    >
+    <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor }]}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         {layerWidths.map((width, index) => {
           const colorHex =
@@ -46,7 +41,6 @@ export function LayerStack({ layerWidths, colorHexes, size }: LayerStackProps): 
               height={layerHeight}
               rx={layerHeight / 2}
               fill={colorHex}
-              stroke={isLowContrast(colorHex, isDark) ? createTint(colors.text, 0.45) : undefined}
             />
           );
         })}

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, useIsWideLayout } from '@/theme';
 import { searchItems } from '@/utils/searchText';
 import { AppText } from './AppText';
+import { ErrorState } from './ErrorState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
@@ -27,6 +28,8 @@ export interface PickerOption<Value extends string = string> {
 export interface PickerListProps<Value extends string> {
   /** Undefined while loading. */
   options: readonly PickerOption<Value>[] | undefined;
+  /** Set when `options` failed to load. */
+  onRetry?: () => void;
   selectedValue?: Value | null;
   onSelect: (value: Value) => void;
   /** A first row that clears the choice. */
@@ -39,8 +42,20 @@ function getOptionText({ label, description = '', keywords = '' }: PickerOption)
   return `${label} ${description} ${keywords}`;
 }
 
+/** Phones announce `accessibilityHint`, and browsers `aria-current`. */
+function getSelectionProps(isSelected: boolean): Partial<ComponentProps<typeof ListRow>> {
+  return isSelected
+    ? {
+        trailing: <Icon icon={Check} color="accent" />,
+        accessibilityHint: 'Selected',
+        'aria-current': true,
+      }
+    : {};
+}
+
 export function PickerList<Value extends string>({
   options,
+  onRetry,
   selectedValue = null,
   onSelect,
   noneOption,
@@ -52,10 +67,9 @@ export function PickerList<Value extends string>({
     () => searchItems(options ?? [], searchText, getOptionText),
     [options, searchText],
   );
-  const checkMark = <Icon icon={Check} color="accent" />;
 
   if (options === undefined) {
-    return <Skeleton />;
+    return onRetry ? <ErrorState onRetry={onRetry} /> : <Skeleton />;
   }
 
   const fixedRows = (
@@ -66,7 +80,7 @@ export function PickerList<Value extends string>({
       {noneOption && searchText === '' && (
         <ListRow
           title={noneOption.label}
-          trailing={selectedValue === null && checkMark}
+          {...getSelectionProps(selectedValue === null)}
           onPress={noneOption.onPress}
         />
       )}
@@ -83,8 +97,7 @@ export function PickerList<Value extends string>({
       subtitle={option.description}
       value={option.detail}
       leading={option.renderLeading?.()}
-      trailing={option.value === selectedValue && checkMark}
-      accessibilityHint={option.value === selectedValue ? 'Selected' : undefined}
+      {...getSelectionProps(option.value === selectedValue)}
       onPress={() => onSelect(option.value)}
     />
   );

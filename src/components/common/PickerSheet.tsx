@@ -16,6 +16,7 @@ export function PickerSheet<Value extends string>({
   title,
   onClose,
   options,
+  onRetry,
   selectedValue,
   onSelect,
   noneOption,
@@ -37,6 +38,7 @@ export function PickerSheet<Value extends string>({
     >
       <PickerList
         options={options}
+        onRetry={onRetry}
         selectedValue={selectedValue}
         onSelect={closeBefore(onSelect)}
         noneOption={noneOption && { ...noneOption, onPress: closeBefore(noneOption.onPress) }}

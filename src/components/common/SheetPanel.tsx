@@ -27,12 +27,21 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
-export function SheetPanel({ title, onClose, hasList, footer, children }: SheetPanelProps): ReactNode {
+export function SheetPanel({
+  title,
+  onClose,
+  hasList,
+  footer,
+  children,
+}: SheetPanelProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const progress = useEntranceProgress();
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [isWide ? 12 : 240, 0] });
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isWide ? 12 : 240, 0],
+  });
 
   useEffect(() => {
     // A browser restores focus to the field that opened the sheet only if that field kept it.
@@ -42,13 +51,19 @@ export function SheetPanel({ title, onClose, hasList, footer, children }: SheetP
   }, []);
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.window}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.window}
+    >
       <Animated.View
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
         style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: progress }]}
       />
-      <View style={[styles.frame, isWide && styles.wideFrame, { paddingTop: insets.top + SPACING.xl }]}>
+      <View
+        style={[styles.frame, isWide && styles.wideFrame, { paddingTop: insets.top + SPACING.xl }]}
+      >
         <Animated.View
           style={[
             styles.panel,
@@ -89,10 +104,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  widePanel: { width: WIDE_PANEL_WIDTH, borderWidth: 1, borderColor: colors.border, borderRadius: RADIUS.card },
+  widePanel: {
+    width: WIDE_PANEL_WIDTH,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+  },
   listPanel: { height: LIST_PANEL_HEIGHT },
-  header: { flexDirection: 'row', alignItems: 'flex-start', padding: SPACING.sm, paddingLeft: SPACING.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+  },
   title: { flex: 1, paddingTop: 9 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 }));

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import type { SpoolLabel } from '@/domain/records/spool';
-import { createTint, isLowContrast, useTheme } from '@/theme';
-import { clamp } from '@/utils/clamp';
 import { getColorHexes } from '@/domain/spoolLabel';
+import { isLowContrast, useTheme } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 /** Radii in a view box of 100 units, centred on the origin. */
 const FLANGE_RADIUS = 49;
@@ -11,7 +11,7 @@ const FULL_RADIUS = 44;
 const CORE_RADIUS = 20;
 const HOLE_RADIUS = 11;
 /** Keeps the colour of a nearly empty or empty spool recognisable. */
-const MIN_WINDING_WIDTH = 3;
+const MIN_WINDING_WIDTH = 6;
 const WINDING_LINE_RADII = [26, 32, 38];
 
 interface SpoolGaugeProps {
@@ -32,11 +32,17 @@ export function SpoolGauge({ spool, remainingRatio = 1, size = 48 }: SpoolGaugeP
   );
   const middleRadius = (CORE_RADIUS + outerRadius) / 2;
   const circumference = 2 * Math.PI * middleRadius;
-  const needsOutline = colorHexes.some(colorHex => isLowContrast(colorHex, isDark));
+  const hasFaintColor = colorHexes.some(colorHex => isLowContrast(colorHex, isDark));
+  const flangeColor = hasFaintColor ? colors.filamentBackdrop : colors.elevated;
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100" fill="none">
-      <Circle r={FLANGE_RADIUS} fill={colors.elevated} stroke={colors.border} strokeWidth={2} />
+      <Circle
+        r={FLANGE_RADIUS}
+        fill={flangeColor}
+        stroke={hasFaintColor ? flangeColor : colors.border}
+        strokeWidth={2}
+      />
       {colorHexes.map((colorHex, index) => (
         <Circle
           key={index}
@@ -54,9 +60,6 @@ export function SpoolGauge({ spool, remainingRatio = 1, size = 48 }: SpoolGaugeP
       {WINDING_LINE_RADII.filter(radius => radius < outerRadius - 2).map(radius => (
         <Circle key={radius} r={radius} stroke="#00000026" strokeWidth={1} />
       ))}
-      {needsOutline && (
-        <Circle r={outerRadius} stroke={createTint(colors.text, 0.3)} strokeWidth={1.5} />
-      )}
       <Circle r={HOLE_RADIUS} fill={colors.surface} />
     </Svg>
   );

@@ -4,7 +4,8 @@ import { SPACING, type TextColor } from '@/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-const MIN_TILE_WIDTH = 88;
+/** On the label, not the tile, so that tiles start from equal widths and so end up equal. */
+const MIN_LABEL_WIDTH = 62;
 
 interface StatTileProps {
   label: string;
@@ -21,17 +22,25 @@ export function StatTile({ label, value, unit, color, onPress }: StatTileProps):
     <Card
       aria-label={onPress && `${label}: ${value} ${unit ?? ''}`.trim()}
       onPress={onPress}
-      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+      style={styles.tile}
     >
-      <AppText variant="caption" color="textSecondary">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        style={{ minWidth: MIN_LABEL_WIDTH * fontScale }}
+      >
         {label}
       </AppText>
       <AppText variant="title" color={color}>
         {value}
-        {unit !== undefined && <AppText variant="caption" color="textSecondary">{` ${unit}`}</AppText>}
+        {unit !== undefined && (
+          <AppText variant="caption" color="textSecondary">{` ${unit}`}</AppText>
+        )}
       </AppText>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, gap: 2, padding: SPACING.md } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexShrink: 1, gap: 2, padding: SPACING.md },
+});

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-
 import { StockAlerts } from '@/components/alerts/StockAlerts';
 import { Columns } from '@/components/common/Columns';
-import { Section } from '@/components/common/Section';
+import { ColumnSection } from '@/components/common/ColumnSection';
 import { MaintenanceBanners } from '@/components/printers/MaintenanceBanners';
 import type { HomeSummary } from '@/hooks/useHomeSummary';
 import { useIsWideLayout } from '@/theme';
-
 import { FirstSteps } from './FirstSteps';
 import { LatestPrintsSection } from './LatestPrintsSection';
 import { LowStockSection } from './LowStockSection';
@@ -18,7 +16,6 @@ export function Dashboard({ summary }: { summary: HomeSummary }): ReactNode {
   const { recordCounts, outcomeCounts, month } = summary;
   const isWide = useIsWideLayout();
   const hasPrints = recordCounts.printJob > 0;
-  const successRateCard = <SuccessRateCard outcomeCounts={outcomeCounts} />;
 
   return (
     <>
@@ -27,7 +24,9 @@ export function Dashboard({ summary }: { summary: HomeSummary }): ReactNode {
       <Columns
         first={
           <>
-            {isWide ? <Section title="All time">{successRateCard}</Section> : successRateCard}
+            <ColumnSection title="All time">
+              <SuccessRateCard outcomeCounts={outcomeCounts} />
+            </ColumnSection>
             <MonthSection month={month} />
             {isWide && hasPrints && <LatestPrintsSection />}
           </>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { ColumnSection } from '@/components/common/ColumnSection';
 import { Touchable } from '@/components/common/Touchable';
 import { usePrintPhotos } from '@/hooks/usePhotos';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -29,36 +30,38 @@ export function PhotoCarousel({ printJobId }: PhotoCarouselProps): ReactNode {
     return null;
   }
   return (
-    <View style={styles.frame}>
-      <PhotoPager
-        photoIds={photoIds}
-        index={index}
-        onIndexChange={nextIndex => setSelectedId(photoIds[nextIndex])}
-        style={StyleSheet.absoluteFill}
-        renderPhoto={(photoId, pageIndex) => (
-          <Touchable
-            aria-label={`View photo ${pageIndex + 1} of ${photoIds.length}`}
-            disabled={pageIndex !== index}
-            onPress={() => navigate('PhotoViewer', { printJobId, photoId })}
-            style={styles.page}
-          >
-            <PhotoImage
-              photoId={photoId}
-              variant="thumbnail"
-              blurRadius={BACKDROP_BLUR_RADIUS}
-              fallback={null}
-              style={styles.backdrop}
-            />
-            <PhotoImage photoId={photoId} variant="full" resizeMode="contain" />
-          </Touchable>
+    <ColumnSection title="Photos">
+      <View style={styles.frame}>
+        <PhotoPager
+          photoIds={photoIds}
+          index={index}
+          onIndexChange={nextIndex => setSelectedId(photoIds[nextIndex])}
+          style={StyleSheet.absoluteFill}
+          renderPhoto={(photoId, pageIndex, isDragging) => (
+            <Touchable
+              aria-label={`View photo ${pageIndex + 1} of ${photoIds.length}`}
+              disabled={pageIndex !== index || isDragging}
+              onPress={() => navigate('PhotoViewer', { printJobId, photoId })}
+              style={styles.page}
+            >
+              <PhotoImage
+                photoId={photoId}
+                variant="thumbnail"
+                blurRadius={BACKDROP_BLUR_RADIUS}
+                fallback={null}
+                style={styles.backdrop}
+              />
+              <PhotoImage photoId={photoId} variant="full" resizeMode="contain" />
+            </Touchable>
+          )}
+        />
+        {photoIds.length > 1 && (
+          <View aria-hidden style={styles.counter}>
+            <AppText variant="smallStrong" isTabular>{`${index + 1} / ${photoIds.length}`}</AppText>
+          </View>
         )}
-      />
-      {photoIds.length > 1 && (
-        <View aria-hidden style={styles.counter}>
-          <AppText variant="smallStrong" isTabular>{`${index + 1} / ${photoIds.length}`}</AppText>
-        </View>
-      )}
-    </View>
+      </View>
+    </ColumnSection>
   );
 }
 

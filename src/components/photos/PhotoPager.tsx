@@ -15,7 +15,7 @@ interface PhotoPagerProps {
   photoIds: readonly string[];
   index: number;
   onIndexChange: (index: number) => void;
-  renderPhoto: (photoId: string, index: number) => ReactNode;
+  renderPhoto: (photoId: string, index: number, isDragging: boolean) => ReactNode;
   isSwipeEnabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -31,6 +31,7 @@ export function PhotoPager({
 }: PhotoPagerProps): ReactNode {
   const isWide = useIsWideLayout();
   const [width, setWidth] = useState(0);
+  const [isDragging, setIsDragging] = useState(false);
   const [pagePosition] = useState(() => new Animated.Value(index));
   const lastIndex = photoIds.length - 1;
 
@@ -42,6 +43,7 @@ export function PhotoPager({
     maxPointers: 1,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => setIsDragging(true),
     onUpdate: ({ translationX }) => {
       pagePosition.setValue(clamp(index - translationX / width, 0, lastIndex));
     },
@@ -50,6 +52,8 @@ export function PhotoPager({
       const nextIndex = clamp(index - Math.sign(pageOffset), 0, lastIndex);
       animateValue(pagePosition, nextIndex);
       onIndexChange(nextIndex);
+      // A browser ends a mouse drag with a click, which must still find `isDragging` true.
+      setTimeout(() => setIsDragging(false));
     },
   });
   const translateX = pagePosition.interpolate({ inputRange: [0, 1], outputRange: [0, -width] });
@@ -72,7 +76,7 @@ export function PhotoPager({
                     { transform: [{ translateX: Animated.add(translateX, pageIndex * width) }] },
                   ]}
                 >
-                  {renderPhoto(photoId, pageIndex)}
+                  {renderPhoto(photoId, pageIndex, isDragging)}
                 </Animated.View>
               ),
           )}

@@ -16,14 +16,13 @@ function buildPrinterOption(printer: Printer): PickerOption {
 }
 
 export function PrinterPickerSheet(props: RecordPickerProps<Printer>): ReactNode {
-  const printers = usePrinters().data?.filter(
-    printer => props.includesArchived || !printer.archived,
-  );
+  const { data, isError, refetch } = usePrinters();
+  const printers = data?.filter(printer => props.includesArchived || !printer.archived);
   return (
     <RecordPickerSheet<Printer>
       {...props}
       recordName="printer"
-      items={printers}
+      query={{ data: printers, isError, refetch }}
       buildOption={buildPrinterOption}
     />
   );

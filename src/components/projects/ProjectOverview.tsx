@@ -1,16 +1,12 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { ActionMenu } from '@/components/common/ActionMenu';
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { IconButton } from '@/components/common/IconButton';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { ScrollScreen } from '@/components/common/ScrollScreen';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { Columns, LIST_MIN_WIDTH } from '@/components/common/Columns';
+import { DetailScreen } from '@/components/common/DetailScreen';
+import { NotesSection } from '@/components/common/NotesSection';
 import { Section } from '@/components/common/Section';
-import { FormRow } from '@/components/form/FormRow';
 import { RecentPrints } from '@/components/prints/RecentPrints';
 import type { ProjectDetail } from '@/database/projects/getProjectDetail';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
@@ -29,21 +25,15 @@ export function ProjectOverview({ detail }: { detail: ProjectDetail }): ReactNod
   const actions = useProjectActions(project, goBack);
 
   return (
-    <ScrollScreen
-      header={
-        <ScreenHeader title="Project">
-          <IconButton
-            icon={Pencil}
-            label="Edit project"
-            onPress={() => navigate('ProjectEditor', { projectId })}
-          />
-          <ActionMenu title={project.name} actions={actions} />
-        </ScreenHeader>
-      }
+    <DetailScreen
+      title="Project"
+      hero={<ProjectSummary project={project} />}
+      editLabel="Edit project"
+      onEdit={() => navigate('ProjectEditor', { projectId })}
+      menuTitle={project.name}
+      menuActions={actions}
     >
-      <ProjectSummary project={project} />
-      <ProjectCostCard budget={project.budget} printTotals={printTotals} />
-      <FormRow>
+      <ButtonRow>
         <Button
           label="Log print"
           icon={Plus}
@@ -55,17 +45,23 @@ export function ProjectOverview({ detail }: { detail: ProjectDetail }): ReactNod
           variant="secondary"
           onPress={() => openEditor('todo', 'TodoEditor', { projectId })}
         />
-      </FormRow>
-      {commissionTotals.commissionCount > 0 && <ProjectCommissions totals={commissionTotals} />}
-      <ProjectTodos projectId={projectId} />
-      <RecentPrints filter={{ projectId }} />
-      {project.notes !== null && (
-        <Section title="Notes">
-          <Card>
-            <AppText selectable>{project.notes}</AppText>
-          </Card>
-        </Section>
-      )}
-    </ScrollScreen>
+      </ButtonRow>
+      <Columns
+        first={
+          <Section title="Cost">
+            <ProjectCostCard budget={project.budget} printTotals={printTotals} />
+          </Section>
+        }
+        second={
+          commissionTotals.commissionCount > 0 && <ProjectCommissions totals={commissionTotals} />
+        }
+      />
+      <Columns
+        minColumnWidth={LIST_MIN_WIDTH}
+        first={<ProjectTodos projectId={projectId} />}
+        second={<RecentPrints filter={{ projectId }} />}
+      />
+      <NotesSection notes={project.notes} />
+    </DetailScreen>
   );
 }

@@ -23,12 +23,12 @@ function buildProjectOption({ id, name, status, printCount }: ProjectListItem): 
 
 export function ProjectPickerSheet(props: RecordPickerProps<ProjectListItem>): ReactNode {
   const { isOpen, includesArchived = false } = props;
-  const { data: projects } = useSelectableProjects({ isEnabled: isOpen, includesArchived });
+  const projectsQuery = useSelectableProjects({ isEnabled: isOpen, includesArchived });
   return (
     <RecordPickerSheet
       {...props}
       recordName="project"
-      items={projects}
+      query={projectsQuery}
       buildOption={buildProjectOption}
     />
   );

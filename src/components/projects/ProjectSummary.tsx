@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
+import { DetailHero } from '@/components/common/DetailHero';
+import { HeroIcon } from '@/components/common/HeroIcon';
 import { StatusPill } from '@/components/common/StatusPill';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import type { Project } from '@/domain/records/project';
-import { SPACING } from '@/theme';
 import { formatShortDate } from '@/utils/formatDate';
 import { PROJECT_STATUS_APPEARANCES } from './projectStatusAppearances';
 
@@ -19,20 +18,15 @@ function describeDates({ startDate, endDate }: Project, nowMs: number): string |
 
 export function ProjectSummary({ project }: { project: Project }): ReactNode {
   const todayMs = useStartOfToday();
+  const appearance = PROJECT_STATUS_APPEARANCES[project.status];
+
   return (
-    <View style={styles.summary}>
-      <AppText role="heading" aria-level={2} variant="title">
-        {project.name}
-      </AppText>
-      <View style={styles.details}>
-        <StatusPill {...PROJECT_STATUS_APPEARANCES[project.status]} />
-        <AppText color="textSecondary">{describeDates(project, todayMs)}</AppText>
-      </View>
-    </View>
+    <DetailHero
+      picture={<HeroIcon icon={appearance.icon} tone={appearance.tone} />}
+      title={project.name}
+      subtitle={describeDates(project, todayMs)}
+    >
+      <StatusPill label={appearance.label} tone={appearance.tone} />
+    </DetailHero>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: SPACING.sm },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-});

@@ -1,8 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/common/Touchable';
 import { FILAMENT_COLORS, type FilamentColor } from '@/domain/filamentColors';
-import { createThemedStyles, createTint, MIN_TARGET_SIZE, RADIUS } from '@/theme';
+import { createThemedStyles, createTint, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme';
+
+/** Divisors of the palette's 24 colours, so that every row is full. */
+const COLUMN_COUNTS = { narrow: 6, medium: 8 };
+/** From this width, the card's content holds eight 44 pt targets. */
+const MEDIUM_MIN_WINDOW_WIDTH = 410;
 
 interface ColorPaletteProps {
   label: string;
@@ -16,19 +21,22 @@ export const ColorPalette = memo(function ColorPalette({
   onSelect,
 }: ColorPaletteProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MEDIUM_MIN_WINDOW_WIDTH;
+  const cellWidth = `${99.9 / COLUMN_COUNTS[isNarrow ? 'narrow' : 'medium']}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.palette}>
       {FILAMENT_COLORS.map(color => (
-        <Touchable
-          key={color.hex}
-          role="radio"
-          aria-label={color.name}
-          aria-checked={color.hex === selectedHex}
-          onPress={() => onSelect(color)}
-          style={[styles.target, color.hex === selectedHex && styles.selectedTarget]}
-        >
-          <View style={[styles.swatch, { backgroundColor: color.hex }]} />
-        </Touchable>
+        <View key={color.hex} style={[styles.cell, { width: cellWidth }]}>
+          <Touchable
+            role="radio"
+            aria-label={color.name}
+            aria-checked={color.hex === selectedHex}
+            onPress={() => onSelect(color)}
+            style={[styles.target, color.hex === selectedHex && styles.selectedTarget]}
+          >
+            <View style={[styles.swatch, { backgroundColor: color.hex }]} />
+          </Touchable>
+        </View>
       ))}
     </View>
   );
@@ -38,10 +46,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   palette: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    marginHorizontal: -8,
-    columnGap: 1,
+    marginHorizontal: -SPACING.sm,
   },
+  cell: { alignItems: 'center' },
   target: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

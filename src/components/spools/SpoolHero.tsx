@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { DetailHero } from '@/components/common/DetailHero';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { describeSpool } from '@/domain/spoolLabel';
 import { SPACING } from '@/theme';
@@ -18,30 +19,26 @@ interface SpoolHeroProps {
 /** A large gauge beside the spool's name and stock. */
 export function SpoolHero({ spool, caption, children }: SpoolHeroProps): ReactNode {
   return (
-    <View style={styles.hero}>
-      <SpoolStockGauge spool={spool} size={104} />
-      <View style={styles.text}>
-        <AppText role="heading" variant="subtitle">
-          {spool.colorName}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {describeSpool(spool)}
-        </AppText>
-        <View style={[styles.line, styles.stock]}>
-          <AppText variant="display">{formatGrams(spool.remainingG)}</AppText>
+    <DetailHero
+      picture={<SpoolStockGauge spool={spool} size={104} />}
+      title={spool.colorName}
+      subtitle={describeSpool(spool)}
+      figure={
+        <View style={styles.stock}>
+          <AppText variant="display" maxFontSizeMultiplier={1.5}>
+            {formatGrams(spool.remainingG)}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {caption}
           </AppText>
         </View>
-        <View style={styles.line}>{children}</View>
-      </View>
-    </View>
+      }
+    >
+      {children}
+    </DetailHero>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  text: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
-  stock: { alignItems: 'baseline', rowGap: 0 },
+  stock: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 });

@@ -27,7 +27,7 @@ export interface SpoolPickerSheetProps extends RecordPickerProps<SpoolWithStock>
 
 export function SpoolPickerSheet({ replacedSpoolId, ...props }: SpoolPickerSheetProps): ReactNode {
   const { isOpen, includesArchived } = props;
-  const { data: spools } = useSelectableSpools({
+  const spoolsQuery = useSelectableSpools({
     isEnabled: isOpen,
     includesArchived,
     replacedSpoolId,
@@ -36,7 +36,7 @@ export function SpoolPickerSheet({ replacedSpoolId, ...props }: SpoolPickerSheet
     <RecordPickerSheet
       {...props}
       recordName="spool"
-      items={spools}
+      query={spoolsQuery}
       buildOption={buildSpoolOption}
     />
   );

@@ -51,7 +51,7 @@ export function SpoolRow({ spool }: SpoolRowProps): ReactNode {
 const styles = StyleSheet.create({
   content: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
-  details: { flexWrap: 'wrap', minHeight: 24, marginBottom: SPACING.xs },
+  details: { flexWrap: 'wrap', rowGap: 2, minHeight: 24, marginBottom: SPACING.xs },
   name: { flex: 1 },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

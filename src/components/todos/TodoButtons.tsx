@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
-import { FormRow } from '@/components/form/FormRow';
+import { ButtonRow } from '@/components/common/ButtonRow';
 import type { TodoDetail } from '@/database/todos/getTodoDetail';
 import { getQuotePrice, type TodoEstimate } from '@/domain/todoEstimate';
 import { isTodoOpen } from '@/domain/todoStatus';
@@ -21,7 +21,7 @@ export function TodoButtons({ detail, estimate }: TodoButtonsProps): ReactNode {
   const price = getQuotePrice(todo, estimate);
 
   return (
-    <FormRow minFieldWidth={152}>
+    <ButtonRow>
       <Button
         label="Start print"
         icon={Play}
@@ -36,6 +36,6 @@ export function TodoButtons({ detail, estimate }: TodoButtonsProps): ReactNode {
           onPress={() => shareQuote({ todo, spool, price, currency: costSettings.currency })}
         />
       )}
-    </FormRow>
+    </ButtonRow>
   );
 }

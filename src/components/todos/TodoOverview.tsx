@@ -1,12 +1,9 @@
 import Handshake from 'lucide-react-native/icons/handshake';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { ActionMenu } from '@/components/common/ActionMenu';
 import type { MenuAction } from '@/components/common/ActionSheet';
-import { IconButton } from '@/components/common/IconButton';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { ScrollScreen } from '@/components/common/ScrollScreen';
+import { Columns } from '@/components/common/Columns';
+import { DetailScreen } from '@/components/common/DetailScreen';
 import { RecentPrints } from '@/components/prints/RecentPrints';
 import type { TodoDetail } from '@/database/todos/getTodoDetail';
 import { calculateTodoEstimate, getQuotePrice } from '@/domain/todoEstimate';
@@ -46,27 +43,26 @@ export function TodoOverview({ detail }: { detail: TodoDetail }): ReactNode {
   }
 
   return (
-    <ScrollScreen
-      header={
-        <ScreenHeader title="To-do">
-          <IconButton
-            icon={Pencil}
-            label="Edit to-do"
-            onPress={() => navigate('TodoEditor', { todoId: todo.id })}
-          />
-          <ActionMenu title={todo.title} actions={actions} />
-        </ScreenHeader>
-      }
+    <DetailScreen
+      title="To-do"
+      hero={<TodoSummary todo={todo} />}
+      editLabel="Edit to-do"
+      onEdit={() => navigate('TodoEditor', { todoId: todo.id })}
+      menuTitle={todo.title}
+      menuActions={actions}
     >
-      <TodoSummary todo={todo} />
       <ShortageBanner todoId={todo.id} />
       <TodoButtons detail={detail} estimate={estimate} />
-      {todo.agreedPrice !== null && (
-        <CommissionSection detail={detail} agreedPrice={todo.agreedPrice} estimate={estimate} />
-      )}
+      <Columns
+        first={
+          todo.agreedPrice !== null && (
+            <CommissionSection detail={detail} agreedPrice={todo.agreedPrice} estimate={estimate} />
+          )
+        }
+        second={isEstimateRelevant && <EstimateSection detail={detail} estimate={estimate} />}
+      />
       {printTotals.printCount > 0 && <RecentPrints filter={{ todoId: todo.id }} />}
-      {isEstimateRelevant && <EstimateSection detail={detail} estimate={estimate} />}
       <TodoLinksSection detail={detail} />
-    </ScrollScreen>
+    </DetailScreen>
   );
 }

@@ -21,8 +21,13 @@ function buildTodoOption(todo: TodoListItem): PickerOption {
 
 /** Lists finished to-dos too, after the open ones, since a print can be logged after delivery. */
 export function TodoPickerSheet(props: RecordPickerProps<TodoListItem>): ReactNode {
-  const { data: todos } = useSelectableTodos(props.isOpen);
+  const todosQuery = useSelectableTodos(props.isOpen);
   return (
-    <RecordPickerSheet {...props} recordName="to-do" items={todos} buildOption={buildTodoOption} />
+    <RecordPickerSheet
+      {...props}
+      recordName="to-do"
+      query={todosQuery}
+      buildOption={buildTodoOption}
+    />
   );
 }

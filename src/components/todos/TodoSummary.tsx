@@ -1,8 +1,10 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
+import { StyleSheet } from 'react-native';
 import { ChipGroup } from '@/components/common/ChipGroup';
+import { DetailHero } from '@/components/common/DetailHero';
 import { FilterChip } from '@/components/common/FilterChip';
+import { HeroIcon } from '@/components/common/HeroIcon';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import type { Todo } from '@/domain/records/todo';
 import { formatRecipient, formatTodoTitle } from '@/domain/todoLabel';
@@ -18,20 +20,18 @@ export function TodoSummary({ todo }: { todo: Todo }): ReactNode {
   const todayMs = useStartOfToday();
   const { setStatus } = useTodoActions(todo);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { label, icon } = TODO_STATUS_APPEARANCES[todo.status];
+  const { label, icon, tone } = TODO_STATUS_APPEARANCES[todo.status];
   const details = joinDetails([
     formatRecipient(todo),
     todo.dueDate && `Due ${formatShortDate(todo.dueDate, todayMs)}`,
   ]);
 
   return (
-    <View style={styles.summary}>
-      <View>
-        <AppText role="heading" aria-level={2} variant="title">
-          {formatTodoTitle(todo)}
-        </AppText>
-        {details !== '' && <AppText color="textSecondary">{details}</AppText>}
-      </View>
+    <DetailHero
+      picture={<HeroIcon icon={ListChecks} tone={tone} />}
+      title={formatTodoTitle(todo)}
+      subtitle={details}
+    >
       <ChipGroup style={styles.status}>
         <FilterChip
           hasMenu
@@ -49,11 +49,10 @@ export function TodoSummary({ todo }: { todo: Todo }): ReactNode {
         onChange={setStatus}
         onClose={() => setIsSheetOpen(false)}
       />
-    </View>
+    </DetailHero>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.md },
-  status: { alignItems: 'center', columnGap: SPACING.xs },
+  status: { flexShrink: 1, alignItems: 'center', columnGap: SPACING.xs },
 });

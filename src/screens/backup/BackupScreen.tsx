@@ -7,6 +7,8 @@ import type { ReactNode } from 'react';
 import { ExportRow } from '@/components/backup/ExportRow';
 import { FullBackupCard } from '@/components/backup/FullBackupCard';
 import { RestoreSheet } from '@/components/backup/RestoreSheet';
+import { Columns } from '@/components/common/Columns';
+import { ColumnSection } from '@/components/common/ColumnSection';
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
@@ -26,50 +28,60 @@ export function BackupScreen(): ReactNode {
 
   return (
     <ScrollScreen header={<ScreenHeader title="Backup" />}>
-      <FullBackupCard {...exportState} />
-      <Section title="Export">
-        <ListCard>
-          <ExportRow
-            kind="data"
-            icon={Braces}
-            title="All data as JSON"
-            subtitle="Everything but the photos"
-            {...exportState}
-          />
-          <ExportRow
-            kind="prints"
-            icon={Layers}
-            title="Prints as CSV"
-            subtitle="With costs and settings"
-            {...exportState}
-          />
-          <ExportRow
-            kind="spools"
-            icon={Disc3}
-            title="Spools as CSV"
-            subtitle="With stock and prices"
-            {...exportState}
-          />
-        </ListCard>
-      </Section>
-      <Section title="Import">
-        <ListCard>
-          <ListRow
-            title="Restore a backup"
-            subtitle="From a Nozzlebook ZIP or JSON file"
-            leading={<IconBadge icon={ArchiveRestore} tone="neutral" />}
-            hasChevron
-            onPress={chooseFile}
-          />
-          <ListRow
-            title="Import spools"
-            subtitle="From Spoolman or a spreadsheet"
-            leading={<IconBadge icon={FileSpreadsheet} tone="neutral" />}
-            hasChevron
-            onPress={() => navigate('SpoolImport')}
-          />
-        </ListCard>
-      </Section>
+      <Columns
+        first={
+          <>
+            <ColumnSection title="Back up">
+              <FullBackupCard {...exportState} />
+            </ColumnSection>{' '}
+            <Section title="Export">
+              <ListCard>
+                <ExportRow
+                  kind="data"
+                  icon={Braces}
+                  title="All data as JSON"
+                  subtitle="Everything but the photos"
+                  {...exportState}
+                />
+                <ExportRow
+                  kind="prints"
+                  icon={Layers}
+                  title="Prints as CSV"
+                  subtitle="With costs and settings"
+                  {...exportState}
+                />
+                <ExportRow
+                  kind="spools"
+                  icon={Disc3}
+                  title="Spools as CSV"
+                  subtitle="With stock and prices"
+                  {...exportState}
+                />
+              </ListCard>
+            </Section>
+          </>
+        }
+        second={
+          <Section title="Import">
+            <ListCard>
+              <ListRow
+                title="Restore a backup"
+                subtitle="From a Nozzlebook ZIP or JSON file"
+                leading={<IconBadge icon={ArchiveRestore} tone="neutral" />}
+                hasChevron
+                onPress={chooseFile}
+              />
+              <ListRow
+                title="Import spools"
+                subtitle="From Spoolman or a spreadsheet"
+                leading={<IconBadge icon={FileSpreadsheet} tone="neutral" />}
+                hasChevron
+                onPress={() => navigate('SpoolImport')}
+              />
+            </ListCard>
+          </Section>
+        }
+      />
       {step && (
         <RestoreSheet
           step={step}

@@ -1,16 +1,18 @@
 import Archive from 'lucide-react-native/icons/archive';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { ActionMenu } from '@/components/common/ActionMenu';
-import { IconButton } from '@/components/common/IconButton';
+import { Columns, LIST_MIN_WIDTH } from '@/components/common/Columns';
+import { DetailHeader } from '@/components/common/DetailHeader';
+import { DetailHero, HERO_PICTURE_SIZE } from '@/components/common/DetailHero';
+import { DetailScreen } from '@/components/common/DetailScreen';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { Section } from '@/components/common/Section';
+import { describePrinter } from '@/components/printers/describePrinter';
 import { MaintenanceLog } from '@/components/printers/MaintenanceLog';
 import { PrinterFacts } from '@/components/printers/PrinterFacts';
 import { PrinterOverview } from '@/components/printers/PrinterOverview';
+import { PrinterPicture } from '@/components/printers/PrinterPicture';
+import { PrinterStatusPill } from '@/components/printers/PrinterStatusPill';
 import { RecentPrints } from '@/components/prints/RecentPrints';
 import { usePrinterActions } from '@/hooks/usePrinterActions';
 import { usePrinter } from '@/hooks/usePrinters';
@@ -27,43 +29,51 @@ export function PrinterDetailScreen({ route }: ScreenProps<'PrinterDetail'>): Re
     <QueryBoundary
       query={printerQuery}
       recordName="printer"
-      header={<ScreenHeader title="Printer" />}
+      header={<DetailHeader title="Printer" />}
     >
       {printer => (
-        <ScrollScreen
-          header={
-            <ScreenHeader title="Printer">
-              <IconButton
-                icon={Pencil}
-                label="Edit printer"
-                onPress={() => navigate('PrinterEditor', { printerId })}
-              />
-              <ActionMenu
-                title={printer.name}
-                actions={[
-                  {
-                    label: printer.archived ? 'Unarchive' : 'Archive',
-                    icon: Archive,
-                    onPress: () => toggleArchived(printer),
-                  },
-                  {
-                    label: 'Delete',
-                    icon: Trash,
-                    tone: 'error',
-                    onPress: () => deletePrinter(printer, goBack),
-                  },
-                ]}
-              />
-            </ScreenHeader>
+        <DetailScreen
+          title="Printer"
+          hero={
+            <DetailHero
+              picture={<PrinterPicture size={HERO_PICTURE_SIZE} isArchived={printer.archived} />}
+              title={printer.name}
+              subtitle={describePrinter(printer)}
+            >
+              <PrinterStatusPill printer={printer} />
+            </DetailHero>
           }
+          editLabel="Edit printer"
+          onEdit={() => navigate('PrinterEditor', { printerId })}
+          menuTitle={printer.name}
+          menuActions={[
+            {
+              label: printer.archived ? 'Unarchive' : 'Archive',
+              icon: Archive,
+              onPress: () => toggleArchived(printer),
+            },
+            {
+              label: 'Delete',
+              icon: Trash,
+              tone: 'error',
+              onPress: () => deletePrinter(printer, goBack),
+            },
+          ]}
         >
           <PrinterOverview printer={printer} />
-          <MaintenanceLog printer={printer} />
-          <RecentPrints filter={{ printerId }} title="Job history" />
-          <Section title="Running costs">
-            <PrinterFacts printer={printer} />
-          </Section>
-        </ScrollScreen>
+          <Columns
+            minColumnWidth={LIST_MIN_WIDTH}
+            first={
+              <>
+                <MaintenanceLog printer={printer} />
+                <Section title="Running costs">
+                  <PrinterFacts printer={printer} />
+                </Section>
+              </>
+            }
+            second={<RecentPrints filter={{ printerId }} title="Job history" />}
+          />
+        </DetailScreen>
       )}
     </QueryBoundary>
   );

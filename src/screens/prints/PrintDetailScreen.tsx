@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PrintDetailView } from '@/components/prints/PrintDetailView';
 import { usePrintDetail } from '@/hooks/usePrints';
 import type { ScreenProps } from '@/navigation/types';
@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/navigation/types';
 export function PrintDetailScreen({ route }: ScreenProps<'PrintDetail'>): ReactNode {
   const detailQuery = usePrintDetail(route.params.printJobId);
   return (
-    <QueryBoundary query={detailQuery} recordName="print" header={<ScreenHeader title="Print" />}>
+    <QueryBoundary query={detailQuery} recordName="print" header={<DetailHeader title="Print" />}>
       {detail => <PrintDetailView detail={detail} />}
     </QueryBoundary>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ProjectOverview } from '@/components/projects/ProjectOverview';
 import { useProjectDetail } from '@/hooks/useProjects';
 import type { ScreenProps } from '@/navigation/types';
@@ -11,7 +11,7 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): Re
     <QueryBoundary
       query={detailQuery}
       recordName="project"
-      header={<ScreenHeader title="Project" />}
+      header={<DetailHeader title="Project" />}
     >
       {detail => <ProjectOverview detail={detail} />}
     </QueryBoundary>

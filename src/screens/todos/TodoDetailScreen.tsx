@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { TodoOverview } from '@/components/todos/TodoOverview';
 import { useTodoDetail } from '@/hooks/useTodos';
 import type { ScreenProps } from '@/navigation/types';
@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/navigation/types';
 export function TodoDetailScreen({ route }: ScreenProps<'TodoDetail'>): ReactNode {
   const detailQuery = useTodoDetail(route.params.todoId);
   return (
-    <QueryBoundary query={detailQuery} recordName="to-do" header={<ScreenHeader title="To-do" />}>
+    <QueryBoundary query={detailQuery} recordName="to-do" header={<DetailHeader title="To-do" />}>
       {detail => <TodoOverview detail={detail} />}
     </QueryBoundary>
   );

@@ -4,5 +4,7 @@ declare module 'react-native' {
   interface ViewProps {
     /** Takes the view's content out of keyboard focus in a browser. Phones ignore it. */
     inert?: boolean;
+    /** Marks the chosen row of a list for a browser's screen reader. Phones ignore it. */
+    'aria-current'?: boolean;
   }
 }
