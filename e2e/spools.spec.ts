@@ -1,6 +1,14 @@
 import { openPreview } from './support/openPreview';
 import { expect, test } from './support/test';
 
+test('the sort sheet marks the current order for a screen reader', async ({ page }) => {
+  await openPreview(page, '/spools', { scenario: 'empty' });
+
+  await page.getByRole('button', { name: 'Sort spools' }).click();
+
+  await expect(page.locator('[aria-current="true"]')).toHaveText('Recently used');
+});
+
 test('acceptance check 6: a spool adjusted to 140 g is in the Low tab and on Home', async ({
   page,
 }) => {

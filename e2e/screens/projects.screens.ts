@@ -11,13 +11,13 @@ describeScreens('projects', [
     name: 'list-empty',
     path: '/projects',
     query: { scenario: 'empty' },
-    readyText: 'Start a project',
+    readyText: 'No projects yet',
   },
   {
     name: 'list-no-results',
     path: '/projects',
     prepare: page => page.getByRole('searchbox').fill('wedding'),
-    readyText: 'No matching projects',
+    readyText: 'No projects match',
   },
   {
     name: 'detail',

@@ -18,14 +18,14 @@ describeScreens('todos', [
     name: 'list-empty',
     path: '/to-dos',
     query: { scenario: 'empty' },
-    readyText: 'Plan your next print',
+    readyText: 'No to-dos yet',
   },
   { name: 'list-error', path: '/to-dos', query: { database: 'read-failure' }, readyText: 'Retry' },
   {
     name: 'list-no-results',
     path: '/to-dos',
     prepare: page => page.getByRole('searchbox').fill('bookshop'),
-    readyText: 'No matching to-dos',
+    readyText: 'No to-dos match',
   },
   {
     name: 'status-sheet',

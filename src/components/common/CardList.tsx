@@ -6,6 +6,7 @@ import { usePane } from '@/contexts/PaneContext';
 import { SPACING } from '@/theme';
 import { CardListCell } from './CardListCell';
 import { KEYBOARD_DISMISS_MODE } from './keyboardDismissMode';
+import { ScrollScreen } from './ScrollScreen';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
 
 export interface CardListSection<Item> extends Partial<SectionHeaderProps> {
@@ -58,6 +59,10 @@ export function CardList<Item extends { id: string }>({
   const { selectedRecordId } = usePane();
   const entries = useMemo(() => sections.flatMap(flattenSection), [sections]);
 
+  if (entries.length === 0 && !header) {
+    // A scroll view, because it centres `empty` in the screen.
+    return <ScrollScreen>{empty}</ScrollScreen>;
+  }
   return (
     <FlashList
       data={entries}

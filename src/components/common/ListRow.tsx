@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ICON_SIZE, type Tone } from '@/theme';
+import { ICON_SIZE, SPACING, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RowContainer } from './RowContainer';
@@ -10,6 +10,8 @@ import type { TouchableProps } from './Touchable';
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
+  /** A pill on the title's line, which leaves the lines under it their full width. */
+  titleBadge?: ReactNode;
   subtitle?: string;
   icon?: LucideIcon;
   /** Colours the icon and the title, for example `error` on a delete row. */
@@ -24,6 +26,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 
 export function ListRow({
   title,
+  titleBadge,
   subtitle,
   icon,
   tone,
@@ -39,9 +42,12 @@ export function ListRow({
       {icon && <Icon icon={icon} color={tone} size={ICON_SIZE.lg} />}
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={tone} numberOfLines={2}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" color={tone} numberOfLines={2} style={styles.text}>
+            {title}
+          </AppText>
+          {titleBadge}
+        </View>
         {subtitle ? (
           <AppText variant="caption" color="textSecondary">
             {subtitle}
@@ -60,4 +66,8 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 }, value: { maxWidth: '50%' } });
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  value: { maxWidth: '50%' },
+});

@@ -42,15 +42,18 @@ export function useField<Input extends FieldValues, Output, Value>({
   const registerLabel = useContext(FieldLabelContext);
   useLayoutEffect(() => registerLabel?.(name, label), [registerLabel, name, label]);
 
+  function commitValue(value: Value): void {
+    field.onChange(value);
+    field.onBlur();
+  }
+
   return {
     value: field.value,
     error: fieldState.error?.message,
     ref: field.ref,
-    onChange: field.onChange,
+    // Another field's `deps` can give an untouched field an error, which typing must clear.
+    onChange: fieldState.error && !fieldState.isTouched ? commitValue : field.onChange,
     onBlur: field.onBlur,
-    commitValue: value => {
-      field.onChange(value);
-      field.onBlur();
-    },
+    commitValue,
   };
 }

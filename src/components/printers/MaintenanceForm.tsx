@@ -69,7 +69,7 @@ export function MaintenanceForm(props: MaintenanceFormProps): ReactNode {
       <Section title={printer.name}>
         <Card>
           <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
-          <FormRow minFieldWidth={120}>
+          <FormRow>
             <DateField control={control} name="date" label="Date" />
             <NumberField control={control} name="atPrinterHours" label="Printer hours" unit="h" />
           </FormRow>

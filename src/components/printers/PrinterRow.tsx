@@ -41,7 +41,7 @@ export function PrinterRow({ printer }: PrinterRowProps): ReactNode {
         leading={<PrinterPicture size={56} isArchived={printer.archived} />}
         title={printer.name}
         subtitle={describePrinter(printer)}
-        trailing={!printer.archived && <PrinterStatusPill printer={printer} />}
+        titleBadge={!printer.archived && <PrinterStatusPill printer={printer} />}
         onPress={() => navigate('PrinterDetail', { printerId: printer.id })}
       >
         <AppText variant="caption" color="textSecondary">

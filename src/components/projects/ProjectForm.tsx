@@ -43,7 +43,7 @@ export function ProjectForm({ title, projectId, initialFields }: ProjectFormProp
           control={control}
           name="budget"
           label="Budget"
-          hint="Failed prints count too"
+          hint="Failed prints count too."
           currency={currency}
         />
         <ChoiceField

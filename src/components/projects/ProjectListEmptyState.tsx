@@ -17,21 +17,16 @@ export function ProjectListEmptyState({
   onClearSearch,
 }: ProjectListEmptyStateProps): ReactNode {
   return isSearching ? (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title="No matching projects"
-      message="Try another name."
-    >
+    <EmptyState icon={SearchX} tone="neutral" title="No projects match" message="Try another name.">
       <Button variant="secondary" label="Clear search" onPress={onClearSearch} />
     </EmptyState>
   ) : (
     <EmptyState
       icon={FolderKanban}
-      title="Start a project"
+      title="No projects yet"
       message="Group prints and to-dos, and keep their cost within a budget."
     >
-      <Button label="Add project" icon={Plus} onPress={onAdd} />
+      <Button label="Add a project" icon={Plus} onPress={onAdd} />
     </EmptyState>
   );
 }

@@ -86,21 +86,21 @@ export function CostSettingsForm({ settings }: { settings: CostSettingsFields })
             label="Labour"
             currency={currency}
             unit="per hour"
-            hint="Charged on hands-on time, or on print time if that is blank"
+            hint="Charged on hands-on time, or on print time if that is blank."
           />
           <NumberField
             control={control}
             name="failurePct"
             label="Failure allowance"
             unit="%"
-            hint="Added to the cost, to pay for prints that fail"
+            hint="Added to the cost, to pay for prints that fail."
           />
           <NumberField
             control={control}
             name="markupPct"
             label="Markup"
             unit="%"
-            hint="Your profit, on top of cost and labour"
+            hint="Your profit, on top of cost and labour."
           />
         </Card>
       </Section>

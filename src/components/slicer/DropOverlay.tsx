@@ -26,7 +26,7 @@ export function DropOverlay({ title }: DropOverlayProps): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: {
     padding: SPACING.lg,
-    backgroundColor: createTint(colors.background, 0.94),
+    backgroundColor: createTint(colors.background, 0.98),
     pointerEvents: 'none',
   },
   outline: {

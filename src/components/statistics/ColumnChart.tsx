@@ -32,7 +32,7 @@ export function ColumnChart(props: ColumnChartProps): ReactNode {
   const totals = columns.map(({ segments }) => sumBy(segments, ({ value }) => value));
   const ticks = calculateAxisTicks(Math.max(...totals));
   const columnWidth = plotWidth / columns.length;
-  const tickWidth = estimateMaxWidth(columns.map(({ tick }) => tick));
+  const tickWidth = estimateMaxWidth(columns.map(({ tick }) => tick)) + SPACING.xs;
   const tickInterval = Math.max(1, Math.ceil(tickWidth / columnWidth));
   const hasValues = estimateMaxWidth(columns.map(({ value }) => value)) <= columnWidth;
 

@@ -88,7 +88,7 @@ export function TodoForm({
               control={control}
               name="agreedPrice"
               label="Agreed price"
-              hint="For all pieces"
+              hint="For all pieces."
               currency={costSettings.currency}
             />
             <DateField

@@ -18,14 +18,14 @@ interface TodoListEmptyStateProps {
 
 export function TodoListEmptyState(props: TodoListEmptyStateProps): ReactNode {
   const { hasTodos, filter, isSearching, onAdd, onShowAll, onClearSearch } = props;
-  const addButton = <Button label="Add to-do" icon={Plus} onPress={onAdd} />;
+  const addButton = <Button label="Add a to-do" icon={Plus} onPress={onAdd} />;
   const showAllButton = <Button variant="secondary" label="Show all to-dos" onPress={onShowAll} />;
 
   if (!hasTodos) {
     return (
       <EmptyState
         icon={ListChecks}
-        title="Plan your next print"
+        title="No to-dos yet"
         message="Note what to print, who it’s for and when it’s due. Add estimates to get a price."
       >
         {addButton}
@@ -37,7 +37,7 @@ export function TodoListEmptyState(props: TodoListEmptyStateProps): ReactNode {
       <EmptyState
         icon={SearchX}
         tone="neutral"
-        title="No matching to-dos"
+        title="No to-dos match"
         message="Search by title, recipient or model."
       >
         {filter !== 'all' && <Button label="Search all to-dos" onPress={onShowAll} />}

@@ -27,7 +27,7 @@ export function BackupScreen(): ReactNode {
   const chooseFile = useFileInput(openFile, step?.name !== 'restoring');
 
   return (
-    <ScrollScreen header={<ScreenHeader title="Backup" />}>
+    <ScrollScreen header={<ScreenHeader title="Export and backup" />}>
       <Columns
         first={
           <>

@@ -25,7 +25,13 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
   const { navigate } = useAppNavigation();
   const { addSpool } = useSpoolActions();
   const spoolsQuery = useSpoolList({ tab, searchText, sort });
-  const totals = useSpoolTabTotals(searchText).data;
+  const totalsQuery = useSpoolTabTotals(searchText);
+  const totals = totalsQuery.data;
+  const hasNoSpools =
+    searchText === '' &&
+    !totalsQuery.isPlaceholderData &&
+    totals !== undefined &&
+    Object.values(totals).every(({ spoolCount }) => spoolCount === 0);
 
   const stockG = tab === 'archived' ? 0 : totals?.[tab].stockG;
   const sections = useMemo(() => {
@@ -47,18 +53,20 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
         renderItem={spool => <SwipeableSpoolRow spool={spool} />}
         onEndReached={spoolsQuery.loadNextPage}
         header={
-          <>
-            <SearchField
-              placeholder="Search brand, colour, material"
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-            <SpoolTabBar
-              selectedTab={tab}
-              totals={totals}
-              onChange={nextTab => navigate('SpoolList', { tab: nextTab })}
-            />
-          </>
+          !hasNoSpools && (
+            <>
+              <SearchField
+                placeholder="Search brand, colour, material"
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+              <SpoolTabBar
+                selectedTab={tab}
+                totals={totals}
+                onChange={nextTab => navigate('SpoolList', { tab: nextTab })}
+              />
+            </>
+          )
         }
         empty={
           <QueryBoundary query={spoolsQuery}>

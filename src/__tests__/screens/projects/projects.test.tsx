@@ -66,7 +66,7 @@ describe('project detail', () => {
     await pressButton('Delete');
     await screen.findByText('Delete “Spring market”?');
     await pressButton('Delete');
-    await screen.findByText('Start a project');
+    await screen.findByText('No projects yet');
 
     await pressButton('Undo');
 

@@ -142,7 +142,7 @@ it('brings a deleted to-do back on Undo', async () => {
   await pressButton('Delete');
   await screen.findByText('Delete “Dice tower”?');
   await pressButton('Delete');
-  await screen.findByText('Plan your next print');
+  await screen.findByText('No to-dos yet');
 
   await pressButton('Undo');
 
