@@ -8,27 +8,27 @@ const PLACEHOLDERS: Record<string, ComponentProps<typeof EmptyState>> = {
   PrintList: {
     icon: SECTION_ICONS.PrintList,
     title: 'No print selected',
-    message: 'Pick a print to see its cost, settings and photos.',
+    message: 'A print’s cost, settings and photos show here.',
   },
   SpoolList: {
     icon: SECTION_ICONS.SpoolList,
     title: 'No spool selected',
-    message: 'Pick a spool to see what is left and where the rest went.',
+    message: 'A spool’s stock and history show here.',
   },
   TodoList: {
     icon: SECTION_ICONS.TodoList,
     title: 'No to-do selected',
-    message: 'Pick a to-do to see its quote or start the print.',
+    message: 'A to-do’s estimate and quote show here.',
   },
   PrinterList: {
     icon: SECTION_ICONS.PrinterList,
     title: 'No printer selected',
-    message: 'Pick a printer to see its hours, jobs and maintenance.',
+    message: 'A printer’s jobs and maintenance show here.',
   },
   ProjectList: {
     icon: SECTION_ICONS.ProjectList,
     title: 'No project selected',
-    message: 'Pick a project to see its prints, to-dos and budget.',
+    message: 'A project’s prints and budget show here.',
   },
 };
 

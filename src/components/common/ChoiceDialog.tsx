@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/theme';
+import { SPACING, useIsWideLayout } from '@/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { Sheet } from './Sheet';
@@ -25,10 +25,12 @@ export function ChoiceDialog<Value>({
   cancelLabel = 'Cancel',
   onChoose,
 }: ChoiceDialogProps<Value>): ReactNode {
+  const isInRow = useIsWideLayout() && choices.length === 1;
+
   return (
     <Sheet isOpen title={title} onClose={() => onChoose(null)}>
       {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isInRow && styles.row]}>
         {choices.map(({ value, label, variant }, index) => (
           <Button
             key={label}
@@ -43,4 +45,7 @@ export function ChoiceDialog<Value>({
   );
 }
 
-const styles = StyleSheet.create({ buttons: { gap: SPACING.sm, marginTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  buttons: { gap: SPACING.sm, marginTop: SPACING.xs },
+  row: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+});

@@ -25,7 +25,7 @@ export function IncomeSection({ income: { paid, unpaidAmount } }: IncomeSectionP
         {paid.commissionCount > 0 ? (
           <HeadlineFigure
             value={formatMoney(paid.profit, currency)}
-            color={isLoss ? 'error' : 'accent'}
+            color={isLoss ? 'error' : 'success'}
             caption={`${isLoss ? 'Loss' : 'Profit'} on ${formatCount(paid.commissionCount, 'paid to-do')}`}
           >
             <LegendRow label="Income" value={formatMoney(paid.paidAmount, currency)} />

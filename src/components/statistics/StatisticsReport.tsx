@@ -1,6 +1,7 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Columns } from '@/components/common/Columns';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { Statistics } from '@/database/statistics/getStatistics';
 import { METRICS, sumPrintTotals, type Metric } from '@/domain/statistics/printTotals';
@@ -15,8 +16,6 @@ import { MetricTile } from './MetricTile';
 import { PrinterSection } from './PrinterSection';
 import { METRIC_TEXTS } from './statisticsText';
 import { TrendSection } from './TrendSection';
-
-const MIN_COLUMN_WIDTH = 280;
 
 interface StatisticsReportProps {
   statistics: Statistics;
@@ -61,28 +60,18 @@ export function StatisticsReport({ statistics }: StatisticsReportProps): ReactNo
         ))}
       </View>
       <TrendSection buckets={buckets} metric={selectedMetric} onOpenPrints={openPrints} />
-      <View style={styles.columns}>
-        <View style={styles.column}>
-          <MaterialSection materials={materials} onOpenPrints={openPrints} />
-        </View>
-        <View style={styles.column}>
-          <PrinterSection printers={printers} onOpenPrints={openPrints} />
-        </View>
-      </View>
-      <View style={styles.columns}>
-        <View style={styles.column}>
-          <FailureSection outcomeTotals={outcomeTotals} onOpenPrints={openPrints} />
-        </View>
-        <View style={styles.column}>
-          <IncomeSection income={income} />
-        </View>
-      </View>
+      <Columns
+        first={<MaterialSection materials={materials} onOpenPrints={openPrints} />}
+        second={<PrinterSection printers={printers} onOpenPrints={openPrints} />}
+      />
+      <Columns
+        first={<FailureSection outcomeTotals={outcomeTotals} onOpenPrints={openPrints} />}
+        second={<IncomeSection income={income} />}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  column: { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH },
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getSpool } from '@/database/spools/readSpools';
 import { seedPrinter, seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
@@ -42,6 +42,16 @@ it('shows the scale reading minus the tare before saving', async () => {
   await user.type(screen.getByLabelText('Scale reading'), '616');
 
   expect(screen.getByText('400 g')).toBeOnTheScreen();
+});
+
+it('clears the error that the tare raised once the scale reading is typed', async () => {
+  const { user } = await openAdjustWeight({ tareWeightG: null });
+  await user.type(screen.getByLabelText('Empty spool'), '216');
+  await screen.findByText('Fill this in');
+
+  await user.type(screen.getByLabelText('Scale reading'), '616', { skipBlur: true });
+
+  await waitFor(() => expect(screen.queryByText('Fill this in')).not.toBeOnTheScreen());
 });
 
 it('refuses a scale reading below the tare', async () => {

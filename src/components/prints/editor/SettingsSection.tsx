@@ -4,6 +4,7 @@ import { Section } from '@/components/common/Section';
 import { FormRow } from '@/components/form/FormRow';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
+import { useIsWideLayout } from '@/theme';
 import { SETTING_FIELDS } from '../printSettings';
 import { BestSettingsOffer } from './BestSettingsOffer';
 import type { PrintForm } from './printForm';
@@ -16,13 +17,15 @@ interface SettingsSectionProps {
 }
 
 export function SettingsSection({ form, printerId, spoolId }: SettingsSectionProps): ReactNode {
+  const isWide = useIsWideLayout();
+
   return (
     <Section title="Settings">
       {printerId && spoolId && (
         <BestSettingsOffer form={form} printerId={printerId} spoolId={spoolId} />
       )}
       <Card>
-        <FormRow minFieldWidth={100}>
+        <FormRow minFieldWidth={isWide ? 140 : 100}>
           {SETTING_FIELDS.map(field => (
             <NumberField key={field.name} control={form.control} {...field} />
           ))}
