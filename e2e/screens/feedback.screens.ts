@@ -44,12 +44,12 @@ describeScreens('read-error', [
   { name: 'editor', path: '/prints/edit', query: READ_FAILURE, readyText: 'Retry' },
   {
     name: 'picker',
-    path: '/prints',
+    path: '/to-dos/edit',
     query: { scenario: 'empty' },
     prepare: async page => {
-      await page.getByText('No prints yet').waitFor();
+      await page.getByText('Estimate for one piece').waitFor();
       await disconnectDatabase(page);
-      await clickButton(page, 'Spool');
+      await clickButton(page, 'Project: None');
     },
     readyText: 'Retry',
   },

@@ -1,18 +1,18 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasInlineHeader } from '@/hooks/useHasInlineHeader';
+import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
 import { SPACING } from '@/theme';
 
 /** A detail's buttons. They fill a narrow screen, and keep their own widths in a wide pane. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  const hasInlineHeader = useHasInlineHeader();
+  const isWidePane = useIsWideDetailPane();
 
   return (
     <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map(button => (
-          <View key={button.key} style={!hasInlineHeader && styles.growingCell}>
+          <View key={button.key} style={!isWidePane && styles.growingCell}>
             {button}
           </View>
         ))}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePane } from '@/contexts/PaneContext';
-import { useHasInlineHeader } from '@/hooks/useHasInlineHeader';
+import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
 import { Button } from './Button';
@@ -11,18 +11,18 @@ import { ScreenHeader } from './ScreenHeader';
 
 interface DetailHeaderProps {
   title: string;
-  /** The buttons of the bar. An inline header omits them, because `DetailScreen` shows them. */
+  /** The buttons of the bar. In a wide pane, `DetailScreen` shows its own instead. */
   children?: ReactNode;
 }
 
-/** The bar above a record's detail. With an inline header, only Back remains of it. */
+/** The bar above a record's detail. In a wide pane, only Back remains of it. */
 export function DetailHeader({ title, children }: DetailHeaderProps): ReactNode {
-  const hasInlineHeader = useHasInlineHeader();
+  const isWidePane = useIsWideDetailPane();
   const insets = useSafeAreaInsets();
   const { canGoBack } = usePane();
   const { goBack } = useAppNavigation();
 
-  if (!hasInlineHeader) {
+  if (!isWidePane) {
     return <ScreenHeader title={title}>{children}</ScreenHeader>;
   }
   return (

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasInlineHeader } from '@/hooks/useHasInlineHeader';
+import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from '@/theme';
 import { ActionMenu } from './ActionMenu';
 import type { MenuAction } from './ActionSheet';
@@ -37,7 +37,7 @@ export function DetailScreen({
   renderList,
   children,
 }: DetailScreenProps): ReactNode {
-  const hasInlineHeader = useHasInlineHeader();
+  const isWidePane = useIsWideDetailPane();
 
   const header = (
     <DetailHeader title={title}>
@@ -49,7 +49,7 @@ export function DetailScreen({
     <>
       <View style={styles.heroRow}>
         <View style={styles.hero}>{hero}</View>
-        {hasInlineHeader && (
+        {isWidePane && (
           <>
             <Button
               variant="secondary"

@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { Section } from '@/components/common/Section';
 import { StarRating } from '@/components/common/StarRating';
+import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
 import { useBestSettings } from '@/hooks/usePrints';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
@@ -19,6 +20,7 @@ interface BestSettingsSectionProps {
 /** The settings of each printer's best print in a spool's filament. Renders nothing without one. */
 export function BestSettingsSection({ spoolId }: BestSettingsSectionProps): ReactNode {
   const { navigate } = useAppNavigation();
+  const columnCount = useIsWideDetailPane() ? 5 : 3;
   const { data: bestPrints = [] } = useBestSettings(spoolId);
 
   return (
@@ -33,7 +35,7 @@ export function BestSettingsSection({ spoolId }: BestSettingsSectionProps): Reac
               </AppText>
               {print.rating !== null && <StarRating rating={print.rating} />}
             </View>
-            <KeyValueGrid entries={listSettingEntries(print)} />
+            <KeyValueGrid entries={listSettingEntries(print)} columnCount={columnCount} />
           </Card>
         ))}
       </Section>

@@ -35,12 +35,9 @@ export function SpoolOverview({ spool, weightSeries }: Omit<SpoolDetail, 'histor
       <Columns
         first={
           weightSeries.length > 0 && (
-            <>
-              <Section title="Remaining weight">
-                <RemainingWeightChart spool={spool} points={weightSeries} />
-              </Section>
-              <BestSettingsSection spoolId={spool.id} />
-            </>
+            <Section title="Remaining weight">
+              <RemainingWeightChart spool={spool} points={weightSeries} />
+            </Section>
           )
         }
         second={
@@ -49,6 +46,7 @@ export function SpoolOverview({ spool, weightSeries }: Omit<SpoolDetail, 'histor
           </Section>
         }
       />
+      <BestSettingsSection spoolId={spool.id} />
     </>
   );
 }

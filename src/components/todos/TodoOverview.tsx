@@ -8,6 +8,7 @@ import { RecentPrints } from '@/components/prints/RecentPrints';
 import type { TodoDetail } from '@/database/todos/getTodoDetail';
 import { calculateTodoEstimate, getQuotePrice } from '@/domain/todoEstimate';
 import { isTodoOpen } from '@/domain/todoStatus';
+import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
 import { useTodoActions } from '@/hooks/useTodoActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoney, roundMoney } from '@/utils/formatMoney';
@@ -29,6 +30,8 @@ export function TodoOverview({ detail }: { detail: TodoDetail }): ReactNode {
   const estimate = calculateTodoEstimate(detail);
   const isEstimateRelevant =
     isTodoOpen(todo) || (estimate !== null && printTotals.printCount === 0);
+  // The links fill the space that the short commission leaves beside the estimate.
+  const areLinksInColumn = useIsWideDetailPane() && todo.agreedPrice !== null && isEstimateRelevant;
   const quotePrice = getQuotePrice(todo, estimate);
 
   const actions: MenuAction[] = [
@@ -56,13 +59,20 @@ export function TodoOverview({ detail }: { detail: TodoDetail }): ReactNode {
       <Columns
         first={
           todo.agreedPrice !== null && (
-            <CommissionSection detail={detail} agreedPrice={todo.agreedPrice} estimate={estimate} />
+            <>
+              <CommissionSection
+                detail={detail}
+                agreedPrice={todo.agreedPrice}
+                estimate={estimate}
+              />
+              {areLinksInColumn && <TodoLinksSection detail={detail} />}
+            </>
           )
         }
         second={isEstimateRelevant && <EstimateSection detail={detail} estimate={estimate} />}
       />
       {printTotals.printCount > 0 && <RecentPrints filter={{ todoId: todo.id }} />}
-      <TodoLinksSection detail={detail} />
+      {!areLinksInColumn && <TodoLinksSection detail={detail} />}
     </DetailScreen>
   );
 }
