@@ -1,5 +1,6 @@
 from enum import StrEnum
-from typing import Literal
+from functools import cache
+from typing import Any, Literal
 from uuid import UUID
 
 from pydantic import Field, SkipValidation
@@ -43,6 +44,12 @@ class PushResponse(ResponseSchema):
 
 class PullQuery(SyncRequest):
     since: int = Field(ge=0, lt=2**53, description="The previous page's cursor, or 0.")
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, **options: Any) -> dict[str, Any]:  # type: ignore[override]  # noqa: ANN401
+        """Cache the schema, which flask-openapi3 would generate again for each request."""
+        return super().model_json_schema(**options)
 
 
 class PullProgress(ResponseSchema):
