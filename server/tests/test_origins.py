@@ -48,4 +48,9 @@ def test_no_origin_is_allowed_by_default(backend):
     response = backend.request_code(headers={"Origin": ORIGIN})
 
     assert get_error(response) == (403, "origin_not_allowed")
+
+
+def test_a_refused_origin_cannot_read_the_response(backend):
+    response = backend.request_code(headers={"Origin": ORIGIN})
+
     assert "Access-Control-Allow-Origin" not in response.headers

@@ -1,10 +1,12 @@
 import socket
+from unittest.mock import Mock
 
 import psycopg
 import pytest
 from celery.contrib.testing.worker import start_worker
 
 from dev.sample_records import build_record
+from nozzlebook.database import db
 from nozzlebook.errors import ApiError
 from tests.support.backend import EMAIL, create_s3_storage
 from tests.support.helpers import (
@@ -88,6 +90,18 @@ def test_an_account_that_never_had_pro_is_deleted_after_a_day(
     backend.run_scheduled_tasks()
 
     assert count_rows(database, "accounts") == expected_count
+
+
+def test_the_schedule_deletes_media_outside_a_transaction(start_backend, device):
+    upload_and_delete_account(device)
+    transaction_states = []
+    storage = Mock(
+        delete_account_files=lambda _id: transaction_states.append(db.session().in_transaction())
+    )
+
+    start_backend(media_storage=storage).run_scheduled_tasks()
+
+    assert transaction_states == [False]
 
 
 def test_an_account_is_kept_while_a_claim_locks_it(advance_clock, backend, database, database_url):

@@ -1,5 +1,6 @@
 """Sockets connect to gunicorn. Pushes go to the app in this process, so events cross Redis."""
 
+import socket
 from contextlib import ExitStack
 
 import pytest
@@ -116,3 +117,12 @@ def test_a_push_succeeds_without_redis(start_backend, closed_port, other_device)
     device = start_backend(redis_url=f"redis://127.0.0.1:{closed_port}").create_pro_device()
 
     assert get_statuses(device.push_records(build_record())) == ["accepted"]
+
+
+def test_a_push_succeeds_while_redis_is_unresponsive(start_backend, other_device):
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        backend = start_backend(redis_url=f"redis://127.0.0.1:{listener.getsockname()[1]}")
+
+        results = backend.create_pro_device().push_records(build_record())
+
+    assert get_statuses(results) == ["accepted"]
