@@ -19,9 +19,15 @@ export interface PrintDraft extends Omit<
   printerId: string | null;
   durationMin: number | null;
   usages: DraftUsage[];
+  /** True if the amounts come from a failed or partial print, which may have stopped early. */
+  isCopyOfUnsuccessfulPrint?: boolean;
 }
 
 export const BLANK_USAGE: DraftUsage = { spoolId: null, grams: null };
+
+export function listSpoolIds(usages: readonly { spoolId: string | null }[]): string[] {
+  return usages.flatMap(({ spoolId }) => spoolId ?? []);
+}
 
 export function buildBlankDraft(now: string): PrintDraft {
   return {
@@ -58,6 +64,7 @@ export function buildDuplicateDraft(
     outcome: 'success',
     failureNote: null,
     rating: null,
+    isCopyOfUnsuccessfulPrint: source.outcome !== 'success',
     usages: source.usages.map(({ spoolId, grams, spool }) =>
       usableSpoolIds.includes(spoolId)
         ? { spoolId, grams }

@@ -3,6 +3,7 @@ import {
   BLANK_USAGE,
   buildBlankDraft,
   buildDuplicateDraft,
+  listSpoolIds,
   type PrintDraft,
 } from '@/domain/printDraft';
 import type { StockReturn } from '@/domain/printStock';
@@ -12,7 +13,7 @@ import { listPrintPhotos } from '../photos/readPhotos';
 import { getLastUsedPrinter } from '../printers/getLastUsedPrinter';
 import { getLiveRecord } from '../records/readRecords';
 import { getPrintDetail } from './getPrintDetail';
-import { getPrintLinks } from './getPrintLinks';
+import { getPrintLinks, type PrintLinks } from './getPrintLinks';
 import { listStockReturns } from './listStockReturns';
 import type { DraftPhoto } from './writePrintPhotos';
 
@@ -32,6 +33,8 @@ export interface PrintEditorData {
   storedPrint: PrintJob | null;
   photos: DraftPhoto[];
   stockReturns: StockReturn[];
+  /** The records that `draft` refers to, so that the editor names them from its first render. */
+  links: PrintLinks;
 }
 
 /** Returns null if the print to edit or duplicate no longer exists. */
@@ -47,7 +50,19 @@ export async function getPrintEditorData(
     request.duplicateOfId === undefined
       ? await getNewDraft(reader, request, now)
       : await getDuplicateDraft(reader, request.duplicateOfId, now);
-  return draft && { draft, storedPrint: null, photos: [], stockReturns: [] };
+  return (
+    draft && {
+      draft,
+      storedPrint: null,
+      photos: [],
+      stockReturns: [],
+      links: await getDraftLinks(reader, draft),
+    }
+  );
+}
+
+function getDraftLinks(reader: DatabaseReader, draft: PrintDraft): Promise<PrintLinks> {
+  return getPrintLinks(reader, { ...draft, spoolIds: listSpoolIds(draft.usages) });
 }
 
 async function getStoredPrintData(
@@ -61,6 +76,7 @@ async function getStoredPrintData(
       storedPrint: printJob,
       photos: await listPrintPhotos(reader, id),
       stockReturns: await listStockReturns(reader, printJob),
+      links: await getDraftLinks(reader, printJob),
     }
   );
 }

@@ -95,3 +95,16 @@ it('drops the failure note of a print that is changed to a success', async () =>
     failureNote: null,
   });
 });
+
+it.each(['printer', 'spool'])('edits a print whose %s is archived', async type => {
+  const { database, seeded } = await openEditor(async seedDatabase => {
+    const logged = await seedLoggedPrint(seedDatabase);
+    await updateRecord(seedDatabase, type, logged[type].id, { archived: true });
+    return logged;
+  });
+
+  await enterText('Grams of Forest Green', '80');
+  await savePrint();
+
+  expect(await getRemainingGrams(database, seeded.spool.id)).toBe(920);
+});

@@ -182,3 +182,21 @@ it('identifies the chosen spool by brand, material and number', async () => {
 
   expect(await screen.findByText('Polymaker · PLA · #1')).toBeOnTheScreen();
 });
+
+it('asks to check the amounts in a duplicate of a failed print', async () => {
+  await renderApp({
+    seed: database => seedLoggedPrint(database, { outcome: 'failed' }),
+    route: ({ printJob }) => ['PrintEditor', { duplicateOfId: printJob.id }],
+  });
+
+  expect(await screen.findByText('Check the grams and print time')).toBeOnTheScreen();
+});
+
+it('names the printer and the spool as soon as the form shows', async () => {
+  await renderApp({ seed: seedEquipment, route: ['PrintEditor'] });
+
+  await screen.findByLabelText('Name');
+
+  expect(screen.getByRole('button', { name: 'Printer: MK4S' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Spool: Forest Green' })).toBeOnTheScreen();
+});

@@ -1,4 +1,6 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { DurationField } from '@/components/form/DurationField';
@@ -9,12 +11,13 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { PrinterPickerSheet } from '@/components/printers/PrinterPickerSheet';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
+import { listSpoolIds } from '@/domain/printDraft';
 import { useIsWideLayout } from '@/theme';
 import { FilamentSection } from './FilamentSection';
 import { LinksSection } from './LinksSection';
 import { LiveCost } from './LiveCost';
 import { PhotosSection } from './PhotosSection';
-import { buildPrintInput, listSpoolIds, printFormSchema } from './printForm';
+import { buildPrintInput, printFormSchema } from './printForm';
 import { ResultSection } from './ResultSection';
 import { SettingsSection } from './SettingsSection';
 import { SlicerSection } from './SlicerSection';
@@ -30,7 +33,7 @@ interface PrintEditorProps {
 
 export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
   const form = useEditorForm(printFormSchema, buildPrintInput(data));
-  const links = useDraftLinks(form);
+  const links = useDraftLinks(form, data.links);
   const usageRows = useUsageRows(form);
   const savePrint = useSavePrint(form, data, usageRows);
   const isWide = useIsWideLayout();
@@ -47,6 +50,14 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
       onSave={savePrint}
       footer={<LiveCost form={form} links={links} storedPrint={storedPrint} />}
     >
+      {data.draft.isCopyOfUnsuccessfulPrint && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title="Check the grams and print time"
+          message="They come from a print that may have stopped early."
+        />
+      )}
       <SlicerSection form={form} usageRows={usageRows} />
       <Card>
         <TextField

@@ -63,10 +63,6 @@ export function buildUsageInput({
   return { spoolId, grams: formatNumberInput(grams), unavailableSpool };
 }
 
-export function listSpoolIds(usages: readonly { spoolId: string | null }[]): string[] {
-  return usages.flatMap(({ spoolId }) => spoolId ?? []);
-}
-
 export function buildPrintInput({ draft, photos }: PrintEditorData): PrintInput {
   return {
     name: draft.name,

@@ -1,10 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
+import { listSpoolIds } from '@/domain/printDraft';
 import { usePrintLinks } from '@/hooks/usePrints';
-import { listSpoolIds, type PrintForm } from './printForm';
+import { type PrintForm } from './printForm';
 
 /** Returns the records that the form refers to. It renders again when an id changes, not on typing. */
-export function useDraftLinks({ control }: PrintForm): PrintLinks {
+export function useDraftLinks({ control }: PrintForm, initialLinks: PrintLinks): PrintLinks {
   const ids = useWatch({
     control,
     compute: ({ printerId, projectId, todoId, usages }) => ({
@@ -14,5 +15,5 @@ export function useDraftLinks({ control }: PrintForm): PrintLinks {
       spoolIds: listSpoolIds(usages),
     }),
   });
-  return usePrintLinks(ids).data ?? { printer: null, project: null, todo: null, spools: [] };
+  return usePrintLinks(ids).data ?? initialLinks;
 }

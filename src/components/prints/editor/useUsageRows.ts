@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useFieldArray, type FieldArrayWithId } from 'react-hook-form';
 import type { SpoolPickerSheetProps } from '@/components/spools/SpoolPickerSheet';
-import type { DraftUsage } from '@/domain/printDraft';
+import { listSpoolIds, type DraftUsage } from '@/domain/printDraft';
 import type { StockShortage } from '@/domain/printStock';
 import { MIN_USAGE_WEIGHT_G } from '@/domain/records/fields';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatNumberInput } from '@/utils/formatNumber';
 import { roundGrams } from '@/utils/rounding';
-import { buildUsageInput, listSpoolIds, type PrintForm, type PrintInput } from './printForm';
+import { buildUsageInput, type PrintForm, type PrintInput } from './printForm';
 import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 /** What the open spool picker is for. */
