@@ -58,6 +58,16 @@ it('charts all time from the first print to the last', async () => {
   ]);
 });
 
+it('keeps the prints of an archived spool in the totals', async () => {
+  await logPrint();
+  await updateRecord(database, 'spool', spool.id, { archived: true });
+
+  expect(sumPrintTotals((await readStatistics()).outcomeTotals)).toMatchObject({
+    grams: 50,
+    cost: 1,
+  });
+});
+
 it('leaves out a deleted print', async () => {
   await deletePrintJob(database, (await logPrint()).id);
 
