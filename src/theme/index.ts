@@ -6,4 +6,5 @@ export { useTheme, type Theme, type ThemeMode } from './ThemeContext';
 export { ThemeProvider } from './ThemeProvider';
 export * from './tokens';
 export { useEntranceProgress } from './useEntranceProgress';
+export { useIsRowStacked } from './useIsRowStacked';
 export { useIsWideLayout } from './useIsWideLayout';

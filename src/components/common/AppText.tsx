@@ -2,6 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPOGRAPHY, useTheme, type TextColor, type TextVariant } from '@/theme';
 
+/** Large text scales less, as in the system's own styles, so that an amount stays on one line. */
+const LARGE_VARIANT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.5,
+  subtitle: 1.7,
+};
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: TextColor;
@@ -21,7 +28,7 @@ export function AppText({
   const { colors, fontFamily } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGE_VARIANT_MAX_SCALES[variant] ?? 2}
       style={[
         variantStyles[variant],
         isTabular && styles.tabular,

@@ -76,6 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    maxWidth: '100%',
     minHeight: 46,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,

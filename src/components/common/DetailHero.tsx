@@ -37,7 +37,6 @@ export function DetailHero({
           role="heading"
           aria-level={2}
           variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
-          maxFontSizeMultiplier={1.6}
         >
           {title}
         </AppText>

@@ -42,7 +42,13 @@ export function FilterChip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} color={color} size={CHIP_ICON_SIZE} />}
-        <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {hasMenu && <Icon icon={ChevronDown} color={color} size={CHIP_ICON_SIZE} />}
@@ -53,7 +59,12 @@ export function FilterChip({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // The border is the part of the 44 pt target that lies outside the 36 pt chip.
-  target: { maxWidth: 240, borderWidth: SPACING.xs, borderColor: 'transparent', borderRadius: RADIUS.pill },
+  target: {
+    maxWidth: 240,
+    borderWidth: SPACING.xs,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.pill,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

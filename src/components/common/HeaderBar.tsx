@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, MAX_CONTENT_WIDTH, SPACING, useIsWideLayout } from '@/theme';
+import {
+  createThemedStyles,
+  MAX_CONTENT_WIDTH,
+  MIN_TARGET_SIZE,
+  SPACING,
+  useIsWideLayout,
+} from '@/theme';
+import { clamp } from '@/utils/clamp';
 import { AppText } from './AppText';
 
 interface HeaderBarProps {
@@ -23,12 +30,14 @@ export function HeaderBar({
 }: HeaderBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const buttonSpace = { minWidth: 2 * MIN_TARGET_SIZE * clamp(fontScale, 1, 1.5) };
   const isFlat = useIsWideLayout() && !isInDialog;
 
   return (
     <View style={[!isFlat && styles.raised, { paddingTop: isInDialog ? 0 : insets.top }]}>
       <View style={styles.bar}>
-        <View style={[styles.leading, !isTitleLarge && [styles.balanced, styles.filled]]}>
+        <View style={[styles.leading, !isTitleLarge && [styles.balanced, buttonSpace]]}>
           {leading}
         </View>
         <AppText
@@ -43,9 +52,7 @@ export function HeaderBar({
         <View
           style={[
             styles.trailing,
-            isTitleLarge
-              ? styles.inset
-              : [styles.balanced, trailing !== undefined && styles.filled],
+            isTitleLarge ? styles.inset : [styles.balanced, trailing !== undefined && buttonSpace],
           ]}
         >
           {trailing}
@@ -69,7 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   leading: { flexDirection: 'row' },
   trailing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   balanced: { flexGrow: 1, flexBasis: 0 },
-  filled: { minWidth: 88 },
   inset: { gap: SPACING.sm, paddingRight: SPACING.md },
   title: { flexShrink: 1 },
   largeTitle: { flex: 1, paddingHorizontal: SPACING.md },

@@ -3,8 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/theme';
 import { AppText } from './AppText';
 
-const MIN_CELL_WIDTH = 84;
-
 export interface KeyValueEntry {
   label: string;
   /** An entry with a null value is left out. */
@@ -18,7 +16,10 @@ interface KeyValueGridProps {
 
 export function KeyValueGrid({ entries, columnCount = 3 }: KeyValueGridProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const cellSize = { width: `${99.9 / columnCount}%`, minWidth: MIN_CELL_WIDTH * fontScale } as const;
+  const scaledColumnCount = Math.max(1, Math.round(columnCount / Math.max(1, fontScale)));
+  // A minimum, so that a long amount widens its cell and stays on one line.
+  const cellSize = { minWidth: `${99.9 / scaledColumnCount}%` } as const;
+
   return (
     <View style={styles.grid}>
       {entries
@@ -37,5 +38,5 @@ export function KeyValueGrid({ entries, columnCount = 3 }: KeyValueGridProps): R
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  cell: { paddingRight: SPACING.xs },
+  cell: { maxWidth: '100%', paddingRight: SPACING.xs },
 });

@@ -14,7 +14,13 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <AppText role="heading" aria-level={2} variant="overline" color="textSecondary" style={styles.title}>
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="overline"
+        color="textSecondary"
+        style={styles.title}
+      >
         {title}
       </AppText>
       {detail !== undefined && (
@@ -43,6 +49,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
+    rowGap: SPACING.sm,
     paddingHorizontal: 2,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.sm + 2,

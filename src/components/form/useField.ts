@@ -47,12 +47,20 @@ export function useField<Input extends FieldValues, Output, Value>({
     field.onBlur();
   }
 
+  function changeValue(value: Value): void {
+    const { invalid, isTouched } = control.getFieldState(name);
+    field.onChange(value);
+    // Another field's `deps` can give an untouched field an error, which only a blur revalidates.
+    if (invalid && !isTouched) {
+      field.onBlur();
+    }
+  }
+
   return {
     value: field.value,
     error: fieldState.error?.message,
     ref: field.ref,
-    // Another field's `deps` can give an untouched field an error, which typing must clear.
-    onChange: fieldState.error && !fieldState.isTouched ? commitValue : field.onChange,
+    onChange: changeValue,
     onBlur: field.onBlur,
     commitValue,
   };

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { RowContainer } from '@/components/common/RowContainer';
 import { StarRating } from '@/components/common/StarRating';
@@ -8,14 +8,11 @@ import { PrintCover } from '@/components/photos/PrintCover';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import type { PrintListItem } from '@/database/printJobs/listPrintJobs';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { SPACING } from '@/theme';
+import { SPACING, useIsRowStacked } from '@/theme';
 import { formatDate } from '@/utils/formatDate';
 import { formatDuration, formatGrams } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 import { OUTCOME_APPEARANCES } from './outcomeAppearances';
-
-/** In a narrower window, or with large text, the result moves under the text. */
-const SIDE_BY_SIDE_MIN_WIDTH = 350;
 
 interface PrintRowProps {
   print: PrintListItem;
@@ -24,8 +21,7 @@ interface PrintRowProps {
 export const PrintRow = memo(function PrintRow({ print }: PrintRowProps): ReactNode {
   const { navigate } = useAppNavigation();
   const todayMs = useStartOfToday();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width < SIDE_BY_SIDE_MIN_WIDTH * fontScale;
+  const isStacked = useIsRowStacked();
 
   const result = (
     <View style={isStacked ? styles.stackedResult : styles.result}>

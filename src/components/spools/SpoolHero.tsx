@@ -25,9 +25,7 @@ export function SpoolHero({ spool, caption, children }: SpoolHeroProps): ReactNo
       subtitle={describeSpool(spool)}
       figure={
         <View style={styles.stock}>
-          <AppText variant="display" maxFontSizeMultiplier={1.5}>
-            {formatGrams(spool.remainingG)}
-          </AppText>
+          <AppText variant="display">{formatGrams(spool.remainingG)}</AppText>
           <AppText variant="caption" color="textSecondary">
             {caption}
           </AppText>

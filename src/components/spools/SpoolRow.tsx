@@ -26,7 +26,7 @@ export function SpoolRow({ spool }: SpoolRowProps): ReactNode {
       <SpoolStockGauge spool={spool} />
       <View style={styles.content}>
         <View style={styles.line}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {spool.colorName}
           </AppText>
           <AppText variant="bodyStrong" isTabular>

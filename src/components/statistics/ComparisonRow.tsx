@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   title: { flexShrink: 1 },
-  figures: { flexDirection: 'row', gap: SPACING.md },
-  figure: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  // Nearly a third, so that only a long value makes the columns unequal.
+  figure: { flexGrow: 1, minWidth: '30%' },
   value: { flexGrow: 1, marginBottom: SPACING.xs },
 });

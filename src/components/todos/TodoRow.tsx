@@ -15,12 +15,12 @@ import { getNextStatus, isTodoOpen } from '@/domain/todoStatus';
 import { useCurrency } from '@/hooks/useCostSettings';
 import { useTodoActions } from '@/hooks/useTodoActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, useIsRowStacked } from '@/theme';
 import { formatMoney } from '@/utils/formatMoney';
 import { joinDetails } from '@/utils/formatText';
 import { TodoPill } from './TodoPill';
-import { TodoStatusIcon } from './TodoStatusIcon';
 import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
+import { TodoStatusIcon } from './TodoStatusIcon';
 import { TodoStatusSheet } from './TodoStatusSheet';
 
 interface TodoRowProps {
@@ -32,6 +32,7 @@ export function TodoRow({ todo, isProjectHidden = false }: TodoRowProps): ReactN
   const { navigate } = useAppNavigation();
   const { setStatus, setPaid, deleteTodo } = useTodoActions(todo);
   const currency = useCurrency();
+  const isStacked = useIsRowStacked();
   const [isStatusSheetOpen, setIsStatusSheetOpen] = useState(false);
 
   const actions: MenuAction[] = [];
@@ -50,6 +51,17 @@ export function TodoRow({ todo, isProjectHidden = false }: TodoRowProps): ReactN
   }
   actions.push({ label: 'Delete', icon: Trash, tone: 'error', onPress: () => deleteTodo() });
 
+  const priceAndPill = (
+    <View style={isStacked ? styles.stacked : styles.trailing}>
+      {todo.agreedPrice !== null && (
+        <AppText variant="bodyStrong" align="right" isTabular>
+          {formatMoney(todo.agreedPrice, currency)}
+        </AppText>
+      )}
+      <TodoPill todo={todo} />
+    </View>
+  );
+
   return (
     <SwipeableRow recordId={todo.id} title={todo.title} actions={actions}>
       {/* The status button lies over the row, because one button cannot contain another. */}
@@ -65,19 +77,12 @@ export function TodoRow({ todo, isProjectHidden = false }: TodoRowProps): ReactN
       <ListRow
         title={formatTodoTitle(todo)}
         subtitle={joinDetails([formatRecipient(todo), !isProjectHidden && todo.projectName])}
-        trailing={
-          <View style={styles.trailing}>
-            {todo.agreedPrice !== null && (
-              <AppText variant="bodyStrong" align="right" isTabular>
-                {formatMoney(todo.agreedPrice, currency)}
-              </AppText>
-            )}
-            <TodoPill todo={todo} />
-          </View>
-        }
+        maxSubtitleLineCount={2}
+        trailing={!isStacked && priceAndPill}
         onPress={() => navigate('TodoDetail', { todoId: todo.id })}
         style={styles.row}
       >
+        {isStacked && priceAndPill}
         <ShortagePill todoId={todo.id} />
       </ListRow>
       <TodoStatusSheet
@@ -94,6 +99,13 @@ export function TodoRow({ todo, isProjectHidden = false }: TodoRowProps): ReactN
 const styles = StyleSheet.create({
   row: { minHeight: 62, paddingLeft: MIN_TARGET_SIZE + SPACING.sm },
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
+  stacked: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
   statusColumn: {
     position: 'absolute',
     zIndex: 1,
