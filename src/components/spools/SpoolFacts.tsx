@@ -5,7 +5,6 @@ import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { calculatePricePerGram } from '@/domain/cost';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { useCurrency } from '@/hooks/useCostSettings';
-import { useIsWideLayout } from '@/theme';
 import { formatFullDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatGrams } from '@/utils/formatNumber';
@@ -17,14 +16,13 @@ interface SpoolFactsProps {
 
 export function SpoolFacts({ spool }: SpoolFactsProps): ReactNode {
   const currency = useCurrency();
-  const columnCount = useIsWideLayout() ? 2 : 3;
   const { tareWeightG, purchasedOn } = spool;
   const pricePerGram = calculatePricePerGram(spool);
 
   return (
     <Card>
       <KeyValueGrid
-        columnCount={columnCount}
+        columnCount={2}
         entries={[
           { label: 'Price', value: formatMoney(spool.price, currency) },
           { label: 'Per kg', value: formatMoney(pricePerGram * GRAMS_PER_KILOGRAM, currency) },

@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
     marginTop: SPACING.xs,
   },
   statusColumn: {
