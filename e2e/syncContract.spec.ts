@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
-import { IN_MEMORY_SERVER_URL, InMemoryServer } from '../dev/shared/inMemoryServer/InMemoryServer';
-import { generateLogbook } from '../dev/shared/sampleLogbook/generateLogbook';
-import { SCENARIO_SIZES } from '../dev/shared/sampleLogbook/seedScenario';
+import { IN_MEMORY_SERVER_URL, InMemoryServer } from '../dev/common/inMemoryServer/InMemoryServer';
+import { generateLogbook } from '../dev/common/sampleLogbook/generateLogbook';
+import { SCENARIO_SIZES } from '../dev/common/sampleLogbook/seedScenario';
 import { deleteAccount } from '../src/api/account';
 import { requestCode, revokeToken, verifyCode } from '../src/api/auth';
 import { createApiClient, type ServerAddress } from '../src/api/client';

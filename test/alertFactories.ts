@@ -1,4 +1,4 @@
-import type { SpoolActivity, TodoDemand } from '@/domain/stockAlerts';
+import type { SpoolActivity, TodoDemand } from '@/domain/alerts/stockAlerts';
 import { buildSpoolFields } from './factories';
 
 const INSTANT = '2027-01-01T12:00:00.000Z';

@@ -11,7 +11,7 @@ import type { PrintJob } from '@/domain/records/printJob';
 import type { Project, ProjectFields } from '@/domain/records/project';
 import type { Spool, SpoolFields } from '@/domain/records/spool';
 import type { Todo, TodoFields } from '@/domain/records/todo';
-import { buildSpoolSnapshot } from '@/domain/spoolLabel';
+import { buildSpoolSnapshot } from '@/domain/spools/spoolLabel';
 
 function buildPrinterFields(overrides: Partial<PrinterFields> = {}): PrinterFields {
   return {

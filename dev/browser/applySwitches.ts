@@ -1,4 +1,4 @@
-import type { StandIns } from '../shared/standIns';
+import type { StandIns } from '../common/standIns';
 import type { PreviewOptions } from './previewOptions';
 
 /** Sets the switches of `standIns` to the values in the preview's address. */

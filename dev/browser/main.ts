@@ -2,8 +2,8 @@ import { saveThemeMode } from '@/store/appearanceStore';
 import { parseApiBaseUrl } from '@/utils/apiBaseUrl';
 import { createDesktopServices } from '../../desktop/services/createDesktopServices';
 import { startApp } from '../../desktop/startup/startApp';
-import { seedScenarioOnce } from '../shared/seedScenarioOnce';
-import { installStandIns } from '../shared/standIns';
+import { seedScenarioOnce } from '../common/seedScenarioOnce';
+import { installStandIns } from '../common/standIns';
 import { applySwitches } from './applySwitches';
 import { loadPreviewOptions } from './previewOptions';
 
@@ -23,7 +23,7 @@ void startApp(namespace, async () => {
   }
   applySwitches(standIns, options);
 
-  const { createDeveloperScreen } = await import('../shared/developer/createDeveloperScreen');
+  const { createDeveloperScreen } = await import('../common/developer/createDeveloperScreen');
   const extraScreen = createDeveloperScreen({
     standIns,
     currentScenario: options.scenario,

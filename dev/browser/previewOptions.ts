@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DATABASE_FAULTS } from '../shared/FaultySqlDriver';
+import { DATABASE_FAULTS } from '../common/FaultySqlDriver';
 
 const STORAGE_KEY = 'previewOptions';
 

@@ -6,8 +6,8 @@ import { App } from '@/App';
 import { createNativeServices } from '@/services/native/createNativeServices';
 import { unavailableBilling } from '@/services/unavailableBilling';
 import { name as appName } from '../../app.json';
-import { createDeveloperScreen } from '../shared/developer/createDeveloperScreen';
-import { installStandIns } from '../shared/standIns';
+import { createDeveloperScreen } from '../common/developer/createDeveloperScreen';
+import { installStandIns } from '../common/standIns';
 import { API_PORT } from '../tools/ports';
 import { loadScenario, requestScenario } from './scenarios';
 

@@ -3,8 +3,8 @@ import { eraseLogbook } from '@/database/eraseLogbook';
 import { openDatabase } from '@/database/openDatabase';
 import type { AppServices } from '@/services/AppServices';
 import { FREE_ENTITLEMENT, saveEntitlement } from '@/store/entitlementStore';
-import type { ScenarioName } from '../shared/developer/ScenarioSection';
-import { SEEDED_KEY, seedScenarioOnce } from '../shared/seedScenarioOnce';
+import type { ScenarioName } from '../common/developer/ScenarioSection';
+import { SEEDED_KEY, seedScenarioOnce } from '../common/seedScenarioOnce';
 
 /** A phone has one logbook, so a scenario replaces it. That happens at launch, before `App` runs. */
 

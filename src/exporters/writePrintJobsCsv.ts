@@ -3,7 +3,7 @@ import { getCostSettings } from '@/database/costSettings';
 import { listPrintJobsAfter, type NamedPrintJob } from '@/database/export/listPrintJobsAfter';
 import { getLimitUsage } from '@/database/limits';
 import type { Outcome, SpoolUsage } from '@/domain/records/printJob';
-import { getMaterialName } from '@/domain/spoolLabel';
+import { getMaterialName } from '@/domain/spools/spoolLabel';
 import { createProgressCounter } from '@/utils/progress';
 import { createCsvEncoder, type CsvColumn } from './csvEncoding';
 import type { ExportTask } from './ExportTask';

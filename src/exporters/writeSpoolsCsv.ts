@@ -1,7 +1,7 @@
 import { getCostSettings } from '@/database/costSettings';
 import { listAllSpools } from '@/database/spools/readSpools';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { getColorHexes } from '@/domain/spoolLabel';
+import { getColorHexes } from '@/domain/spools/spoolLabel';
 import { createCsvEncoder, type CsvColumn } from './csvEncoding';
 import type { ExportTask } from './ExportTask';
 

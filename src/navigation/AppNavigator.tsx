@@ -13,7 +13,7 @@ import { UpgradeProvider } from '@/components/pro/UpgradeProvider';
 import { SlicerFileDropTarget } from '@/components/slicer/SlicerFileDropTarget';
 import { DialogProvider } from '@/contexts/DialogContext';
 import { ToastProvider } from '@/contexts/ToastContext';
-import { useCostSettings } from '@/hooks/useCostSettings';
+import { useCostSettings } from '@/hooks/settings/useCostSettings';
 import { createNavigationTheme, useTheme } from '@/theme';
 
 import { createAppNavigation } from './createAppNavigation';

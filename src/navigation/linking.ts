@@ -19,7 +19,7 @@ import {
   ROUTE_DEFINITIONS,
   TABS_ROUTE_NAME,
 } from './routeDefinitions';
-import { SPOOL_TABS } from '@/domain/spoolList';
+import { SPOOL_TABS } from '@/domain/spools/spoolList';
 
 type LinkState = PartialState<NavigationState>;
 

@@ -1,7 +1,7 @@
 import type { PrintEditorRequest } from '@/database/printJobs/getPrintEditorData';
 import type { PrintFilter } from '@/database/printJobs/listPrintJobs';
 import type { TodoStatusFilter } from '@/database/todos/listTodos';
-import type { SpoolTab } from '@/domain/spoolList';
+import type { SpoolTab } from '@/domain/spools/spoolList';
 
 export type PrintListParams = Omit<PrintFilter, 'searchText'>;
 

@@ -1,3 +1,4 @@
+// A relative path, because the desktop's Vite configuration loads this file without the alias.
 import { parseHexChannels } from '../utils/parseHexChannels';
 
 export type Tone = 'accent' | 'success' | 'warning' | 'error' | 'info' | 'neutral';

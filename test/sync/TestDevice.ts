@@ -11,7 +11,7 @@ import { createId } from '@/utils/ids';
 import {
   IN_MEMORY_SERVER_URL,
   type InMemoryServer,
-} from '../../dev/shared/inMemoryServer/InMemoryServer';
+} from '../../dev/common/inMemoryServer/InMemoryServer';
 import { InMemorySqlDriver } from '../database/InMemorySqlDriver';
 import { openTestDatabase } from '../database/openTestDatabase';
 import { InMemoryPhotoStorage } from '../fakes/InMemoryPhotoStorage';

@@ -5,7 +5,7 @@ import type { SyncEngine } from '@/sync/SyncEngine';
 import {
   IN_MEMORY_SERVER_URL,
   type InMemoryServer,
-} from '../../dev/shared/inMemoryServer/InMemoryServer';
+} from '../../dev/common/inMemoryServer/InMemoryServer';
 import { createTestServices } from '../createTestServices';
 import { createProSession } from './TestDevice';
 

@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { InMemoryServer } from '../../dev/shared/inMemoryServer/InMemoryServer';
+import { InMemoryServer } from '../../dev/common/inMemoryServer/InMemoryServer';
 import { seedPrinter, seedPrintJob, seedSpool } from '../factories';
 import { FakeClock } from '../fakes/FakeClock';
 import { createProSession, TestDevice, type RequestInterceptor } from './TestDevice';

@@ -3,7 +3,7 @@ import { getLimitUsage } from '@/database/limits';
 import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { seedPrinter } from '../../../test/factories';
-import type { ScenarioName } from '../../shared/developer/ScenarioSection';
+import type { ScenarioName } from '../../common/developer/ScenarioSection';
 import { loadScenario, requestScenario } from '../scenarios';
 
 jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({ default: { reload() {} } }));

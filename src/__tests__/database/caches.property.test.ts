@@ -6,8 +6,8 @@ import { undeleteRecord } from '@/database/records/writeRecords';
 import { listAllSpools } from '@/database/spools/readSpools';
 import { adjustSpoolWeight } from '@/database/spools/writeSpools';
 import { OUTCOMES } from '@/domain/records/printJob';
-import { buildSpoolSnapshot } from '@/domain/spoolLabel';
-import { calculateRemainingWeight } from '@/domain/stock';
+import { buildSpoolSnapshot } from '@/domain/spools/spoolLabel';
+import { calculateRemainingWeight } from '@/domain/spools/stock';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { seedPrinter, seedPrintJob, seedSpool } from '../../../test/factories';
 

@@ -8,7 +8,7 @@ import {
 } from '@/database/printJobs/writePrintJobs';
 import { getSpool } from '@/database/spools/readSpools';
 import { adjustSpoolWeight, updateSpool } from '@/database/spools/writeSpools';
-import { buildSpoolSnapshot } from '@/domain/spoolLabel';
+import { buildSpoolSnapshot } from '@/domain/spools/spoolLabel';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { buildPrintJobInput, seedPrinter, seedPrintJob, seedSpool } from '../../../test/factories';
 

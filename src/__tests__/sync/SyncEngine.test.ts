@@ -4,7 +4,7 @@ import { getLiveRecord, getRecords } from '@/database/records/readRecords';
 import { deleteRecord } from '@/database/records/writeRecords';
 import { SyncEngine } from '@/sync/SyncEngine';
 import { MS_PER_DAY } from '@/utils/units';
-import { InMemoryServer } from '../../../dev/shared/inMemoryServer/InMemoryServer';
+import { InMemoryServer } from '../../../dev/common/inMemoryServer/InMemoryServer';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { seedProject } from '../../../test/factories';
 import { createServerServices, signInEngine } from '../../../test/sync/createServerServices';

@@ -5,7 +5,7 @@ import { recoverUnreadableRecords } from '@/database/sync/pulledRecords';
 import { getSyncState } from '@/database/sync/syncState';
 import { convertToSyncRecord, type SyncRecord } from '@/domain/records/syncRecord';
 import { createId } from '@/utils/ids';
-import type { InMemoryDataset } from '../../../dev/shared/inMemoryServer/InMemoryDataset';
+import type { InMemoryDataset } from '../../../dev/common/inMemoryServer/InMemoryDataset';
 import { buildProjectFields, seedPrintJob, seedProject } from '../../../test/factories';
 import { createSyncedDevices, syncInOrder } from '../../../test/sync/createSyncedDevices';
 import { createProSession, TestDevice } from '../../../test/sync/TestDevice';

@@ -2,8 +2,8 @@ import { updatePrintJob } from '@/database/printJobs/writePrintJobs';
 import { getLiveRecord } from '@/database/records/readRecords';
 import { listFailedRecords } from '@/database/sync/listFailedRecords';
 import { clearFailures } from '@/database/sync/outbox';
-import { generateLogbook } from '../../../dev/shared/sampleLogbook/generateLogbook';
-import { SCENARIO_SIZES, storeLogbook } from '../../../dev/shared/sampleLogbook/seedScenario';
+import { generateLogbook } from '../../../dev/common/sampleLogbook/generateLogbook';
+import { SCENARIO_SIZES, storeLogbook } from '../../../dev/common/sampleLogbook/seedScenario';
 import { seedMaintenance, seedProject } from '../../../test/factories';
 import {
   createSyncedDevices,

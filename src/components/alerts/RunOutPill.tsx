@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StatusPill } from '@/components/common/StatusPill';
-import { formatApproximateDays } from '@/domain/stockNotifications';
-import { useRunOutAlert } from '@/hooks/useStockAlerts';
+import { formatApproximateDays } from '@/domain/alerts/stockNotifications';
+import { useRunOutAlert } from '@/hooks/alerts/useStockAlerts';
 
 interface RunOutPillProps {
   spoolId: string;

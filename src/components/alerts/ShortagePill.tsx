@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatusPill } from '@/components/common/StatusPill';
-import { useShortageAlert } from '@/hooks/useStockAlerts';
+import { useShortageAlert } from '@/hooks/alerts/useStockAlerts';
 import { SPACING } from '@/theme';
 import { formatWeight } from '@/utils/formatNumber';
 

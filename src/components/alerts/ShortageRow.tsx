@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { SpoolStockGauge } from '@/components/spools/SpoolStockGauge';
-import type { ShortageAlert } from '@/domain/stockAlerts';
+import type { ShortageAlert } from '@/domain/alerts/stockAlerts';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatCount, formatWeight } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';

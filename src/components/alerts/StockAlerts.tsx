@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { ListCard } from '@/components/common/ListCard';
 import { Section } from '@/components/common/Section';
 import { SpoolRow } from '@/components/spools/SpoolRow';
-import { getStockState } from '@/domain/stock';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useStockAlerts } from '@/hooks/useStockAlerts';
+import { getStockState } from '@/domain/spools/stock';
+import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermission';
+import { useStockAlerts } from '@/hooks/alerts/useStockAlerts';
 import { NotificationOffer } from './NotificationOffer';
 import { ShortageRow } from './ShortageRow';
 

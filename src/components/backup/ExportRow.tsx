@@ -7,7 +7,7 @@ import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import type { ExportKind } from '@/exporters/createExportFile';
-import type { ExportState } from '@/hooks/useExport';
+import type { ExportState } from '@/hooks/backup/useExport';
 import { SPACING } from '@/theme';
 
 interface ExportRowProps extends ExportState {

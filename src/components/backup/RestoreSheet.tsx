@@ -5,7 +5,7 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Sheet } from '@/components/common/Sheet';
-import type { RestoreStep } from '@/hooks/useRestore';
+import type { RestoreStep } from '@/hooks/backup/useRestore';
 import { hasChanges } from '@/importers/backup/planRestore';
 import { formatPercent } from '@/utils/formatNumber';
 import { RestorePreview } from './RestorePreview';

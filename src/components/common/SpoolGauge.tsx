@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import type { SpoolLabel } from '@/domain/records/spool';
-import { getColorHexes } from '@/domain/spoolLabel';
+import { getColorHexes } from '@/domain/spools/spoolLabel';
 import { isLowContrast, useTheme } from '@/theme';
 import { clamp } from '@/utils/clamp';
 

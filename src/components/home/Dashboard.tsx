@@ -3,7 +3,7 @@ import { StockAlerts } from '@/components/alerts/StockAlerts';
 import { Columns } from '@/components/common/Columns';
 import { ColumnSection } from '@/components/common/ColumnSection';
 import { MaintenanceBanners } from '@/components/printers/MaintenanceBanners';
-import type { HomeSummary } from '@/hooks/useHomeSummary';
+import type { HomeSummary } from '@/hooks/home/useHomeSummary';
 import { useIsWideLayout } from '@/theme';
 import { FirstSteps } from './FirstSteps';
 import { LatestPrintsSection } from './LatestPrintsSection';

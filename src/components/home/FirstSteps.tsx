@@ -5,7 +5,7 @@ import { IconBadge } from '@/components/common/IconBadge';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import type { LimitUsage } from '@/domain/limits';
-import { useOpenEditor } from '@/hooks/useOpenEditor';
+import { useOpenEditor } from '@/hooks/records/useOpenEditor';
 import { SECTION_ICONS } from '@/navigation/sectionIcons';
 import { formatCount } from '@/utils/formatNumber';
 

@@ -4,7 +4,7 @@ import { ListCard } from '@/components/common/ListCard';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Section } from '@/components/common/Section';
 import { PrintRow } from '@/components/prints/PrintRow';
-import { useRecentPrints } from '@/hooks/usePrints';
+import { useRecentPrints } from '@/hooks/prints/usePrints';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const MAX_PRINT_COUNT = 4;

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Section } from '@/components/common/Section';
 import { SpoolRow } from '@/components/spools/SpoolRow';
-import { useLowStockSpools } from '@/hooks/useSpools';
+import { useLowStockSpools } from '@/hooks/spools/useSpools';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const MAX_SPOOL_COUNT = 4;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Section } from '@/components/common/Section';
 import { StatTile } from '@/components/common/StatTile';
 import { TileRow } from '@/components/common/TileRow';
-import type { MonthSummary } from '@/hooks/useHomeSummary';
+import type { MonthSummary } from '@/hooks/home/useHomeSummary';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatHoursValue, formatNumber, formatWeightParts } from '@/utils/formatNumber';
 import { MINUTES_PER_HOUR } from '@/utils/units';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { LegendRow } from '@/components/common/LegendRow';
 import { OUTCOME_OPTIONS } from '@/components/prints/outcomeAppearances';
-import { calculateSuccessRate, type OutcomeCounts } from '@/domain/successRate';
+import { calculateSuccessRate, type OutcomeCounts } from '@/domain/prints/successRate';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING, useTheme } from '@/theme';
 import { formatNumber, formatPercent } from '@/utils/formatNumber';

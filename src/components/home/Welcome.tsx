@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import type { LimitUsage } from '@/domain/limits';
-import { useIsPro } from '@/hooks/useEntitlement';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
 

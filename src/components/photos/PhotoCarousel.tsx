@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ColumnSection } from '@/components/common/ColumnSection';
 import { Touchable } from '@/components/common/Touchable';
-import { usePrintPhotos } from '@/hooks/usePhotos';
+import { usePrintPhotos } from '@/hooks/photos/usePhotos';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import { PhotoImage } from './PhotoImage';

@@ -1,7 +1,7 @@
 import { useDialog } from '@/contexts/DialogContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
-import { PHOTO_IMPORT_ERROR } from '@/hooks/usePhotoImport';
+import { PHOTO_IMPORT_ERROR } from '@/hooks/photos/usePhotoImport';
 import type { PhotoSource } from '@/services/PhotoPicker';
 
 export const SOURCE_LABELS: Record<PhotoSource, string> = {

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { useToast } from '@/contexts/ToastContext';
 import type { DraftPhoto } from '@/database/printJobs/writePrintPhotos';
 import { MAX_PHOTO_COUNT } from '@/domain/records/photo';
-import { PHOTO_IMPORT_ERROR, usePhotoImport } from '@/hooks/usePhotoImport';
+import { PHOTO_IMPORT_ERROR, usePhotoImport } from '@/hooks/photos/usePhotoImport';
 import type { ReadableFile } from '@/services/FilePicker';
 import type { ImageInput } from '@/services/PhotoStorage';
 

@@ -2,7 +2,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { getMaintenanceSchedule } from '@/domain/maintenanceSchedule';
-import { usePrinters } from '@/hooks/usePrinters';
+import { usePrinters } from '@/hooks/printers/usePrinters';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatHours } from '@/utils/formatNumber';
 

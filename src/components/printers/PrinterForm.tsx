@@ -8,8 +8,8 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
-import type { PrinterEditorData } from '@/hooks/usePrinterEditorData';
-import { useSaveRecord } from '@/hooks/useSaveRecord';
+import type { PrinterEditorData } from '@/hooks/printers/usePrinterEditorData';
+import { useSaveRecord } from '@/hooks/records/useSaveRecord';
 import { buildPrinterInput, printerFormSchema } from './printerFormSchema';
 
 interface PrinterFormProps extends PrinterEditorData {

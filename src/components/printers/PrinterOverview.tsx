@@ -6,8 +6,8 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { StatTile } from '@/components/common/StatTile';
 import { TileRow } from '@/components/common/TileRow';
 import type { PrinterSummary } from '@/database/printers/readPrinters';
-import { calculateSuccessRate, countJobs } from '@/domain/successRate';
-import { usePrinterActions } from '@/hooks/usePrinterActions';
+import { calculateSuccessRate, countJobs } from '@/domain/prints/successRate';
+import { usePrinterActions } from '@/hooks/printers/usePrinterActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatHoursValue, formatNumber, formatPercent } from '@/utils/formatNumber';
 

@@ -3,7 +3,7 @@ import type { PickerOption } from '@/components/common/PickerSheet';
 import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
 import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
 import type { Printer } from '@/domain/records/printer';
-import { usePrinters } from '@/hooks/usePrinters';
+import { usePrinters } from '@/hooks/printers/usePrinters';
 import { describePrinter } from './describePrinter';
 
 function buildPrinterOption(printer: Printer): PickerOption {

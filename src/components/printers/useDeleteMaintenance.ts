@@ -1,5 +1,5 @@
 import type { Maintenance } from '@/domain/records/maintenance';
-import { useDeleteRecord } from '@/hooks/useDeleteRecord';
+import { useDeleteRecord } from '@/hooks/records/useDeleteRecord';
 import { useRunAction } from '@/hooks/useRunAction';
 import { MAINTENANCE_APPEARANCES } from './maintenanceAppearances';
 

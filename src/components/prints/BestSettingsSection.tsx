@@ -6,7 +6,7 @@ import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { Section } from '@/components/common/Section';
 import { StarRating } from '@/components/common/StarRating';
 import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
-import { useBestSettings } from '@/hooks/usePrints';
+import { useBestSettings } from '@/hooks/prints/usePrints';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
 import { listSettingEntries } from './printSettings';

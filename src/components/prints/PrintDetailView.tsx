@@ -12,7 +12,7 @@ import { NotesSection } from '@/components/common/NotesSection';
 import { Section } from '@/components/common/Section';
 import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
 import type { PrintDetail } from '@/database/printJobs/getPrintDetail';
-import { usePrintActions } from '@/hooks/usePrintActions';
+import { usePrintActions } from '@/hooks/prints/usePrintActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { CostBreakdown } from './CostBreakdown';
 import { OUTCOME_APPEARANCES } from './outcomeAppearances';

@@ -5,7 +5,7 @@ import { StarRating } from '@/components/common/StarRating';
 import { StatusPill } from '@/components/common/StatusPill';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import type { PrintDetail } from '@/database/printJobs/getPrintDetail';
-import { getColorHexes } from '@/domain/spoolLabel';
+import { getColorHexes } from '@/domain/spools/spoolLabel';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatDuration } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';

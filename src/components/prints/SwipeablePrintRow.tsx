@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { SwipeableRow } from '@/components/common/SwipeableRow';
 import type { PrintListItem } from '@/database/printJobs/listPrintJobs';
-import { usePrintActions } from '@/hooks/usePrintActions';
+import { usePrintActions } from '@/hooks/prints/usePrintActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { PrintRow } from './PrintRow';
 

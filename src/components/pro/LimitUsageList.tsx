@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { FREE_LIMITS, type LimitedType } from '@/domain/limits';
-import { useLimitUsage } from '@/hooks/useLimitUsage';
+import { useLimitUsage } from '@/hooks/pro/useLimitUsage';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
 import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';

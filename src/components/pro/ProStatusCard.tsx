@@ -9,7 +9,7 @@ import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { StatusPill } from '@/components/common/StatusPill';
 import { useUpgrade } from '@/contexts/UpgradeContext';
-import { useEntitlement } from '@/hooks/useEntitlement';
+import { useEntitlement } from '@/hooks/pro/useEntitlement';
 import { SPACING } from '@/theme';
 import { formatFullDate } from '@/utils/formatDate';
 

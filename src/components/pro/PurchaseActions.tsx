@@ -10,7 +10,7 @@ import {
   useProPurchase,
   type BillingAction,
   type BillingNotice,
-} from '@/hooks/useProPurchase';
+} from '@/hooks/pro/useProPurchase';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
 

@@ -4,8 +4,8 @@ import { FigurePair } from '@/components/common/FigurePair';
 import { LegendRow } from '@/components/common/LegendRow';
 import { Section } from '@/components/common/Section';
 import { buildProfitFigure } from '@/components/todos/buildProfitFigure';
-import type { CommissionTotals } from '@/domain/commission';
-import { useCurrency } from '@/hooks/useCostSettings';
+import type { CommissionTotals } from '@/domain/todos/commission';
+import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/formatNumber';
 

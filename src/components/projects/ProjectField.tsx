@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { RecordField } from '@/components/form/RecordField';
 import type { FieldProps } from '@/components/form/useField';
-import { useLiveRecord } from '@/hooks/useLiveRecord';
+import { useLiveRecord } from '@/hooks/records/useLiveRecord';
 import { ProjectPickerSheet } from './ProjectPickerSheet';
 
 /** An optional link to a project, which the user can also create from here. */

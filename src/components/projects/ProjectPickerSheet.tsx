@@ -3,7 +3,7 @@ import type { PickerOption } from '@/components/common/PickerSheet';
 import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
 import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
 import type { ProjectListItem } from '@/database/projects/listProjects';
-import { useSelectableProjects } from '@/hooks/useProjects';
+import { useSelectableProjects } from '@/hooks/projects/useProjects';
 import { formatCount } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 import { ProjectBadge } from './ProjectBadge';

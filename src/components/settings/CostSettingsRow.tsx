@@ -1,7 +1,7 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
 
-import { useCostSettings } from '@/hooks/useCostSettings';
+import { useCostSettings } from '@/hooks/settings/useCostSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoneyRate } from '@/utils/formatMoney';
 import { formatNumber } from '@/utils/formatNumber';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
-import { useDeleteAllData } from '@/hooks/useDeleteAllData';
+import { useDeleteAllData } from '@/hooks/settings/useDeleteAllData';
 import { useRunAction } from '@/hooks/useRunAction';
 
 export function DeleteAllDataRow(): ReactNode {

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { useToast } from '@/contexts/ToastContext';
-import { useProPurchase } from '@/hooks/useProPurchase';
+import { useProPurchase } from '@/hooks/pro/useProPurchase';
 import { ICON_SIZE } from '@/theme';
 
 export function RestorePurchaseRow(): ReactNode {

@@ -2,8 +2,8 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import type { ReactNode } from 'react';
 
 import { useUpgrade } from '@/contexts/UpgradeContext';
-import { useIsPro } from '@/hooks/useEntitlement';
-import { useSyncSummary } from '@/hooks/useSyncSummary';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { MenuRow } from './MenuRow';

@@ -3,7 +3,7 @@ import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
-import type { PlateChoice } from '@/hooks/useSlicerImport';
+import type { PlateChoice } from '@/hooks/slicer/useSlicerImport';
 import { joinDetails } from '@/utils/formatText';
 import { describeTotals } from './describeSlicerFill';
 import { PlateThumbnail } from './PlateThumbnail';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { useSlicerImport, type SlicerImportOptions } from '@/hooks/useSlicerImport';
+import { useSlicerImport, type SlicerImportOptions } from '@/hooks/slicer/useSlicerImport';
 import { SPACING } from '@/theme';
 import { PlateSheet } from './PlateSheet';
 import { SlicerFillNote } from './SlicerFillNote';

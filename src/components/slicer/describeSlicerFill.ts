@@ -1,4 +1,4 @@
-import { calculateColorDistance } from '@/domain/colorDistance';
+import { calculateColorDistance } from '@/domain/spools/colorDistance';
 import type { FilamentMatch, SlicerFill } from '@/domain/slicer/buildSlicerFill';
 import { DEFAULT_DIAMETER_MM } from '@/domain/slicer/estimateWeight';
 import { formatDuration, formatGrams } from '@/utils/formatNumber';

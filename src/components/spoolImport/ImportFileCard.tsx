@@ -10,7 +10,7 @@ import { IconBadge } from '@/components/common/IconBadge';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { FormRow } from '@/components/form/FormRow';
-import type { ImportPreview } from '@/hooks/useImportPreview';
+import type { ImportPreview } from '@/hooks/spoolImport/useImportPreview';
 import {
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,

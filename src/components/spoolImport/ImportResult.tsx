@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import type { ImportSummary } from '@/hooks/useImportSpools';
+import type { ImportSummary } from '@/hooks/spoolImport/useImportSpools';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatCount, formatWeight } from '@/utils/formatNumber';
 

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { CardList } from '@/components/common/CardList';
 import { FREE_LIMITS } from '@/domain/limits';
-import { useCurrency } from '@/hooks/useCostSettings';
-import { useIsPro } from '@/hooks/useEntitlement';
-import { useImportPreview } from '@/hooks/useImportPreview';
-import { useImportSpools, type ImportSummary } from '@/hooks/useImportSpools';
+import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useImportPreview } from '@/hooks/spoolImport/useImportPreview';
+import { useImportSpools, type ImportSummary } from '@/hooks/spoolImport/useImportSpools';
 import type { ExistingSpools } from '@/importers/spools/planSpoolImport';
 import type { InventoryTable } from '@/importers/spools/table/InventoryTable';
 import { CurrencyBanner } from './CurrencyBanner';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { RowContainer } from '@/components/common/RowContainer';
 import { SpoolGauge } from '@/components/common/SpoolGauge';
-import { getMaterialName } from '@/domain/spoolLabel';
+import { getMaterialName } from '@/domain/spools/spoolLabel';
 import type { InventoryRow } from '@/importers/spools/readSpoolRow';
 import { SPACING } from '@/theme';
 import { formatFullDate } from '@/utils/formatDate';

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/common/Touchable';
-import { FILAMENT_COLORS, type FilamentColor } from '@/domain/filamentColors';
+import { FILAMENT_COLORS, type FilamentColor } from '@/domain/spools/filamentColors';
 import { createThemedStyles, createTint, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme';
 
 /** Divisors of the palette's 24 colours, so that every row is full. */

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useServices } from '@/contexts/ServicesContext';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import type { WeightPoint } from '@/domain/spoolHistory';
+import type { WeightPoint } from '@/domain/spools/spoolHistory';
 import { SPACING, TYPOGRAPHY, useTheme } from '@/theme';
 import { formatDate } from '@/utils/formatDate';
 import { formatGrams, formatWeight } from '@/utils/formatNumber';

@@ -8,7 +8,7 @@ import { Section } from '@/components/common/Section';
 import { SpoolGauge } from '@/components/common/SpoolGauge';
 import { TextField } from '@/components/form/TextField';
 import type { EditorForm } from '@/components/form/useEditorForm';
-import { FILAMENT_COLORS, type FilamentColor } from '@/domain/filamentColors';
+import { FILAMENT_COLORS, type FilamentColor } from '@/domain/spools/filamentColors';
 import { MAX_EXTRA_COLOR_COUNT } from '@/domain/records/spool';
 import { SPACING, useTheme } from '@/theme';
 import { ColorPalette } from './ColorPalette';

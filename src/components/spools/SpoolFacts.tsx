@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { calculatePricePerGram } from '@/domain/cost';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { useCurrency } from '@/hooks/useCostSettings';
+import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { formatFullDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatGrams } from '@/utils/formatNumber';

@@ -10,7 +10,7 @@ import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { MATERIALS } from '@/domain/records/spool';
-import type { SpoolEditorData } from '@/hooks/useSpoolEditorData';
+import type { SpoolEditorData } from '@/hooks/spools/useSpoolEditorData';
 import { SpoolColorFields } from './SpoolColorFields';
 import {
   buildNewSpoolInput,

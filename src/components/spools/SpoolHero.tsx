@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { DetailHero } from '@/components/common/DetailHero';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { describeSpool } from '@/domain/spoolLabel';
+import { describeSpool } from '@/domain/spools/spoolLabel';
 import { SPACING } from '@/theme';
 import { formatGrams } from '@/utils/formatNumber';
 import { SpoolStockGauge } from './SpoolStockGauge';

@@ -2,7 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { useStartOfToday } from '@/contexts/TodayContext';
-import type { SpoolHistoryEntry } from '@/domain/spoolHistory';
+import type { SpoolHistoryEntry } from '@/domain/spools/spoolHistory';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatDate } from '@/utils/formatDate';
 import { formatGramsChange } from '@/utils/formatNumber';

@@ -5,8 +5,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import type { SpoolTab } from '@/domain/spoolList';
-import { useSpoolActions } from '@/hooks/useSpoolActions';
+import type { SpoolTab } from '@/domain/spools/spoolList';
+import { useSpoolActions } from '@/hooks/spools/useSpoolActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const EMPTY_TEXTS: Record<SpoolTab, { title: string; message: string }> = {

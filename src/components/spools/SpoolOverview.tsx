@@ -7,7 +7,7 @@ import { Columns } from '@/components/common/Columns';
 import { Section } from '@/components/common/Section';
 import { BestSettingsSection } from '@/components/prints/BestSettingsSection';
 import type { SpoolDetail } from '@/database/spools/getSpoolDetail';
-import { useSpoolActions } from '@/hooks/useSpoolActions';
+import { useSpoolActions } from '@/hooks/spools/useSpoolActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { RemainingWeightChart } from './RemainingWeightChart';
 import { SpoolFacts } from './SpoolFacts';

@@ -2,7 +2,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/common/IconButton';
 import { PickerSheet } from '@/components/common/PickerSheet';
-import { SPOOL_SORTS, type SpoolSort } from '@/domain/spoolList';
+import { SPOOL_SORTS, type SpoolSort } from '@/domain/spools/spoolList';
 import { SORT_LABELS } from './spoolLabels';
 
 const SORT_OPTIONS = SPOOL_SORTS.map(sort => ({ value: sort, label: SORT_LABELS[sort] }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SpoolGauge } from '@/components/common/SpoolGauge';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { getRemainingRatio } from '@/domain/stock';
+import { getRemainingRatio } from '@/domain/spools/stock';
 
 interface SpoolStockGaugeProps {
   spool: SpoolWithStock;

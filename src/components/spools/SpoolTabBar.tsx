@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ChipBar } from '@/components/common/ChipBar';
 import { FilterChip } from '@/components/common/FilterChip';
 import type { SpoolTabTotals } from '@/database/spools/listSpools';
-import { SPOOL_TABS, type SpoolTab } from '@/domain/spoolList';
+import { SPOOL_TABS, type SpoolTab } from '@/domain/spools/spoolList';
 import { TAB_LABELS } from './spoolLabels';
 
 interface SpoolTabBarProps {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { RunOutPill } from '@/components/alerts/RunOutPill';
 import { StatusPill } from '@/components/common/StatusPill';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { getStockState } from '@/domain/stock';
+import { getStockState } from '@/domain/spools/stock';
 
 interface StockPillProps {
   spool: SpoolWithStock;

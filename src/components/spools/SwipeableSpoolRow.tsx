@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { SwipeableRow } from '@/components/common/SwipeableRow';
 import type { SpoolListItem } from '@/database/spools/listSpools';
-import { useSpoolActions } from '@/hooks/useSpoolActions';
+import { useSpoolActions } from '@/hooks/spools/useSpoolActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SpoolRow } from './SpoolRow';
 

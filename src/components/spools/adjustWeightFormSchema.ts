@@ -3,7 +3,7 @@ import { acceptNumber } from '@/components/form/inputSchemas';
 import { createRangeSchema, MAX_SPOOL_WEIGHT_G } from '@/domain/records/fields';
 import { spoolFieldsSchema } from '@/domain/records/spool';
 import { spoolAdjustmentFieldsSchema } from '@/domain/records/spoolAdjustment';
-import { calculateFilamentWeight } from '@/domain/weighIn';
+import { calculateFilamentWeight } from '@/domain/spools/weighIn';
 
 export const adjustWeightFormSchema = z
   .object({

@@ -7,7 +7,7 @@ import {
   type SpoolFields,
   type SpoolWithStock,
 } from '@/domain/records/spool';
-import { getColorHexes } from '@/domain/spoolLabel';
+import { getColorHexes } from '@/domain/spools/spoolLabel';
 import { formatNumberInput } from '@/utils/formatNumber';
 
 const MAX_QUANTITY = 100;

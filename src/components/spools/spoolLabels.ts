@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scale from 'lucide-react-native/icons/scale';
 import type { AdjustmentReason } from '@/domain/records/spoolAdjustment';
-import type { SpoolSort, SpoolTab } from '@/domain/spoolList';
+import type { SpoolSort, SpoolTab } from '@/domain/spools/spoolList';
 
 export const TAB_LABELS: Record<SpoolTab, string> = {
   active: 'Active',

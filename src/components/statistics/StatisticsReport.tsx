@@ -5,7 +5,7 @@ import { Columns } from '@/components/common/Columns';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { Statistics } from '@/database/statistics/getStatistics';
 import { METRICS, sumPrintTotals, type Metric } from '@/domain/statistics/printTotals';
-import { useCurrency } from '@/hooks/useCostSettings';
+import { useCurrency } from '@/hooks/settings/useCostSettings';
 import type { PrintListParams } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { useAccountActions } from '@/hooks/useAccountActions';
+import { useAccountActions } from '@/hooks/sync/useAccountActions';
 
 export function AccountSection({ email }: { email: string }): ReactNode {
   const { isDeleting, confirmSignOut, confirmAccountDeletion } = useAccountActions();

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { useServices } from '@/contexts/ServicesContext';
-import { useCodeRequest, useCodeVerification, type SignInOutcome } from '@/hooks/useSignIn';
+import { useCodeRequest, useCodeVerification, type SignInOutcome } from '@/hooks/sync/useSignIn';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { describeSignInError } from './describeSignInError';
 import { ResendButton } from './ResendButton';

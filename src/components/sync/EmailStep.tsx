@@ -5,8 +5,8 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
-import { useIsPro } from '@/hooks/useEntitlement';
-import { useCodeRequest } from '@/hooks/useSignIn';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useCodeRequest } from '@/hooks/sync/useSignIn';
 import { describeSignInError } from './describeSignInError';
 import { StatusHeading } from './StatusHeading';
 

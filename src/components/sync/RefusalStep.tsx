@@ -2,8 +2,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useUpgrade } from '@/contexts/UpgradeContext';
-import { useIsPro } from '@/hooks/useEntitlement';
-import type { SignInRefusal } from '@/hooks/useSignIn';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import type { SignInRefusal } from '@/hooks/sync/useSignIn';
 import { StatusHeading } from './StatusHeading';
 
 const TEXTS: Record<SignInRefusal, { title: string; message: string }> = {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { useSyncSummary } from '@/hooks/useSyncSummary';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { RADIUS, SPACING } from '@/theme';
 

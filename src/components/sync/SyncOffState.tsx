@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useUpgrade } from '@/contexts/UpgradeContext';
-import { useIsPro } from '@/hooks/useEntitlement';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function SyncOffState(): ReactNode {

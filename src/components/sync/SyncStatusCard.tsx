@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { useSyncEngine, useSyncState } from '@/contexts/SyncContext';
-import { useSyncSummary } from '@/hooks/useSyncSummary';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
 import { StatusHeading } from './StatusHeading';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StatusPill } from '@/components/common/StatusPill';
 import { useStartOfToday } from '@/contexts/TodayContext';
-import { countDaysUntil } from '@/domain/todoGroup';
+import { countDaysUntil } from '@/domain/todos/todoGroup';
 import { formatDate, toCalendarDate } from '@/utils/formatDate';
 import { formatCount } from '@/utils/formatNumber';
 

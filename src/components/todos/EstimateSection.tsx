@@ -7,7 +7,7 @@ import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { Section } from '@/components/common/Section';
 import { CostBreakdown } from '@/components/prints/CostBreakdown';
 import type { TodoDetail } from '@/database/todos/getTodoDetail';
-import type { EstimatedPrint, EstimateInputName, TodoEstimate } from '@/domain/todoEstimate';
+import type { EstimatedPrint, EstimateInputName, TodoEstimate } from '@/domain/todos/todoEstimate';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatDuration, formatWeight } from '@/utils/formatNumber';

@@ -6,8 +6,8 @@ import {
   calculateTodoEstimate,
   getQuotePrice,
   type TodoEstimateInput,
-} from '@/domain/todoEstimate';
-import { useLiveRecord } from '@/hooks/useLiveRecord';
+} from '@/domain/todos/todoEstimate';
+import { useLiveRecord } from '@/hooks/records/useLiveRecord';
 import { todoEstimateSchema, type TodoFormControl } from './todoFormSchema';
 import { CostAndPrice } from '@/components/prints/CostAndPrice';
 

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
-import { useShortageAlert } from '@/hooks/useStockAlerts';
+import { useShortageAlert } from '@/hooks/alerts/useStockAlerts';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatWeight } from '@/utils/formatNumber';
 

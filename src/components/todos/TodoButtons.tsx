@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import type { TodoDetail } from '@/database/todos/getTodoDetail';
-import { getQuotePrice, type TodoEstimate } from '@/domain/todoEstimate';
-import { isTodoOpen } from '@/domain/todoStatus';
-import { useOpenEditor } from '@/hooks/useOpenEditor';
-import { useShareQuote } from '@/hooks/useShareQuote';
+import { getQuotePrice, type TodoEstimate } from '@/domain/todos/todoEstimate';
+import { isTodoOpen } from '@/domain/todos/todoStatus';
+import { useOpenEditor } from '@/hooks/records/useOpenEditor';
+import { useShareQuote } from '@/hooks/todos/useShareQuote';
 
 interface TodoButtonsProps {
   detail: TodoDetail;

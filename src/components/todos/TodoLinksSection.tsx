@@ -8,7 +8,7 @@ import { Section } from '@/components/common/Section';
 import { ProjectBadge } from '@/components/projects/ProjectBadge';
 import { SpoolStockGauge } from '@/components/spools/SpoolStockGauge';
 import type { TodoDetail } from '@/database/todos/getTodoDetail';
-import { describeSpool } from '@/domain/spoolLabel';
+import { describeSpool } from '@/domain/spools/spoolLabel';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatGrams } from '@/utils/formatNumber';

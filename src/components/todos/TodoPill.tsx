@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StatusPill } from '@/components/common/StatusPill';
-import { getPaymentState } from '@/domain/commission';
+import { getPaymentState } from '@/domain/todos/commission';
 import type { Todo } from '@/domain/records/todo';
-import { isTodoOpen } from '@/domain/todoStatus';
+import { isTodoOpen } from '@/domain/todos/todoStatus';
 import { DuePill } from './DuePill';
 
 /** Shows what matters next: the due date while `todo` is open, and its payment afterwards. */

@@ -1,6 +1,6 @@
 import type { CardListSection } from '@/components/common/CardList';
 import type { TodoListItem } from '@/database/todos/listTodos';
-import { getTodoGroup, type TodoGroup } from '@/domain/todoGroup';
+import { getTodoGroup, type TodoGroup } from '@/domain/todos/todoGroup';
 import { groupBy } from '@/utils/collections';
 
 const GROUP_TITLES: Record<TodoGroup, string> = {

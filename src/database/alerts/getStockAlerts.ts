@@ -6,12 +6,12 @@ import {
   type SpoolActivity,
   type StockAlerts,
   type TodoDemand,
-} from '@/domain/stockAlerts';
+} from '@/domain/alerts/stockAlerts';
 import { MS_PER_DAY } from '@/utils/units';
-import type { DatabaseReader } from '../Database';
-import { SPARE_COUNT } from '../spools/listSpools';
-import { convertSpoolRow } from '../spools/readSpools';
-import { IS_OPEN_TODO } from '../todos/listTodos';
+import type { DatabaseReader } from '@/database/Database';
+import { SPARE_COUNT } from '@/database/spools/listSpools';
+import { convertSpoolRow } from '@/database/spools/readSpools';
+import { IS_OPEN_TODO } from '@/database/todos/listTodos';
 
 /** Leaves out the spools that no rule can flag. `findStockAlerts` decides for the rest. */
 const IS_CANDIDATE = sql<SqlBool>`(

@@ -1,6 +1,6 @@
 import type { PrintJob } from '@/domain/records/printJob';
-import type { DatabaseReader } from '../Database';
-import { convertRowToRecord } from '../records/recordTables';
+import type { DatabaseReader } from '@/database/Database';
+import { convertRowToRecord } from '@/database/records/recordTables';
 import { EXPORT_PAGE_SIZE } from './readExportedRecords';
 
 export interface NamedPrintJob extends PrintJob {

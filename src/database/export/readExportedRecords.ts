@@ -5,9 +5,9 @@ import {
   type RecordOf,
   type RecordType,
 } from '@/domain/records/recordTypes';
-import type { DatabaseReader } from '../Database';
-import { convertRowToRecord, TABLE_NAMES } from '../records/recordTables';
-import type { RowOf } from '../tables';
+import type { DatabaseReader } from '@/database/Database';
+import { convertRowToRecord, TABLE_NAMES } from '@/database/records/recordTables';
+import type { RowOf } from '@/database/tables';
 
 export const EXPORT_PAGE_SIZE = 500;
 

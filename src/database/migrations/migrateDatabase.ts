@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import type { Tables } from '../tables';
+import type { Tables } from '@/database/tables';
 import { VERSION_1 } from './version1';
 
 /** Entry N holds the statements from version N to N + 1. A released entry never changes. */

@@ -1,6 +1,6 @@
 import type { PhotoStorage } from '@/services/PhotoStorage';
-import { queryInChunks } from '../batchStatements';
-import type { DatabaseReader } from '../Database';
+import { queryInChunks } from '@/database/batchStatements';
+import type { DatabaseReader } from '@/database/Database';
 
 /**
  * Deletes the files of those `photoIds` that have no record. A deleted record keeps its file until

@@ -1,5 +1,5 @@
-import { upsertRows } from '../batchStatements';
-import type { DatabaseReader, WriteTransaction } from '../Database';
+import { upsertRows } from '@/database/batchStatements';
+import type { DatabaseReader, WriteTransaction } from '@/database/Database';
 import type { UploadState } from '@/domain/records/photo';
 
 /** Returns the ids of the photos whose file is on this device. */

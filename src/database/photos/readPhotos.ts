@@ -1,6 +1,6 @@
 import { sql, type AliasedRawBuilder } from 'kysely';
-import type { DatabaseReader } from '../Database';
-import type { DraftPhoto } from '../printJobs/writePrintPhotos';
+import type { DatabaseReader } from '@/database/Database';
+import type { DraftPhoto } from '@/database/printJobs/writePrintPhotos';
 
 /** Returns the print's photos in display order, the cover first. */
 export function listPrintPhotos(reader: DatabaseReader, printJobId: string): Promise<DraftPhoto[]> {

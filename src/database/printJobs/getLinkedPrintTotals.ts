@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { DatabaseReader } from '../Database';
+import type { DatabaseReader } from '@/database/Database';
 
 export interface LinkedPrintTotals {
   printCount: number;

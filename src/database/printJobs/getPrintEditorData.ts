@@ -5,13 +5,13 @@ import {
   buildDuplicateDraft,
   listSpoolIds,
   type PrintDraft,
-} from '@/domain/printDraft';
-import type { StockReturn } from '@/domain/printStock';
+} from '@/domain/prints/printDraft';
+import type { StockReturn } from '@/domain/prints/printStock';
 import type { PrintJob } from '@/domain/records/printJob';
-import type { DatabaseReader } from '../Database';
-import { listPrintPhotos } from '../photos/readPhotos';
-import { getLastUsedPrinter } from '../printers/getLastUsedPrinter';
-import { getLiveRecord } from '../records/readRecords';
+import type { DatabaseReader } from '@/database/Database';
+import { listPrintPhotos } from '@/database/photos/readPhotos';
+import { getLastUsedPrinter } from '@/database/printers/getLastUsedPrinter';
+import { getLiveRecord } from '@/database/records/readRecords';
 import { getPrintDetail } from './getPrintDetail';
 import { getPrintLinks, type PrintLinks } from './getPrintLinks';
 import { listStockReturns } from './listStockReturns';

@@ -2,9 +2,9 @@ import type { Printer } from '@/domain/records/printer';
 import type { Project } from '@/domain/records/project';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import type { Todo } from '@/domain/records/todo';
-import type { DatabaseReader } from '../Database';
-import { getLiveRecord } from '../records/readRecords';
-import { getSpools } from '../spools/readSpools';
+import type { DatabaseReader } from '@/database/Database';
+import { getLiveRecord } from '@/database/records/readRecords';
+import { getSpools } from '@/database/spools/readSpools';
 
 export interface PrintLinkIds {
   printerId?: string | null;

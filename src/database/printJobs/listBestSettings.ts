@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { PrintJob, PrintSettings } from '@/domain/records/printJob';
-import type { DatabaseReader } from '../Database';
+import type { DatabaseReader } from '@/database/Database';
 import { CURRENT_PRINTER_NAME } from './listPrintJobs';
 
 export type BestSettings = PrintSettings &

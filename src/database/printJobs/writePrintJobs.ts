@@ -2,17 +2,17 @@ import { calculatePrintCost } from '@/domain/cost';
 import { getNextInstant } from '@/domain/records/metadata';
 import type { PrintCost, PrintJob, PrintJobFields, SpoolUsage } from '@/domain/records/printJob';
 import { createId } from '@/utils/ids';
-import { queryInChunks } from '../batchStatements';
-import type { Database, WriteTransaction } from '../Database';
-import { getLiveRecord, getRecordOrThrow } from '../records/readRecords';
-import { storeLocalRecords } from '../records/storeRecords';
+import { queryInChunks } from '@/database/batchStatements';
+import type { Database, WriteTransaction } from '@/database/Database';
+import { getLiveRecord, getRecordOrThrow } from '@/database/records/readRecords';
+import { storeLocalRecords } from '@/database/records/storeRecords';
 import {
   buildNewRecord,
   buildRevisedRecord,
   insertRecords,
   writeTombstone,
-} from '../records/writeRecords';
-import { preserveStock } from '../stock/adjustStock';
+} from '@/database/records/writeRecords';
+import { preserveStock } from '@/database/stock/adjustStock';
 import { writePrintPhotos, type PhotoChanges } from './writePrintPhotos';
 
 export type UsageInput = Omit<SpoolUsage, 'id' | 'recordedAt'>;

@@ -1,10 +1,10 @@
 import type { Photo } from '@/domain/records/photo';
 import { indexById } from '@/utils/collections';
-import type { WriteTransaction } from '../Database';
-import { getRecords } from '../records/readRecords';
-import { storeLocalRecords } from '../records/storeRecords';
-import { buildNewRecord, buildRevisedRecord } from '../records/writeRecords';
-import { storePhotoFileRows } from '../photos/photoFiles';
+import type { WriteTransaction } from '@/database/Database';
+import { getRecords } from '@/database/records/readRecords';
+import { storeLocalRecords } from '@/database/records/storeRecords';
+import { buildNewRecord, buildRevisedRecord } from '@/database/records/writeRecords';
+import { storePhotoFileRows } from '@/database/photos/photoFiles';
 
 /** A photo in the editor. A new one has its file in `PhotoStorage` and no record yet. */
 export type DraftPhoto = Pick<Photo, 'id' | 'width' | 'height'>;

@@ -1,6 +1,6 @@
 import type { Printer } from '@/domain/records/printer';
-import type { DatabaseReader } from '../Database';
-import { convertRowToRecord } from '../records/recordTables';
+import type { DatabaseReader } from '@/database/Database';
+import { convertRowToRecord } from '@/database/records/recordTables';
 
 /** Returns the unarchived printer with the latest print, or else the first one that was added. */
 export async function getLastUsedPrinter({ sql }: DatabaseReader): Promise<Printer | null> {

@@ -1,9 +1,12 @@
-import { calculateCommissionTotals, type CommissionTotals } from '@/domain/commission';
+import { calculateCommissionTotals, type CommissionTotals } from '@/domain/todos/commission';
 import type { Project } from '@/domain/records/project';
-import type { DatabaseReader } from '../Database';
-import { getLinkedPrintTotals, type LinkedPrintTotals } from '../printJobs/getLinkedPrintTotals';
-import { getLiveRecord } from '../records/readRecords';
-import { selectCommissions } from '../todos/selectCommissions';
+import type { DatabaseReader } from '@/database/Database';
+import {
+  getLinkedPrintTotals,
+  type LinkedPrintTotals,
+} from '@/database/printJobs/getLinkedPrintTotals';
+import { getLiveRecord } from '@/database/records/readRecords';
+import { selectCommissions } from '@/database/todos/selectCommissions';
 
 export interface ProjectDetail {
   project: Project;

@@ -5,12 +5,12 @@ import {
   type RecordOf,
   type RecordType,
 } from '@/domain/records/recordTypes';
-import { getColorHexes, getMaterialName } from '@/domain/spoolLabel';
-import { sumGrams } from '@/domain/stock';
+import { getColorHexes, getMaterialName } from '@/domain/spools/spoolLabel';
+import { sumGrams } from '@/domain/spools/stock';
 import type { SqlRow, SqlValue } from '@/services/SqlDriver';
 import { roundGrams } from '@/utils/rounding';
 import { normalizeSearchText } from '@/utils/searchText';
-import type { RowOf, Tables } from '../tables';
+import type { RowOf, Tables } from '@/database/tables';
 
 export const TABLE_NAMES = {
   costSettings: 'costSettings',

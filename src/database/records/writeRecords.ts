@@ -6,8 +6,8 @@ import {
   type RecordType,
 } from '@/domain/records/recordTypes';
 import { createId } from '@/utils/ids';
-import type { Database, WriteTransaction } from '../Database';
-import { assertWithinLimit } from '../limits';
+import type { Database, WriteTransaction } from '@/database/Database';
+import { assertWithinLimit } from '@/database/limits';
 import { getRecordOrThrow } from './readRecords';
 import { storeLocalRecords } from './storeRecords';
 

@@ -3,9 +3,9 @@ import {
   buildWeightSeries,
   type SpoolHistoryEntry,
   type WeightPoint,
-} from '@/domain/spoolHistory';
-import type { DatabaseReader } from '../Database';
-import { convertRowToRecord } from '../records/recordTables';
+} from '@/domain/spools/spoolHistory';
+import type { DatabaseReader } from '@/database/Database';
+import { convertRowToRecord } from '@/database/records/recordTables';
 import { getSpoolListItem, type SpoolListItem } from './listSpools';
 
 export interface SpoolDetail {

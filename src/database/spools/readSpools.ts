@@ -1,8 +1,8 @@
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { queryInChunks } from '../batchStatements';
-import type { DatabaseReader } from '../Database';
-import { convertRowToRecord } from '../records/recordTables';
-import type { Tables } from '../tables';
+import { queryInChunks } from '@/database/batchStatements';
+import type { DatabaseReader } from '@/database/Database';
+import { convertRowToRecord } from '@/database/records/recordTables';
+import type { Tables } from '@/database/tables';
 
 export function convertSpoolRow(row: Tables['spools']): SpoolWithStock {
   const { remainingG, lastUsedAt } = row;

@@ -1,4 +1,4 @@
-import { calculateCommissionTotals, type CommissionTotals } from '@/domain/commission';
+import { calculateCommissionTotals, type CommissionTotals } from '@/domain/todos/commission';
 import {
   getPeriodRange,
   splitIntoBuckets,
@@ -7,8 +7,8 @@ import {
   type Period,
 } from '@/domain/statistics/periods';
 import type { OutcomeTotals } from '@/domain/statistics/printTotals';
-import type { DatabaseReader } from '../Database';
-import { selectCommissions } from '../todos/selectCommissions';
+import type { DatabaseReader } from '@/database/Database';
+import { selectCommissions } from '@/database/todos/selectCommissions';
 import {
   getPrintDateRange,
   listBucketTotals,

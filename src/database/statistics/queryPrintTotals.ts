@@ -4,7 +4,7 @@ import type { Bucket, DateRange } from '@/domain/statistics/periods';
 import type { OutcomeTotals } from '@/domain/statistics/printTotals';
 import { toCalendarDate } from '@/utils/formatDate';
 import { MINUTES_PER_HOUR } from '@/utils/units';
-import type { DatabaseReader } from '../Database';
+import type { DatabaseReader } from '@/database/Database';
 import { getDayEnd, getDayStart } from '@/utils/localDays';
 
 export interface MaterialTotal {

@@ -1,7 +1,7 @@
 import { CHILD_RELATIONS, type RecordOf, type RecordType } from '@/domain/records/recordTypes';
 import { groupBy } from '@/utils/collections';
-import type { DatabaseReader } from '../Database';
-import { getRecords } from '../records/readRecords';
+import type { DatabaseReader } from '@/database/Database';
+import { getRecords } from '@/database/records/readRecords';
 
 export interface FailedRecord {
   type: RecordType;

@@ -8,11 +8,11 @@ import {
 } from '@/domain/records/recordTypes';
 import type { SyncRecord } from '@/domain/records/syncRecord';
 import { groupBy, indexById, splitIntoChunks } from '@/utils/collections';
-import { ID_CHUNK_SIZE, queryInChunks, upsertRows } from '../batchStatements';
-import type { DatabaseReader, WriteTransaction } from '../Database';
-import type { StoredVersion } from '../records/listRecordVersions';
-import { TABLE_NAMES } from '../records/recordTables';
-import { storeRecords } from '../records/storeRecords';
+import { ID_CHUNK_SIZE, queryInChunks, upsertRows } from '@/database/batchStatements';
+import type { DatabaseReader, WriteTransaction } from '@/database/Database';
+import type { StoredVersion } from '@/database/records/listRecordVersions';
+import { TABLE_NAMES } from '@/database/records/recordTables';
+import { storeRecords } from '@/database/records/storeRecords';
 import { deleteOutboxRows } from './outbox';
 import { getPurgedRecords } from './purgedRecords';
 

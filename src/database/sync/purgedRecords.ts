@@ -1,9 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
 import { CHILD_RELATIONS, RECORD_TYPES, type RecordType } from '@/domain/records/recordTypes';
 import type { SyncRecord } from '@/domain/records/syncRecord';
-import { queryInChunks } from '../batchStatements';
-import type { Database, DatabaseReader, WriteTransaction } from '../Database';
-import { TABLE_NAMES } from '../records/recordTables';
+import { queryInChunks } from '@/database/batchStatements';
+import type { Database, DatabaseReader, WriteTransaction } from '@/database/Database';
+import { TABLE_NAMES } from '@/database/records/recordTables';
 
 type ChildRelation = (typeof CHILD_RELATIONS)[number];
 

@@ -3,12 +3,15 @@ import type { Printer } from '@/domain/records/printer';
 import type { Project } from '@/domain/records/project';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import type { Todo } from '@/domain/records/todo';
-import { getCostSettings } from '../costSettings';
-import type { DatabaseReader } from '../Database';
-import { getLastUsedPrinter } from '../printers/getLastUsedPrinter';
-import { getLinkedPrintTotals, type LinkedPrintTotals } from '../printJobs/getLinkedPrintTotals';
-import { getLiveRecord } from '../records/readRecords';
-import { getSpool } from '../spools/readSpools';
+import { getCostSettings } from '@/database/costSettings';
+import type { DatabaseReader } from '@/database/Database';
+import { getLastUsedPrinter } from '@/database/printers/getLastUsedPrinter';
+import {
+  getLinkedPrintTotals,
+  type LinkedPrintTotals,
+} from '@/database/printJobs/getLinkedPrintTotals';
+import { getLiveRecord } from '@/database/records/readRecords';
+import { getSpool } from '@/database/spools/readSpools';
 
 export interface TodoDetail {
   /** Its `spoolId` and `projectId` are null once those records are deleted. */

@@ -1,10 +1,10 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Todo, TodoStatus } from '@/domain/records/todo';
-import { OPEN_TODO_STATUSES } from '@/domain/todoStatus';
-import type { DatabaseReader } from '../Database';
-import type { PageRange } from '../PageRange';
-import { convertRowToRecord } from '../records/recordTables';
-import { buildSearchCondition } from '../searchCondition';
+import { OPEN_TODO_STATUSES } from '@/domain/todos/todoStatus';
+import type { DatabaseReader } from '@/database/Database';
+import type { PageRange } from '@/database/PageRange';
+import { convertRowToRecord } from '@/database/records/recordTables';
+import { buildSearchCondition } from '@/database/searchCondition';
 
 /** `open` is planned or printing. */
 export type TodoStatusFilter = 'all' | 'open' | 'unpaid' | TodoStatus;

@@ -1,9 +1,9 @@
 import { groupBy, sumBy } from '@/utils/collections';
 import { roundGrams } from '@/utils/rounding';
 import { SECONDS_PER_MINUTE } from '@/utils/units';
-import { MIN_USAGE_WEIGHT_G } from '../records/fields';
-import { type PrintSettings, printSettingsSchema } from '../records/printJob';
-import type { SpoolWithStock } from '../records/spool';
+import { MIN_USAGE_WEIGHT_G } from '@/domain/records/fields';
+import { type PrintSettings, printSettingsSchema } from '@/domain/records/printJob';
+import type { SpoolWithStock } from '@/domain/records/spool';
 import { estimateWeightG } from './estimateWeight';
 import { findSlicerMaterial, matchSpool } from './matchSpool';
 import type { SlicedFilament, SlicedPlate } from './slicedPlate';

@@ -1,5 +1,5 @@
 import { roundGrams } from '@/utils/rounding';
-import type { Material } from '../records/spool';
+import type { Material } from '@/domain/records/spool';
 import type { SlicedFilament } from './slicedPlate';
 
 export const DEFAULT_DIAMETER_MM = 1.75;

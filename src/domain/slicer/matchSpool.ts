@@ -1,7 +1,7 @@
-import { calculateColorDistance } from '../colorDistance';
-import { findMaterial } from '../materialNames';
-import type { Material, SpoolWithStock } from '../records/spool';
-import { getMaterialName } from '../spoolLabel';
+import { calculateColorDistance } from '@/domain/spools/colorDistance';
+import { findMaterial } from '@/domain/spools/materialNames';
+import type { Material, SpoolWithStock } from '@/domain/records/spool';
+import { getMaterialName } from '@/domain/spools/spoolLabel';
 import type { SlicedFilament } from './slicedPlate';
 
 /** Filament types that slicers name differently from spool labels. */

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '../records/fields';
+import { MAX_NAME_LENGTH } from '@/domain/records/fields';
 
 const EXTENSION = /(\.gcode)?\.[a-z0-9]{1,6}$/i;
 

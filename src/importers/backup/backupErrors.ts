@@ -1,5 +1,5 @@
-import { ImportError } from '../ImportError';
-import { ZipError, type ZipErrorCode } from '../zip/ZipError';
+import { ImportError } from '@/importers/ImportError';
+import { ZipError, type ZipErrorCode } from '@/importers/zip/ZipError';
 
 export const MAX_LOGBOOK_SIZE_MB = 200;
 export const MAX_PHOTO_SIZE_MB = 5;

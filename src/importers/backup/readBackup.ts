@@ -3,10 +3,10 @@ import { getPhotoEntryName, LOGBOOK_ENTRY_NAME } from '@/domain/backupFormat';
 import type { ReadableFile } from '@/services/FilePicker';
 import { scaleProgress, yieldToEventLoop, type ProgressListener } from '@/utils/progress';
 import { BYTES_PER_MEGABYTE } from '@/utils/units';
-import { decodeUtf8 } from '../decodeUtf8';
-import { ImportError } from '../ImportError';
-import { hasZipSignature, readZipDirectory } from '../zip/readZipDirectory';
-import { readZipEntry } from '../zip/readZipEntry';
+import { decodeUtf8 } from '@/importers/decodeUtf8';
+import { ImportError } from '@/importers/ImportError';
+import { hasZipSignature, readZipDirectory } from '@/importers/zip/readZipDirectory';
+import { readZipEntry } from '@/importers/zip/readZipEntry';
 import type { Backup } from './Backup';
 import {
   BACKUP_MESSAGES,

@@ -10,7 +10,7 @@ import {
 } from '@/domain/records/recordTypes';
 import { splitIntoChunks, sumBy } from '@/utils/collections';
 import { createProgressCounter, yieldToEventLoop, type ProgressListener } from '@/utils/progress';
-import { ImportError } from '../ImportError';
+import { ImportError } from '@/importers/ImportError';
 import type { Backup, BackupRecords } from './Backup';
 import { BACKUP_MESSAGES } from './backupErrors';
 

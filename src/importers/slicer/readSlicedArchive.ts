@@ -3,8 +3,12 @@ import { z } from 'zod';
 import type { SlicedPlate, SlicedThumbnail } from '@/domain/slicer/slicedPlate';
 import type { ReadableFile } from '@/services/FilePicker';
 import { BYTES_PER_KILOBYTE, BYTES_PER_MEGABYTE } from '@/utils/units';
-import { readZipDirectory, type ZipDirectory, type ZipEntry } from '../zip/readZipDirectory';
-import { readZipEntry, readZipEntryPrefix } from '../zip/readZipEntry';
+import {
+  readZipDirectory,
+  type ZipDirectory,
+  type ZipEntry,
+} from '@/importers/zip/readZipDirectory';
+import { readZipEntry, readZipEntryPrefix } from '@/importers/zip/readZipEntry';
 import { createGcodeExcerpt, HEAD_BYTES } from './gcode/gcodeExcerpt';
 import { parseGcode } from './gcode/parseGcode';
 import { parseSlic3rConfig, parseSlic3rGcode } from './gcode/parseSlic3rGcode';

@@ -1,8 +1,8 @@
 import { strFromU8 } from 'fflate';
 import type { SlicedPlate } from '@/domain/slicer/slicedPlate';
 import type { ReadableFile } from '@/services/FilePicker';
-import { hasZipSignature } from '../zip/readZipDirectory';
-import { ZipError } from '../zip/ZipError';
+import { hasZipSignature } from '@/importers/zip/readZipDirectory';
+import { ZipError } from '@/importers/zip/ZipError';
 import { readGcodeExcerpt } from './gcode/gcodeExcerpt';
 import { parseGcode } from './gcode/parseGcode';
 import { BINARY_GCODE_SIGNATURE, readBinaryGcode } from './readBinaryGcode';

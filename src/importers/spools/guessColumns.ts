@@ -1,4 +1,4 @@
-import { findMaterial } from '@/domain/materialNames';
+import { findMaterial } from '@/domain/spools/materialNames';
 import { parseHexCodes } from './cells/colorCell';
 import { GRAMS_PER_UNIT, splitWeightCell } from './cells/numberCell';
 import { assignColumn, type ColumnMapping, type ImportField } from './importFields';

@@ -1,6 +1,6 @@
 import { v5 } from 'uuid';
 import type { Spool, SpoolFields } from '@/domain/records/spool';
-import { getMaterialName } from '@/domain/spoolLabel';
+import { getMaterialName } from '@/domain/spools/spoolLabel';
 import { groupBy } from '@/utils/collections';
 import type { InventoryRow } from './readSpoolRow';
 

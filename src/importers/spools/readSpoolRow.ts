@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findMaterial } from '@/domain/materialNames';
+import { findMaterial } from '@/domain/spools/materialNames';
 import {
   DEFAULT_LOW_THRESHOLD_G,
   spoolFieldsSchema,

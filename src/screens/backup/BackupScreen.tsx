@@ -15,9 +15,9 @@ import { ListRow } from '@/components/common/ListRow';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { Section } from '@/components/common/Section';
-import { useExport } from '@/hooks/useExport';
+import { useExport } from '@/hooks/backup/useExport';
 import { useFileInput } from '@/hooks/useFileInput';
-import { useRestore } from '@/hooks/useRestore';
+import { useRestore } from '@/hooks/backup/useRestore';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function BackupScreen(): ReactNode {

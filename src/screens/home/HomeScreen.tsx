@@ -8,8 +8,8 @@ import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { Dashboard } from '@/components/home/Dashboard';
 import { Welcome } from '@/components/home/Welcome';
 import { SyncProblemBanner } from '@/components/sync/SyncProblemBanner';
-import { useHomeSummary } from '@/hooks/useHomeSummary';
-import { useOpenEditor } from '@/hooks/useOpenEditor';
+import { useHomeSummary } from '@/hooks/home/useHomeSummary';
+import { useOpenEditor } from '@/hooks/records/useOpenEditor';
 import { useShortcut } from '@/hooks/useShortcut';
 
 export function HomeScreen(): ReactNode {

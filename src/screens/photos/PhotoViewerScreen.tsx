@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
-import { usePrintPhotos } from '@/hooks/usePhotos';
+import { usePrintPhotos } from '@/hooks/photos/usePhotos';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { MaintenanceForm } from '@/components/printers/MaintenanceForm';
-import { useMaintenanceEditorData } from '@/hooks/usePrinterEditorData';
+import { useMaintenanceEditorData } from '@/hooks/printers/usePrinterEditorData';
 import type { ScreenProps } from '@/navigation/types';
 
 export function MaintenanceEditorScreen({ route }: ScreenProps<'MaintenanceEditor'>): ReactNode {

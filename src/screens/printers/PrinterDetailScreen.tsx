@@ -14,8 +14,8 @@ import { PrinterOverview } from '@/components/printers/PrinterOverview';
 import { PrinterPicture } from '@/components/printers/PrinterPicture';
 import { PrinterStatusPill } from '@/components/printers/PrinterStatusPill';
 import { RecentPrints } from '@/components/prints/RecentPrints';
-import { usePrinterActions } from '@/hooks/usePrinterActions';
-import { usePrinter } from '@/hooks/usePrinters';
+import { usePrinterActions } from '@/hooks/printers/usePrinterActions';
+import { usePrinter } from '@/hooks/printers/usePrinters';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

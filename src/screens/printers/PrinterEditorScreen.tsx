@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { PrinterForm } from '@/components/printers/PrinterForm';
-import { usePrinterEditorData } from '@/hooks/usePrinterEditorData';
+import { usePrinterEditorData } from '@/hooks/printers/usePrinterEditorData';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PrinterEditorScreen({ route }: ScreenProps<'PrinterEditor'>): ReactNode {

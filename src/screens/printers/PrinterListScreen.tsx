@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { PrinterRow } from '@/components/printers/PrinterRow';
-import { usePrinterActions } from '@/hooks/usePrinterActions';
-import { usePrinters } from '@/hooks/usePrinters';
+import { usePrinterActions } from '@/hooks/printers/usePrinterActions';
+import { usePrinters } from '@/hooks/printers/usePrinters';
 import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 
 export function PrinterListScreen(): ReactNode {

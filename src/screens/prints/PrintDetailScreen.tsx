@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { PrintDetailView } from '@/components/prints/PrintDetailView';
-import { usePrintDetail } from '@/hooks/usePrints';
+import { usePrintDetail } from '@/hooks/prints/usePrints';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PrintDetailScreen({ route }: ScreenProps<'PrintDetail'>): ReactNode {

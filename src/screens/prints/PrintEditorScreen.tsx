@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { PrintEditor } from '@/components/prints/editor/PrintEditor';
-import { usePrintEditorData } from '@/hooks/usePrints';
+import { usePrintEditorData } from '@/hooks/prints/usePrints';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PrintEditorScreen({

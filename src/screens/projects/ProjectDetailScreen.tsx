@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ProjectOverview } from '@/components/projects/ProjectOverview';
-import { useProjectDetail } from '@/hooks/useProjects';
+import { useProjectDetail } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): ReactNode {

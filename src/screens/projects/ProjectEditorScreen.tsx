@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { ProjectForm } from '@/components/projects/ProjectForm';
-import { useProjectEditorData } from '@/hooks/useProjects';
+import { useProjectEditorData } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>): ReactNode {

@@ -6,8 +6,8 @@ import { SearchField } from '@/components/common/SearchField';
 import { ProjectListEmptyState } from '@/components/projects/ProjectListEmptyState';
 import { ProjectRow } from '@/components/projects/ProjectRow';
 import { PROJECT_STATUS_OPTIONS } from '@/components/projects/projectStatusAppearances';
-import { useOpenEditor } from '@/hooks/useOpenEditor';
-import { useProjectList } from '@/hooks/useProjects';
+import { useOpenEditor } from '@/hooks/records/useOpenEditor';
+import { useProjectList } from '@/hooks/projects/useProjects';
 import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 
 export function ProjectListScreen(): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { CostSettingsForm } from '@/components/settings/CostSettingsForm';
-import { useCostSettingsEditorData } from '@/hooks/useCostSettings';
+import { useCostSettingsEditorData } from '@/hooks/settings/useCostSettings';
 
 export function CostSettingsScreen(): ReactNode {
   const settingsQuery = useCostSettingsEditorData();

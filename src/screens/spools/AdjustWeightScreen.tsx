@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { AdjustWeightForm } from '@/components/spools/AdjustWeightForm';
-import { useSpoolToAdjust } from '@/hooks/useSpools';
+import { useSpoolToAdjust } from '@/hooks/spools/useSpools';
 import type { ScreenProps } from '@/navigation/types';
 
 const TITLE = 'Adjust weight';

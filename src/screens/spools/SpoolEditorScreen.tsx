@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { SpoolForm } from '@/components/spools/SpoolForm';
-import { useSpoolEditorData } from '@/hooks/useSpoolEditorData';
+import { useSpoolEditorData } from '@/hooks/spools/useSpoolEditorData';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SpoolEditorScreen({ route }: ScreenProps<'SpoolEditor'>): ReactNode {

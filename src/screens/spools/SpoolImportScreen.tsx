@@ -7,9 +7,9 @@ import { ImportResult } from '@/components/spoolImport/ImportResult';
 import { ImportReview } from '@/components/spoolImport/ImportReview';
 import { ImportStart } from '@/components/spoolImport/ImportStart';
 import { useFileInput } from '@/hooks/useFileInput';
-import type { ImportSummary } from '@/hooks/useImportSpools';
-import { useInventoryFile } from '@/hooks/useInventoryFile';
-import { useExistingSpools } from '@/hooks/useImportSpools';
+import type { ImportSummary } from '@/hooks/spoolImport/useImportSpools';
+import { useInventoryFile } from '@/hooks/spoolImport/useInventoryFile';
+import { useExistingSpools } from '@/hooks/spoolImport/useImportSpools';
 
 export function SpoolImportScreen(): ReactNode {
   const inventoryFile = useInventoryFile();

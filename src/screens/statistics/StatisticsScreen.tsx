@@ -11,7 +11,7 @@ import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { StatisticsReport } from '@/components/statistics/StatisticsReport';
 import { PERIOD_LABELS } from '@/components/statistics/statisticsText';
 import { PERIODS, type Period } from '@/domain/statistics/periods';
-import { useStatistics } from '@/hooks/useStatistics';
+import { useStatistics } from '@/hooks/statistics/useStatistics';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function StatisticsScreen(): ReactNode {

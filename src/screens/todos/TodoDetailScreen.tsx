@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { TodoOverview } from '@/components/todos/TodoOverview';
-import { useTodoDetail } from '@/hooks/useTodos';
+import { useTodoDetail } from '@/hooks/todos/useTodos';
 import type { ScreenProps } from '@/navigation/types';
 
 export function TodoDetailScreen({ route }: ScreenProps<'TodoDetail'>): ReactNode {

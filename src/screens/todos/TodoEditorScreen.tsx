@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { TodoForm } from '@/components/todos/TodoForm';
-import { useTodoEditorData } from '@/hooks/useTodoEditorData';
+import { useTodoEditorData } from '@/hooks/todos/useTodoEditorData';
 import type { ScreenProps } from '@/navigation/types';
 
 export function TodoEditorScreen({ route }: ScreenProps<'TodoEditor'>): ReactNode {

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { AppServices } from '../AppServices';
-import { systemClock } from '../Clock';
+import type { AppServices } from '@/services/AppServices';
+import { systemClock } from '@/services/Clock';
 import { nativeFilePicker } from './filePicker';
 import { createNativeFileSharing } from './fileSharing';
 import { nativeHaptics } from './haptics';

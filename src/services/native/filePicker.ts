@@ -6,7 +6,7 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import { stat } from 'react-native-fs';
-import type { FilePicker, PickedFile } from '../FilePicker';
+import type { FilePicker, PickedFile } from '@/services/FilePicker';
 import { convertUriToPath, deletePath, readByteRange } from './fileSystem';
 
 // A fixed name, because Android's file reader parses "#", "?" and "%" in a path as URI syntax.

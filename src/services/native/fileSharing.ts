@@ -1,6 +1,6 @@
 import { CachesDirectoryPath } from 'react-native-fs';
 import Share, { type ShareOptions } from 'react-native-share';
-import type { FileSharing, OutputFile, ShareResult } from '../FileSharing';
+import type { FileSharing, OutputFile, ShareResult } from '@/services/FileSharing';
 import {
   appendBytes,
   convertPathToUri,

@@ -1,5 +1,5 @@
 import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
-import type { HapticFeedback, Haptics } from '../Haptics';
+import type { HapticFeedback, Haptics } from '@/services/Haptics';
 
 const FEEDBACK_TYPES: Record<HapticFeedback, HapticFeedbackTypes> = {
   success: HapticFeedbackTypes.notificationSuccess,

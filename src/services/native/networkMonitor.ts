@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import type { NetworkMonitor } from '../NetworkMonitor';
+import type { NetworkMonitor } from '@/services/NetworkMonitor';
 
 export function createNativeNetworkMonitor(): NetworkMonitor {
   // By default NetInfo polls a Google address to test reachability.

@@ -5,7 +5,7 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type { Notifications, StockNotification } from '../Notifications';
+import type { Notifications, StockNotification } from '@/services/Notifications';
 
 const ANDROID_CHANNEL = { id: 'stock-alerts', name: 'Filament alerts' };
 const ANDROID_SMALL_ICON = 'ic_notification';

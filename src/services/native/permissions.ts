@@ -1,6 +1,6 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import type { Permission, PermissionService, PermissionStatus } from '../PermissionService';
+import type { Permission, PermissionService, PermissionStatus } from '@/services/PermissionService';
 
 /** Android reports `denied` before the first prompt too. */
 async function getNotificationStatus(): Promise<PermissionStatus> {

@@ -3,7 +3,7 @@ import {
   launchCamera,
   launchImageLibrary,
 } from 'react-native-image-picker';
-import type { PhotoPicker, PhotoPickResult, PhotoSource } from '../PhotoPicker';
+import type { PhotoPicker, PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
 import { convertUriToPath, deletePath } from './fileSystem';
 
 function launchPicker(source: PhotoSource, maxCount: number): Promise<ImagePickerResponse> {

@@ -1,7 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { DocumentDirectoryPath, exists, mkdir, moveFile, readDir } from 'react-native-fs';
 import { PHOTO_LONG_EDGE_PX, THUMBNAIL_LONG_EDGE_PX } from '@/domain/records/photo';
-import type { ImageInput, ImageSize, PhotoStorage, PhotoVariant } from '../PhotoStorage';
+import type { ImageInput, ImageSize, PhotoStorage, PhotoVariant } from '@/services/PhotoStorage';
 import {
   appendBytes,
   convertPathToUri,

@@ -5,7 +5,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { SecureStorage } from '../SecureStorage';
+import type { SecureStorage } from '@/services/SecureStorage';
 
 const SERVICE = 'app.nozzlebook.sync';
 const USERNAME = 'session';

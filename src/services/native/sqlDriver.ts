@@ -1,5 +1,5 @@
 import SQLite, { type SQLiteDatabase } from 'react-native-sqlite-storage';
-import type { SqlConnection, SqlDriver, SqlRow, SqlValue } from '../SqlDriver';
+import type { SqlConnection, SqlDriver, SqlRow, SqlValue } from '@/services/SqlDriver';
 
 const DATABASE_NAME = 'nozzlebook.db';
 const CALL_TIMEOUT_MS = 30_000;

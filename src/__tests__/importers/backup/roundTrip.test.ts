@@ -4,8 +4,8 @@ import { updatePrintJob } from '@/database/printJobs/writePrintJobs';
 import { deleteRecord } from '@/database/records/writeRecords';
 import { listAllSpools } from '@/database/spools/readSpools';
 import { adjustSpoolWeight } from '@/database/spools/writeSpools';
-import { generateLogbook } from '../../../../dev/shared/sampleLogbook/generateLogbook';
-import { SCENARIO_SIZES, storeLogbook } from '../../../../dev/shared/sampleLogbook/seedScenario';
+import { generateLogbook } from '../../../../dev/common/sampleLogbook/generateLogbook';
+import { SCENARIO_SIZES, storeLogbook } from '../../../../dev/common/sampleLogbook/seedScenario';
 import {
   exportBytes,
   exportJson,

@@ -3,7 +3,7 @@ import type { Database } from '@/database/Database';
 import { getLiveRecord } from '@/database/records/readRecords';
 import { getSyncState } from '@/database/sync/syncState';
 import type { RouteArguments } from '@/navigation/types';
-import { InMemoryServer } from '../../../../dev/shared/inMemoryServer/InMemoryServer';
+import { InMemoryServer } from '../../../../dev/common/inMemoryServer/InMemoryServer';
 import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp';
 import { createServerServices, storeSession } from '../../../../test/sync/createServerServices';
 import { createSyncedDevices } from '../../../../test/sync/createSyncedDevices';

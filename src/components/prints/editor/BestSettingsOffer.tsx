@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '@/components/common/Banner';
-import { useBestSettings } from '@/hooks/usePrints';
+import { useBestSettings } from '@/hooks/prints/usePrints';
 import { formatCount, formatNumberInput } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
-import { listSettingEntries, SETTING_FIELDS } from '../printSettings';
+import { listSettingEntries, SETTING_FIELDS } from '@/components/prints/printSettings';
 import { applySettings, type PrintForm } from './printForm';
 
 interface BestSettingsOfferProps {

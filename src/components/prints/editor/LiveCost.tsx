@@ -8,16 +8,16 @@ import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
 import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
 import { calculatePrintCost } from '@/domain/cost';
-import { buildPrintPricing, describeCost } from '@/domain/printPricing';
+import { buildPrintPricing, describeCost } from '@/domain/prints/printPricing';
 import type { PrintJob } from '@/domain/records/printJob';
-import { useCostSettings } from '@/hooks/useCostSettings';
+import { useCostSettings } from '@/hooks/settings/useCostSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme';
 import { parseNumberOrNull } from '@/utils/parseNumber';
-import { CostBreakdown } from '../CostBreakdown';
+import { CostBreakdown } from '@/components/prints/CostBreakdown';
 import { parseDurationOrNull } from './printAmounts';
 import type { PrintForm } from './printForm';
-import { CostAndPrice } from '../CostAndPrice';
+import { CostAndPrice } from '@/components/prints/CostAndPrice';
 
 interface LiveCostProps {
   form: PrintForm;

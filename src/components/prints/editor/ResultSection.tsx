@@ -8,7 +8,7 @@ import { FieldMessage } from '@/components/form/FieldMessage';
 import { InputBox } from '@/components/form/InputBox';
 import { TextField } from '@/components/form/TextField';
 import { MAX_NOTE_LENGTH } from '@/domain/records/fields';
-import { OUTCOME_OPTIONS } from '../outcomeAppearances';
+import { OUTCOME_OPTIONS } from '@/components/prints/outcomeAppearances';
 import type { PrintForm } from './printForm';
 import { RatingField } from './RatingField';
 import { useStoppedAt } from './useStoppedAt';

@@ -5,7 +5,7 @@ import { FormRow } from '@/components/form/FormRow';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useIsWideLayout } from '@/theme';
-import { SETTING_FIELDS } from '../printSettings';
+import { SETTING_FIELDS } from '@/components/prints/printSettings';
 import { BestSettingsOffer } from './BestSettingsOffer';
 import type { PrintForm } from './printForm';
 

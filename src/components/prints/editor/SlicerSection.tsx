@@ -1,10 +1,10 @@
 import { useRef, type ReactNode } from 'react';
 import { formatDurationInput } from '@/components/form/inputSchemas';
 import { SlicerFileImport } from '@/components/slicer/SlicerFileImport';
-import { listSpoolIds } from '@/domain/printDraft';
+import { listSpoolIds } from '@/domain/prints/printDraft';
 import { MAX_PHOTO_COUNT } from '@/domain/records/photo';
 import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
-import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { usePhotoImport } from '@/hooks/photos/usePhotoImport';
 import { applySettings, type PrintForm } from './printForm';
 import type { UsageRows } from './useUsageRows';
 import { AS_USER_EDIT } from '@/components/form/useEditorForm';

@@ -9,7 +9,7 @@ import {
 import type { EditorForm } from '@/components/form/useEditorForm';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
 import type { DraftPhoto } from '@/database/printJobs/writePrintPhotos';
-import type { DraftUsage } from '@/domain/printDraft';
+import type { DraftUsage } from '@/domain/prints/printDraft';
 import {
   MAX_USAGE_COUNT,
   printJobFieldsSchema,
@@ -17,7 +17,7 @@ import {
   type PrintSettings,
 } from '@/domain/records/printJob';
 import { formatNumberInput } from '@/utils/formatNumber';
-import { SETTING_FIELDS } from '../printSettings';
+import { SETTING_FIELDS } from '@/components/prints/printSettings';
 import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 const { shape } = printJobFieldsSchema;

@@ -1,6 +1,6 @@
 import type { ChoiceOptions } from '@/components/common/ChoiceDialog';
-import type { PriceBasis } from '@/domain/printPricing';
-import type { StockShortage } from '@/domain/printStock';
+import type { PriceBasis } from '@/domain/prints/printPricing';
+import type { StockShortage } from '@/domain/prints/printStock';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { formatGrams } from '@/utils/formatNumber';
 

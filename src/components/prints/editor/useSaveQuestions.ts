@@ -8,8 +8,8 @@ import {
   describeCost,
   type PriceBasis,
   type PricingSources,
-} from '@/domain/printPricing';
-import { findStockShortage, listSpoolsWeighedAfter } from '@/domain/printStock';
+} from '@/domain/prints/printPricing';
+import { findStockShortage, listSpoolsWeighedAfter } from '@/domain/prints/printStock';
 import type { PrintValues } from './printForm';
 import { buildPriceQuestion, buildShortageQuestion, buildWeighInQuestion } from './saveQuestions';
 import type { UsageRows } from './useUsageRows';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useFieldArray, type FieldArrayWithId } from 'react-hook-form';
 import type { SpoolPickerSheetProps } from '@/components/spools/SpoolPickerSheet';
-import { listSpoolIds, type DraftUsage } from '@/domain/printDraft';
-import type { StockShortage } from '@/domain/printStock';
+import { listSpoolIds, type DraftUsage } from '@/domain/prints/printDraft';
+import type { StockShortage } from '@/domain/prints/printStock';
 import { MIN_USAGE_WEIGHT_G } from '@/domain/records/fields';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatNumberInput } from '@/utils/formatNumber';

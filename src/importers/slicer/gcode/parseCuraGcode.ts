@@ -9,7 +9,7 @@ import {
   parseMetresAsMm,
   parseLeadingNumber,
   parsePositiveNumber,
-} from '../parseValues';
+} from '@/importers/slicer/parseValues';
 import type { GcodeExcerpt } from './gcodeExcerpt';
 import { parseCuraProfile } from './parseCuraProfile';
 import { scanTemperatures } from './scanCommands';

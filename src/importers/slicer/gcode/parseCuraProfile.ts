@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseKeyValues } from '../parseValues';
+import { parseKeyValues } from '@/importers/slicer/parseValues';
 
 const LINE_PREFIX = 'SETTING_3 ';
 

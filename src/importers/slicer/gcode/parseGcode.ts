@@ -1,6 +1,6 @@
 import type { SlicedPlate, SlicedPrint } from '@/domain/slicer/slicedPlate';
-import { selectThumbnail } from '../selectThumbnail';
-import { SlicerFileError } from '../SlicerFileError';
+import { selectThumbnail } from '@/importers/slicer/selectThumbnail';
+import { SlicerFileError } from '@/importers/slicer/SlicerFileError';
 import { extractImages } from './extractImages';
 import type { GcodeExcerpt } from './gcodeExcerpt';
 import { parseCuraGcode } from './parseCuraGcode';

@@ -1,5 +1,5 @@
 import { type SlicedPrint, UNSTATED_FILAMENT } from '@/domain/slicer/slicedPlate';
-import { parseKeyValues, parsePositiveNumber } from '../parseValues';
+import { parseKeyValues, parsePositiveNumber } from '@/importers/slicer/parseValues';
 import type { GcodeExcerpt } from './gcodeExcerpt';
 import { scanTemperatures } from './scanCommands';
 

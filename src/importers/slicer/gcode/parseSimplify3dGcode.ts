@@ -7,7 +7,7 @@ import {
   parseList,
   parseLeadingNumber,
   parsePositiveNumber,
-} from '../parseValues';
+} from '@/importers/slicer/parseValues';
 import type { GcodeExcerpt } from './gcodeExcerpt';
 import type { Temperatures } from './scanCommands';
 

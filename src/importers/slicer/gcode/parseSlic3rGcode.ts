@@ -1,12 +1,16 @@
 import type { SlicedPrint } from '@/domain/slicer/slicedPlate';
-import { parseSlic3rPrint, parseSlotUsages, type SlotUsage } from '../parseSlic3rPrint';
+import {
+  parseSlic3rPrint,
+  parseSlotUsages,
+  type SlotUsage,
+} from '@/importers/slicer/parseSlic3rPrint';
 import {
   parseDurationSeconds,
   parseKeyValues,
   parseList,
   parsePositiveNumber,
-} from '../parseValues';
-import type { Slic3rConfig } from '../slic3rConfig';
+} from '@/importers/slicer/parseValues';
+import type { Slic3rConfig } from '@/importers/slicer/slic3rConfig';
 import type { GcodeExcerpt } from './gcodeExcerpt';
 import { listSelectedTools } from './scanCommands';
 

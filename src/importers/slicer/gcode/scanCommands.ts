@@ -1,4 +1,4 @@
-import { parsePositiveNumber } from '../parseValues';
+import { parsePositiveNumber } from '@/importers/slicer/parseValues';
 import type { GcodeExcerpt } from './gcodeExcerpt';
 
 /** Bambu printers use T255 and above for actions that select no filament. */

@@ -1,4 +1,4 @@
-import { FILAMENT_COLORS } from '@/domain/filamentColors';
+import { FILAMENT_COLORS } from '@/domain/spools/filamentColors';
 import { MAX_EXTRA_COLOR_COUNT, type SpoolLabel } from '@/domain/records/spool';
 import { normalizeSearchText } from '@/utils/searchText';
 

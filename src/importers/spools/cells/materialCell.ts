@@ -1,4 +1,4 @@
-import { findMaterial } from '@/domain/materialNames';
+import { findMaterial } from '@/domain/spools/materialNames';
 import { MATERIALS, type SpoolLabel } from '@/domain/records/spool';
 
 /** A variant is shown in place of its material, so `Silk` beside `PLA` becomes `PLA Silk`. */

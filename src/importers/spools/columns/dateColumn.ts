@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { findHeaderDateOrder, parseDate, type DateOrder } from '../cells/dateCell';
-import type { ColumnReader, ImportContext } from '../ImportContext';
-import { getCell, listColumnCells } from '../table/InventoryTable';
+import { findHeaderDateOrder, parseDate, type DateOrder } from '@/importers/spools/cells/dateCell';
+import type { ColumnReader, ImportContext } from '@/importers/spools/ImportContext';
+import { getCell, listColumnCells } from '@/importers/spools/table/InventoryTable';
 import { findProvenReading } from './findProvenReading';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];

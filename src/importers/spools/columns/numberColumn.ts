@@ -6,15 +6,15 @@ import {
   type DecimalSeparator,
   type NumberCell,
   type WeightUnit,
-} from '../cells/numberCell';
-import type { ColumnReader, ImportContext } from '../ImportContext';
+} from '@/importers/spools/cells/numberCell';
+import type { ColumnReader, ImportContext } from '@/importers/spools/ImportContext';
 import {
   IMPORT_FIELD_LABELS,
   NUMBER_FIELDS,
   WEIGHT_FIELDS,
   type NumberField,
-} from '../importFields';
-import { getCell, listColumnCells } from '../table/InventoryTable';
+} from '@/importers/spools/importFields';
+import { getCell, listColumnCells } from '@/importers/spools/table/InventoryTable';
 import { findProvenReading } from './findProvenReading';
 
 const DECIMAL_SEPARATORS: DecimalSeparator[] = ['.', ','];

@@ -1,11 +1,15 @@
 import { MAX_SPOOL_WEIGHT_G } from '@/domain/records/fields';
 import { ImportError } from '@/importers/ImportError';
-import { GRAMS_PER_UNIT, parseNumberText, type WeightUnit } from '../cells/numberCell';
-import type { ImportContext } from '../ImportContext';
-import { IMPORT_FIELD_LABELS, type WeightField } from '../importFields';
-import type { QuestionOption } from '../questions';
-import { findHeaderUnit } from '../table/headerNames';
-import type { TableRow } from '../table/InventoryTable';
+import {
+  GRAMS_PER_UNIT,
+  parseNumberText,
+  type WeightUnit,
+} from '@/importers/spools/cells/numberCell';
+import type { ImportContext } from '@/importers/spools/ImportContext';
+import { IMPORT_FIELD_LABELS, type WeightField } from '@/importers/spools/importFields';
+import type { QuestionOption } from '@/importers/spools/questions';
+import { findHeaderUnit } from '@/importers/spools/table/headerNames';
+import type { TableRow } from '@/importers/spools/table/InventoryTable';
 import { createNumberReader, listNumberCells } from './numberColumn';
 
 const MAX_SPOOL_WEIGHT_KG = MAX_SPOOL_WEIGHT_G / GRAMS_PER_UNIT.kg;

@@ -1,5 +1,5 @@
-import type { WeightUnit } from '../cells/numberCell';
-import { IMPORT_FIELDS, type ImportField } from '../importFields';
+import type { WeightUnit } from '@/importers/spools/cells/numberCell';
+import { IMPORT_FIELDS, type ImportField } from '@/importers/spools/importFields';
 
 const MAX_HEADER_LENGTH = 100;
 

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { findMaterial } from '@/domain/materialNames';
+import { findMaterial } from '@/domain/spools/materialNames';
 import { ImportError } from '@/importers/ImportError';
 import { matchHeader } from './headerNames';
 import { MAX_COLUMN_COUNT, type Table, type TableRow } from './InventoryTable';

@@ -1,0 +1,81 @@
+import { sumBy } from '@/utils/collections';
+import { roundGrams } from '@/utils/rounding';
+import { getNextInstant } from '@/domain/records/metadata';
+import type { SpoolAdjustmentFields } from '@/domain/records/spoolAdjustment';
+
+export interface LedgerUsage {
+  printJobId: string;
+  grams: number;
+  recordedAt: string;
+}
+
+export type LedgerAdjustment = Pick<
+  SpoolAdjustmentFields,
+  'at' | 'baselineWeightG' | 'includedPrintJobIds'
+>;
+
+/** Everything that determines one spool's stock. `usages` are those of live prints. */
+export interface StockLedger<Usage extends LedgerUsage = LedgerUsage> {
+  initialWeightG: number;
+  usages: readonly Usage[];
+  latestAdjustment: LedgerAdjustment | null;
+}
+
+export type StockState = 'inStock' | 'low' | 'empty';
+
+/**
+ * Returns the stock before it is clamped to 0. A usage that was recorded before the latest
+ * adjustment but is not included in it came from another device, and was already on the scale.
+ */
+function calculateBalance({ initialWeightG, usages, latestAdjustment }: StockLedger): number {
+  if (latestAdjustment === null) {
+    return roundGrams(initialWeightG - sumGrams(usages));
+  }
+  const includedIds = new Set(latestAdjustment.includedPrintJobIds);
+  const countedUsages = usages.filter(
+    usage => includedIds.has(usage.printJobId) || usage.recordedAt > latestAdjustment.at,
+  );
+  return roundGrams(latestAdjustment.baselineWeightG - sumGrams(countedUsages));
+}
+
+export function calculateRemainingWeight(ledger: StockLedger): number {
+  return Math.max(0, calculateBalance(ledger));
+}
+
+/** Returns the instant of the ledger's latest usage or adjustment, or null if it has neither. */
+export function getLatestEntryInstant({ usages, latestAdjustment }: StockLedger): string | null {
+  return usages.reduce<string | null>(
+    (latest, { recordedAt }) => (latest === null || recordedAt > latest ? recordedAt : latest),
+    latestAdjustment?.at ?? null,
+  );
+}
+
+/** Returns the adjustment that sets the ledger's stock to `statedWeightG`. */
+export function buildAdjustment(
+  ledger: StockLedger,
+  statedWeightG: number,
+  now: string,
+): LedgerAdjustment & { deltaG: number } {
+  return {
+    at: getNextInstant(now, getLatestEntryInstant(ledger)),
+    deltaG: roundGrams(statedWeightG - calculateRemainingWeight(ledger)),
+    baselineWeightG: statedWeightG + sumGrams(ledger.usages),
+    includedPrintJobIds: [...new Set(ledger.usages.map(usage => usage.printJobId))],
+  };
+}
+
+export function getStockState(spool: { remainingG: number; lowThresholdG: number }): StockState {
+  if (spool.remainingG === 0) {
+    return 'empty';
+  }
+  return spool.remainingG <= spool.lowThresholdG ? 'low' : 'inStock';
+}
+
+export function sumGrams(usages: readonly { grams: number }[]): number {
+  return sumBy(usages, usage => usage.grams);
+}
+
+/** Returns the stock as a share of a full spool, from 0 to 1. */
+export function getRemainingRatio(spool: { remainingG: number; netWeightG: number }): number {
+  return Math.min(1, spool.remainingG / spool.netWeightG);
+}

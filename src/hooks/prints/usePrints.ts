@@ -1,0 +1,69 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useServices } from '@/contexts/ServicesContext';
+import { getPrintDetail, type PrintDetail } from '@/database/printJobs/getPrintDetail';
+import {
+  getPrintLinks,
+  type PrintLinkIds,
+  type PrintLinks,
+} from '@/database/printJobs/getPrintLinks';
+import {
+  getPrintEditorData,
+  type PrintEditorData,
+  type PrintEditorRequest,
+} from '@/database/printJobs/getPrintEditorData';
+import { listBestSettings, type BestSettings } from '@/database/printJobs/listBestSettings';
+import {
+  listPrintJobs,
+  listPrintJobsByMonth,
+  type MonthlyPrintListItem,
+  type PrintFilter,
+  type PrintListItem,
+} from '@/database/printJobs/listPrintJobs';
+import {
+  useDatabaseQuery,
+  useEditorQuery,
+  usePagedDatabaseQuery,
+  type PagedQuery,
+} from '@/hooks/useDatabaseQuery';
+
+export function usePrintList(filter: PrintFilter): PagedQuery<MonthlyPrintListItem> {
+  return usePagedDatabaseQuery(['printList', filter], (database, range) =>
+    listPrintJobsByMonth(database, filter, range),
+  );
+}
+
+export function useRecentPrints(
+  filter: PrintFilter,
+  limit: number,
+): UseQueryResult<PrintListItem[]> {
+  return useDatabaseQuery(['recentPrints', filter, limit], database =>
+    listPrintJobs(database, filter, { offset: 0, limit }),
+  );
+}
+
+export function usePrintDetail(printJobId: string): UseQueryResult<PrintDetail | null> {
+  return useDatabaseQuery(['printDetail', printJobId], database =>
+    getPrintDetail(database, printJobId),
+  );
+}
+
+export function usePrintEditorData(
+  request: PrintEditorRequest,
+): UseQueryResult<PrintEditorData | null> {
+  const { clock } = useServices();
+  return useEditorQuery(['printEditorData', request], database =>
+    getPrintEditorData(database, request, new Date(clock.getTime()).toISOString()),
+  );
+}
+
+export function usePrintLinks(ids: PrintLinkIds): UseQueryResult<PrintLinks> {
+  return useDatabaseQuery(['printLinks', ids], database => getPrintLinks(database, ids), {
+    keepsPreviousData: true,
+  });
+}
+
+export function useBestSettings(spoolId: string): UseQueryResult<BestSettings[]> {
+  return useDatabaseQuery(['bestSettings', spoolId], database =>
+    listBestSettings(database, spoolId),
+  );
+}

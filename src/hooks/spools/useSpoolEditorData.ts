@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { getCostSettings } from '@/database/costSettings';
+import { getSpoolSuggestions, type SpoolSuggestions } from '@/database/spools/getSpoolSuggestions';
+import { getNextSpoolNumber, getSpool } from '@/database/spools/readSpools';
+import type { SpoolWithStock } from '@/domain/records/spool';
+import { useEditorQuery } from '@/hooks/useDatabaseQuery';
+
+export interface SpoolEditorData {
+  /** The spool that is edited or duplicated. */
+  sourceSpool: SpoolWithStock | null;
+  nextSpoolNumber: number;
+  currency: string;
+  suggestions: SpoolSuggestions;
+}
+
+/** The data is null if `sourceSpoolId` names a spool that no longer exists. */
+export function useSpoolEditorData(sourceSpoolId?: string): UseQueryResult<SpoolEditorData | null> {
+  return useEditorQuery(['spoolEditor', sourceSpoolId], async database => {
+    const sourceSpool = sourceSpoolId ? await getSpool(database, sourceSpoolId) : null;
+    if (sourceSpoolId && !sourceSpool) {
+      return null;
+    }
+    return {
+      sourceSpool,
+      nextSpoolNumber: await getNextSpoolNumber(database),
+      currency: (await getCostSettings(database)).currency,
+      suggestions: await getSpoolSuggestions(database),
+    };
+  });
+}
