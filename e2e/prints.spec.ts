@@ -84,6 +84,16 @@ test('a swipe reveals the actions of a print', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Log print' })).toBeVisible();
 });
 
+test('Add spool leaves the focus in the grams of the new row', async ({ page }) => {
+  await openPreview(page, '/prints/edit', { scenario: 'sample' });
+
+  await clickButton(page, 'Add spool');
+  await clickButton(page, /^Lemon/);
+
+  await expect(page.getByRole('textbox', { name: 'Grams of Lemon' })).toBeFocused();
+  await expect(page.getByText('Fill this in', { exact: true })).toBeHidden();
+});
+
 test('picking a day keeps the start time of a print', async ({ page }) => {
   await page.clock.setFixedTime(new Date(2027, 0, 15, 9, 15));
   await openPreview(page, '/prints/edit');

@@ -42,6 +42,8 @@ export function useUsageRows(form: PrintForm): UsageRows {
     form.getValues('usages').findIndex(usage => usage.spoolId === spoolId);
   const setSpool = (index: number, spoolId: string): void =>
     form.setValue(`usages.${index}.spoolId`, spoolId, AS_USER_EDIT);
+  const focusGrams = (spoolId: string): void =>
+    form.setFocus(`usages.${findRowIndex(spoolId)}.grams`);
 
   function splitUsage({ spoolId, grams, availableG }: StockShortage): void {
     const index = findRowIndex(spoolId);
@@ -79,10 +81,10 @@ export function useUsageRows(form: PrintForm): UsageRows {
           if (blankIndex >= 0) {
             setSpool(blankIndex, spoolId);
           } else {
-            append(buildUsageInput({ spoolId, grams: null }), {
-              focusName: `usages.${fields.length}.grams`,
-            });
+            append(buildUsageInput({ spoolId, grams: null }), { shouldFocus: false });
           }
+          // The picker holds the focus until it has closed.
+          requestAnimationFrame(() => focusGrams(spoolId));
         },
       }),
     changeSpool: index =>
@@ -93,7 +95,7 @@ export function useUsageRows(form: PrintForm): UsageRows {
         onRemove: fields.length > 1 ? () => remove(index) : undefined,
       }),
     replaceUsages: usages => replace(usages.map(buildUsageInput)),
-    focusGrams: spoolId => form.setFocus(`usages.${findRowIndex(spoolId)}.grams`),
+    focusGrams,
     splitUsage,
   };
 }
