@@ -32,7 +32,8 @@ async function showState(page: Page, { path, query, prepare, readyText }: Screen
 }
 
 async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode omits the second page that axe needs only for cross-origin frames.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`));

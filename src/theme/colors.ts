@@ -32,7 +32,7 @@ export const DARK_PALETTE: Palette = {
     elevated: '#303338',
     border: '#34373C',
     backdrop: '#000000A6',
-    filamentBackdrop: '#6C727B',
+    filamentBackdrop: '#5E646D',
     text: '#F5F6F7',
     textSecondary: '#A9AEB5',
     onAccent: '#06231F',

@@ -98,6 +98,10 @@ export function SwipeableRow({ recordId, title, actions, children }: SwipeableRo
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', overflow: 'hidden' },
   actions: { position: 'absolute', top: 0, bottom: 0, left: '100%', flexDirection: 'row' },
-  menuButton: { position: 'absolute', right: SPACING.md },
+  menuButton: {
+    position: 'absolute',
+    right: SPACING.md,
+    boxShadow: '0 1px 8px rgba(0, 0, 0, 0.35)',
+  },
   hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -14,6 +14,7 @@ import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
 import type { PrintDetail } from '@/database/printJobs/getPrintDetail';
 import { usePrintActions } from '@/hooks/prints/usePrintActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useIsWideLayout } from '@/theme';
 import { CostBreakdown } from './CostBreakdown';
 import { OUTCOME_APPEARANCES } from './outcomeAppearances';
 import { PrintLinkSection } from './PrintLinkSection';
@@ -28,6 +29,7 @@ interface PrintDetailViewProps {
 export function PrintDetailView({ detail }: PrintDetailViewProps): ReactNode {
   const { navigate, goBack } = useAppNavigation();
   const { logPrint, deletePrint } = usePrintActions();
+  const isWide = useIsWideLayout();
   const { printJob } = detail;
   const { tone, icon } = OUTCOME_APPEARANCES[printJob.outcome];
   const settingEntries = listSettingEntries(printJob);
@@ -73,7 +75,7 @@ export function PrintDetailView({ detail }: PrintDetailViewProps): ReactNode {
             {settingEntries.length > 0 && (
               <Section title="Settings">
                 <Card>
-                  <KeyValueGrid entries={settingEntries} />
+                  <KeyValueGrid entries={settingEntries} columnCount={isWide ? 2 : 3} />
                 </Card>
               </Section>
             )}

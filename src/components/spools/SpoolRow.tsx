@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
   details: { flexWrap: 'wrap', rowGap: 2, minHeight: 24, marginBottom: SPACING.xs },
   name: { flex: 1 },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });
