@@ -23,14 +23,25 @@ const envelopeSchema = recordMetadataSchema
   .extend({ type: z.enum(RECORD_TYPES), data: z.unknown() })
   .refine(({ data, deletedAt }) => data !== null || deletedAt !== null);
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** A compiled schema parses several times faster. Compiling on first use keeps it out of launch. */
+function parseCompiled<Output>(schema: z.ZodType<Output>, value: unknown): Output | undefined {
+  const compiledSchema = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, compiledSchema);
+  return compiledSchema.safeParse(value).data as Output | undefined;
+}
+
 /** Returns null if `value` is not a valid record of a known type. */
 export function parseSyncRecord(value: unknown): SyncRecord | null {
-  const envelope = envelopeSchema.safeParse(value).data;
+  const envelope = parseCompiled(envelopeSchema, value);
   if (envelope === undefined) {
     return null;
   }
   const data =
-    envelope.data === null ? null : FIELDS_SCHEMAS[envelope.type].safeParse(envelope.data).data;
+    envelope.data === null
+      ? null
+      : parseCompiled<unknown>(FIELDS_SCHEMAS[envelope.type], envelope.data);
   return data === undefined ? null : ({ ...envelope, data } as SyncRecord);
 }
 

@@ -11,7 +11,7 @@ export interface GcodeExcerpt {
   head: string;
   /** Empty when `head` is the whole file. */
   tail: string;
-  /** The comment lines of both, without their semicolon. */
+  /** The non-empty comment lines of both, without their semicolon. */
   comments: string[];
 }
 
@@ -31,7 +31,7 @@ export function createGcodeExcerpt(
 ): GcodeExcerpt {
   const head = decodeWholeLines(headBytes).replace(/^\xEF\xBB\xBF/, '');
   const tail = decodeWholeLines(tailBytes).replace(/^.*/, '');
-  const commentLines = `${head}\n${tail}`.match(/^[ \t]*;.*/gm) ?? [];
+  const commentLines = `${head}\n${tail}`.match(/^[ \t]*;.+/gm) ?? [];
   return { head, tail, comments: commentLines.map(line => line.slice(line.indexOf(';') + 1)) };
 }
 

@@ -19,7 +19,9 @@ export function parseSlic3rGcode(excerpt: GcodeExcerpt): SlicedPrint {
   const config = parseSlic3rConfig(excerpt);
   // Output for Bambu printers has a header of `key: value` pairs, with two on its time line.
   const header = parseKeyValues(
-    excerpt.comments.flatMap(comment => comment.split('; ', 2)),
+    excerpt.comments
+      .filter(comment => comment.includes(':'))
+      .flatMap(comment => comment.split('; ', 2)),
     ':',
   );
   const headerSeconds = parseDurationSeconds(header.get('total estimated time'));
@@ -32,10 +34,7 @@ export function parseSlic3rGcode(excerpt: GcodeExcerpt): SlicedPrint {
 /** Custom G-code can repeat a key, so the slicer's own block wins, and otherwise the last value. */
 export function parseSlic3rConfig({ comments }: GcodeExcerpt): Slic3rConfig {
   const blockEnd = comments.findIndex(comment => comment.includes('CONFIG_BLOCK_END'));
-  const linesByPriority = [
-    ...comments.slice(0, blockEnd + 1).reverse(),
-    ...[...comments].reverse(),
-  ];
+  const linesByPriority = comments.concat(comments.slice(0, blockEnd + 1)).reverse();
   return parseKeyValues(linesByPriority, '=');
 }
 
