@@ -27,11 +27,12 @@ it.each(['1.2.3', '12abc', '', '.', '1e3', '0x10', 'Infinity', '1,000,5', '1 2']
 );
 
 it.each([
-  ['1,000', 1000, 1],
-  ['1.000', 1000, 1],
-  ['2,500', 2500, 2.5],
-])('reports both readings of "%s"', (text, groupedValue, decimalValue) => {
-  expect(parseNumber(text)).toEqual({ status: 'ambiguous', groupedValue, decimalValue });
+  ['1,000', 1000, '1'],
+  ['1.000', 1000, '1'],
+  ['2,500', 2500, '2,5'],
+  ['6,125', 6125, '6,1250'],
+])('reports both readings of "%s"', (text, groupedValue, decimalText) => {
+  expect(parseNumber(text)).toEqual({ status: 'ambiguous', groupedValue, decimalText });
 });
 
 it('reads back the input text of any stored amount', () => {

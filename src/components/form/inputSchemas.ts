@@ -43,7 +43,7 @@ const numberTextSchema = z.string().transform((text, context): number | null => 
     case 'valid':
       return parsed.value;
     case 'ambiguous':
-      return reportIssue(context, `Write ${parsed.groupedValue} or ${parsed.decimalValue}`);
+      return reportIssue(context, `Write ${parsed.groupedValue} or ${parsed.decimalText}`);
     case 'invalid':
       return reportIssue(context, 'Enter a number');
   }
