@@ -108,3 +108,13 @@ it.each(['printer', 'spool'])('edits a print whose %s is archived', async type =
 
   expect(await getRemainingGrams(database, seeded.spool.id)).toBe(920);
 });
+
+it('brings back a print that was deleted elsewhere while its editor was open', async () => {
+  const { database, seeded } = await openEditor();
+  await enterText('Grams of Forest Green', '80');
+  await deleteRecord(database, 'printJob', seeded.printJob.id);
+
+  await savePrint();
+
+  expect(await getRemainingGrams(database, seeded.spool.id)).toBe(920);
+});

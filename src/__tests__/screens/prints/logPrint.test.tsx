@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { updateCostSettings } from '@/database/costSettings';
 import { listPrintJobs } from '@/database/printJobs/listPrintJobs';
+import { deleteRecord } from '@/database/records/writeRecords';
 import { seedPrintJob, seedTodo } from '../../../../test/factories';
 import {
   enterPrint,
@@ -199,4 +200,14 @@ it('names the printer and the spool as soon as the form shows', async () => {
 
   expect(screen.getByRole('button', { name: 'Printer: MK4S' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Spool: Forest Green' })).toBeOnTheScreen();
+});
+
+it('asks for another spool when the chosen one was deleted elsewhere', async () => {
+  const { database, seeded } = await renderApp({ seed: seedEquipment, route: ['PrintEditor'] });
+  await enterPrint();
+  await deleteRecord(database, 'spool', seeded.spool.id);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Spool: choose one')).toBeOnTheScreen();
 });
