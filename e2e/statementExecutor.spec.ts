@@ -3,7 +3,8 @@ import { StatementExecutor } from '../desktop/database/StatementExecutor';
 
 // sqlite-wasm is an ES module that Jest cannot load, so these tests run in Playwright's Node.
 const test = base.extend<{ executor: StatementExecutor }>({
-  executor: async ({ playwright: _playwright }, provide) => {
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires an object pattern here.
+  executor: async ({}, provide) => {
     const { default: initializeSqlite } = await import('@sqlite.org/sqlite-wasm');
     const sqlite = await initializeSqlite();
     const executor = new StatementExecutor(sqlite, new sqlite.oo1.DB());

@@ -1,9 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { MS_PER_MINUTE } from '@/utils/units';
 import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
 
 /** Timers pause while a computer sleeps, so one timer that runs until midnight would be late. */
 const MAX_CHECK_INTERVAL_MS = MS_PER_MINUTE;
@@ -38,9 +39,5 @@ export function TodayProvider({ children }: { children: ReactNode }): ReactNode 
 
 /** Returns the last local midnight in epoch milliseconds, and renders again when the date changes. */
 export function useStartOfToday(): number {
-  const todayMs = useContext(TodayContext);
-  if (todayMs === null) {
-    throw new Error('useStartOfToday requires a TodayProvider ancestor.');
-  }
-  return todayMs;
+  return useRequiredContext(TodayContext, 'TodayProvider');
 }

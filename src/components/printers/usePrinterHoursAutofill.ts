@@ -1,13 +1,12 @@
-import { addDays } from 'date-fns/addDays';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { EditorForm } from '@/components/form/useEditorForm';
 import { getPrintedHoursSince, type PrinterSummary } from '@/database/printers/readPrinters';
 import { roundPrinterHours } from '@/domain/maintenanceSchedule';
 import { useEditorQuery } from '@/hooks/useDatabaseQuery';
-import { toLocalDate } from '@/utils/formatDate';
 import { formatNumberInput } from '@/utils/formatNumber';
 import type { MaintenanceFormInput, MaintenanceFormValues } from './maintenanceFormSchema';
+import { getDayEnd } from '@/utils/localDays';
 
 /** Sets the hours field to the printer's hours at the end of the chosen date, unless it was edited. */
 export function usePrinterHoursAutofill(
@@ -21,8 +20,8 @@ export function usePrinterHoursAutofill(
     if (!isEnabled || date === null) {
       return null;
     }
-    const endOfDate = addDays(toLocalDate(date), 1).toISOString();
-    const laterHours = await getPrintedHoursSince(database, printer.id, endOfDate);
+
+    const laterHours = await getPrintedHoursSince(database, printer.id, getDayEnd(date));
     return formatNumberInput(roundPrinterHours(Math.max(0, printer.totalHours - laterHours)));
   });
 

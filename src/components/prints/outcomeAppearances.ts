@@ -1,15 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Contrast from 'lucide-react-native/icons/contrast';
 import { OUTCOMES, type Outcome } from '@/domain/records/printJob';
-import type { Tone } from '@/theme';
+import type { StatusAppearance } from '@/components/common/StatusAppearance';
 
-export const OUTCOME_APPEARANCES: Record<Outcome, { label: string; tone: Tone; icon: LucideIcon }> =
-  {
-    success: { label: 'Success', tone: 'success', icon: CircleCheck },
-    partial: { label: 'Partial', tone: 'warning', icon: Contrast },
-    failed: { label: 'Failed', tone: 'error', icon: CircleX },
-  };
+export const OUTCOME_APPEARANCES: Record<Outcome, StatusAppearance> = {
+  success: { label: 'Success', tone: 'success', icon: CircleCheck },
+  partial: { label: 'Partial', tone: 'warning', icon: Contrast },
+  failed: { label: 'Failed', tone: 'error', icon: CircleX },
+};
 
 export const OUTCOME_OPTIONS = OUTCOMES.map(value => ({ value, ...OUTCOME_APPEARANCES[value] }));

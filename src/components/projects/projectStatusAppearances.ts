@@ -1,17 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import { PROJECT_STATUSES, type ProjectStatus } from '@/domain/records/project';
-import type { Tone } from '@/theme';
+import type { StatusAppearance } from '@/components/common/StatusAppearance';
 
-interface ProjectStatusAppearance {
-  label: string;
-  icon: LucideIcon;
-  tone: Tone;
-}
-
-export const PROJECT_STATUS_APPEARANCES: Record<ProjectStatus, ProjectStatusAppearance> = {
+export const PROJECT_STATUS_APPEARANCES: Record<ProjectStatus, StatusAppearance> = {
   active: { label: 'Active', icon: FolderKanban, tone: 'accent' },
   done: { label: 'Done', icon: FolderCheck, tone: 'success' },
   archived: { label: 'Archived', icon: Archive, tone: 'neutral' },

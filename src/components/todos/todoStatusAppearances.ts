@@ -1,19 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { TODO_STATUSES, type TodoStatus } from '@/domain/records/todo';
-import type { Tone } from '@/theme';
+import type { StatusAppearance } from '@/components/common/StatusAppearance';
 
-interface TodoStatusAppearance {
-  label: string;
-  icon: LucideIcon;
-  tone: Tone;
-}
-
-export const TODO_STATUS_APPEARANCES: Record<TodoStatus, TodoStatusAppearance> = {
+export const TODO_STATUS_APPEARANCES: Record<TodoStatus, StatusAppearance> = {
   planned: { label: 'Planned', icon: CircleDashed, tone: 'neutral' },
   printing: { label: 'Printing', icon: CircleDotDashed, tone: 'info' },
   done: { label: 'Done', icon: CircleCheck, tone: 'success' },
