@@ -2,6 +2,3 @@ export interface PageRange {
   offset: number;
   limit: number;
 }
-
-/** SQLite reads a negative limit as no limit. */
-export const ALL_ROWS: PageRange = { offset: 0, limit: -1 };

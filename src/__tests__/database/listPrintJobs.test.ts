@@ -2,7 +2,7 @@ import { listPrintJobs, listPrintJobsByMonth } from '@/database/printJobs/listPr
 import { deleteRecord, updateRecord } from '@/database/records/writeRecords';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { seedPrinter, seedPrintJob, seedProject, seedSpool } from '../../../test/factories';
-import { ALL_ROWS } from '@/database/PageRange';
+import { ALL_ROWS } from '../../../test/database/allRows';
 
 async function seedLogbook() {
   const database = await openTestDatabase();

@@ -10,7 +10,7 @@ import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { buildSpoolFields, seedPrinter, seedPrintJob, seedSpool } from '../../../test/factories';
 import { FakeClock } from '../../../test/fakes/FakeClock';
 
-import { ALL_ROWS } from '@/database/PageRange';
+import { ALL_ROWS } from '../../../test/database/allRows';
 
 async function openInventory() {
   const database = await openTestDatabase();
@@ -69,7 +69,7 @@ it('lists low and empty spools for Home, without archived ones', async () => {
 });
 
 it('leaves archived spools out of the picker', async () => {
-  const spools = await listSelectableSpools(await openInventory());
+  const spools = await listSelectableSpools(await openInventory(), {}, ALL_ROWS);
 
   expect(getNames(spools).sort()).toEqual(['Amber', 'Cobalt', 'Grün']);
 });
@@ -85,7 +85,7 @@ it('lists the same filament, then the same material, first for a spool that is r
     archived: true,
   });
 
-  const spools = await listSelectableSpools(database, { replacedSpoolId: id });
+  const spools = await listSelectableSpools(database, { replacedSpoolId: id }, ALL_ROWS);
 
   expect(getNames(spools)).toEqual(['Slate', 'Cobalt', 'Amber']);
 });
@@ -118,4 +118,14 @@ it('charts the stock after each print and weigh-in', async () => {
   const { weightSeries } = await getSpoolDetail(database, spool.id);
 
   expect(weightSeries.map(point => point.remainingG)).toEqual([900, 880, 850]);
+});
+
+it('offers the spool whose number is searched before spools that contain it', async () => {
+  const database = await openTestDatabase();
+  await seedSpool(database, { spoolNumber: 7, initialWeightG: 0 });
+  await seedSpool(database, { spoolNumber: 70 });
+
+  const spools = await listSelectableSpools(database, { searchText: '#7' }, ALL_ROWS);
+
+  expect(spools.map(spool => spool.spoolNumber)).toEqual([7, 70]);
 });

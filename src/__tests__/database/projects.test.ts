@@ -10,7 +10,7 @@ import {
   seedSpool,
   seedTodo,
 } from '../../../test/factories';
-import { ALL_ROWS } from '@/database/PageRange';
+import { ALL_ROWS } from '../../../test/database/allRows';
 
 let database: Database;
 

@@ -1,18 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, useIsWideLayout } from '@/theme';
-import { searchItems } from '@/utils/searchText';
 import { AppText } from './AppText';
 import { ErrorState } from './ErrorState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { Skeleton } from './Skeleton';
-
-export const MAX_UNSEARCHED_OPTION_COUNT = 6;
 
 export interface PickerOption<Value extends string = string> {
   value: Value;
@@ -36,10 +33,12 @@ export interface PickerListProps<Value extends string> {
   noneOption?: { label: string; onPress: () => void };
   /** A first row that creates a record. */
   addOption?: { label: string; onPress: () => void };
+  onEndReached?: () => void;
 }
 
-function getOptionText({ label, description = '', keywords = '' }: PickerOption): string {
-  return `${label} ${description} ${keywords}`;
+export interface PickerSearch {
+  text: string;
+  onChange: (text: string) => void;
 }
 
 /** Phones announce `accessibilityHint`, and browsers `aria-current`. */
@@ -53,6 +52,7 @@ function getSelectionProps(isSelected: boolean): Partial<ComponentProps<typeof L
     : {};
 }
 
+/** With `search`, a virtualised list under a search field; without, a few plain rows. */
 export function PickerList<Value extends string>({
   options,
   onRetry,
@@ -60,13 +60,11 @@ export function PickerList<Value extends string>({
   onSelect,
   noneOption,
   addOption,
-}: PickerListProps<Value>): ReactNode {
+  onEndReached,
+  search,
+}: PickerListProps<Value> & { search: PickerSearch | null }): ReactNode {
   const isWide = useIsWideLayout();
-  const [searchText, setSearchText] = useState('');
-  const matches = useMemo(
-    () => searchItems(options ?? [], searchText, getOptionText),
-    [options, searchText],
-  );
+  const searchText = search?.text ?? '';
 
   if (options === undefined) {
     return onRetry ? <ErrorState onRetry={onRetry} /> : <Skeleton />;
@@ -102,7 +100,7 @@ export function PickerList<Value extends string>({
     />
   );
 
-  if (options.length <= MAX_UNSEARCHED_OPTION_COUNT) {
+  if (search === null) {
     return (
       <View style={styles.shortList}>
         {fixedRows}
@@ -120,16 +118,18 @@ export function PickerList<Value extends string>({
           placeholder="Search"
           autoFocus={isWide}
           value={searchText}
-          onChangeText={setSearchText}
-          onSubmitEditing={() => isWide && matches[0] && onSelect(matches[0].value)}
+          onChangeText={search.onChange}
+          onSubmitEditing={() => isWide && options[0] && onSelect(options[0].value)}
         />
       </View>
       <FlashList
-        data={matches}
+        data={options}
         keyExtractor={option => option.value}
         renderItem={({ item }) => renderOption(item)}
         ListHeaderComponent={fixedRows}
         ListEmptyComponent={emptyMessage}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />

@@ -1,31 +1,42 @@
-import { useMemo, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
+import type { DatabaseReader } from '@/database/Database';
+import type { PageRange } from '@/database/PageRange';
+import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { PickerSheet, type PickerOption } from './PickerSheet';
-import type { QueryState } from './QueryBoundary';
 import type { RecordPickerProps } from './RecordPickerProps';
 
 interface RecordPickerSheetProps<Item> extends RecordPickerProps<Item> {
   /** Lower case, for example `spool`. */
   recordName: string;
-  query: QueryState<readonly Item[]>;
-  /** Define it outside the component, so that the options are built once for each result. */
+  readPage: (reader: DatabaseReader, searchText: string, range: PageRange) => Promise<Item[]>;
   buildOption: (item: Item) => PickerOption;
 }
 
-export function RecordPickerSheet<Item extends { id: string }>({
+/** Reads, searches and pages its records only while it is open. */
+export function RecordPickerSheet<Item extends { id: string }>(
+  props: RecordPickerSheetProps<Item>,
+): ReactNode {
+  return props.isOpen && <OpenRecordPickerSheet {...props} />;
+}
+
+function OpenRecordPickerSheet<Item extends { id: string }>({
   recordName,
-  query,
+  readPage,
   buildOption,
   selectedId,
   excludedIds = [],
   onSelect,
   onAdd,
   onClear,
-  clearLabel = `No ${recordName}`,
+  clearLabel,
   isOpen,
   onClose,
 }: RecordPickerSheetProps<Item>): ReactNode {
-  const items = query.data;
-  const options = useMemo(() => items?.map(buildOption), [items, buildOption]);
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedDatabaseQuery(['picker', useId(), searchText], (database, range) =>
+    readPage(database, searchText, range),
+  );
+  const items = query.data?.filter(item => !excludedIds.includes(item.id));
 
   function selectItem(id: string): void {
     const item = items?.find(candidate => candidate.id === id);
@@ -38,11 +49,13 @@ export function RecordPickerSheet<Item extends { id: string }>({
     <PickerSheet
       isOpen={isOpen}
       title={`Choose a ${recordName}`}
-      options={options?.filter(option => !excludedIds.includes(option.value))}
+      options={items?.map(buildOption)}
+      onSearch={setSearchText}
+      onEndReached={query.loadNextPage}
       onRetry={query.isError ? () => query.refetch() : undefined}
       selectedValue={selectedId}
       addOption={onAdd && { label: `New ${recordName}`, onPress: onAdd }}
-      noneOption={onClear && { label: clearLabel, onPress: onClear }}
+      noneOption={onClear && { label: clearLabel ?? `No ${recordName}`, onPress: onClear }}
       onSelect={selectItem}
       onClose={onClose}
     />

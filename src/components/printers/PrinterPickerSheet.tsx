@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import type { PickerOption } from '@/components/common/PickerSheet';
 import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
 import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
+import type { DatabaseReader } from '@/database/Database';
+import type { PageRange } from '@/database/PageRange';
+import { listPrinters } from '@/database/printers/readPrinters';
 import type { Printer } from '@/domain/records/printer';
-import { usePrinters } from '@/hooks/printers/usePrinters';
+import { searchItems } from '@/utils/searchText';
 import { describePrinter } from './describePrinter';
 
 function buildPrinterOption(printer: Printer): PickerOption {
@@ -16,13 +19,27 @@ function buildPrinterOption(printer: Printer): PickerOption {
 }
 
 export function PrinterPickerSheet(props: RecordPickerProps<Printer>): ReactNode {
-  const { data, isError, refetch } = usePrinters();
-  const printers = data?.filter(printer => props.includesArchived || !printer.archived);
+  async function readPage(
+    reader: DatabaseReader,
+    searchText: string,
+    { offset, limit }: PageRange,
+  ): Promise<Printer[]> {
+    const printers = (await listPrinters(reader)).filter(
+      printer => props.includesArchived || !printer.archived,
+    );
+    const matches = searchItems(
+      printers,
+      searchText,
+      ({ name, model }) => `${name} ${model ?? ''}`,
+    );
+    return matches.slice(offset, offset + limit);
+  }
+
   return (
-    <RecordPickerSheet<Printer>
+    <RecordPickerSheet
       {...props}
       recordName="printer"
-      query={{ data: printers, isError, refetch }}
+      readPage={readPage}
       buildOption={buildPrinterOption}
     />
   );

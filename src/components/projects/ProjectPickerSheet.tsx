@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import type { PickerOption } from '@/components/common/PickerSheet';
 import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
 import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
-import type { ProjectListItem } from '@/database/projects/listProjects';
-import { useSelectableProjects } from '@/hooks/projects/useProjects';
+import { listProjects, type ProjectListItem } from '@/database/projects/listProjects';
 import { formatCount } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 import { ProjectBadge } from './ProjectBadge';
@@ -22,13 +21,14 @@ function buildProjectOption({ id, name, status, printCount }: ProjectListItem): 
 }
 
 export function ProjectPickerSheet(props: RecordPickerProps<ProjectListItem>): ReactNode {
-  const { isOpen, includesArchived = false } = props;
-  const projectsQuery = useSelectableProjects({ isEnabled: isOpen, includesArchived });
+  const excludesArchived = !props.includesArchived;
   return (
     <RecordPickerSheet
       {...props}
       recordName="project"
-      query={projectsQuery}
+      readPage={(reader, searchText, range) =>
+        listProjects(reader, { searchText, excludesArchived }, range)
+      }
       buildOption={buildProjectOption}
     />
   );

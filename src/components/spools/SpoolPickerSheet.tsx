@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import type { PickerOption } from '@/components/common/PickerSheet';
 import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
 import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
+import { listSelectableSpools } from '@/database/spools/listSpools';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { describeSpool } from '@/domain/spools/spoolLabel';
-import { useSelectableSpools } from '@/hooks/spools/useSpools';
 import { formatGrams } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 import { SpoolStockGauge } from './SpoolStockGauge';
@@ -15,7 +15,6 @@ function buildSpoolOption(spool: SpoolWithStock): PickerOption {
     label: spool.colorName,
     description: joinDetails([describeSpool(spool), spool.location]),
     detail: spool.archived ? 'Archived' : formatGrams(spool.remainingG),
-    keywords: spool.material,
     renderLeading: () => <SpoolStockGauge spool={spool} size={40} />,
   };
 }
@@ -26,17 +25,14 @@ export interface SpoolPickerSheetProps extends RecordPickerProps<SpoolWithStock>
 }
 
 export function SpoolPickerSheet({ replacedSpoolId, ...props }: SpoolPickerSheetProps): ReactNode {
-  const { isOpen, includesArchived } = props;
-  const spoolsQuery = useSelectableSpools({
-    isEnabled: isOpen,
-    includesArchived,
-    replacedSpoolId,
-  });
+  const { includesArchived } = props;
   return (
     <RecordPickerSheet
       {...props}
       recordName="spool"
-      query={spoolsQuery}
+      readPage={(reader, searchText, range) =>
+        listSelectableSpools(reader, { searchText, includesArchived, replacedSpoolId }, range)
+      }
       buildOption={buildSpoolOption}
     />
   );

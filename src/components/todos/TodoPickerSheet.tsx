@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import type { PickerOption } from '@/components/common/PickerSheet';
 import type { RecordPickerProps } from '@/components/common/RecordPickerProps';
 import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
-import type { TodoListItem } from '@/database/todos/listTodos';
+import { listTodos, type TodoListItem } from '@/database/todos/listTodos';
 import { formatRecipient, formatTodoTitle } from '@/domain/todos/todoLabel';
-import { useSelectableTodos } from '@/hooks/todos/useTodos';
 import { joinDetails } from '@/utils/formatText';
 import { TodoStatusIcon } from './TodoStatusIcon';
 import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
@@ -21,12 +20,13 @@ function buildTodoOption(todo: TodoListItem): PickerOption {
 
 /** Lists finished to-dos too, after the open ones, since a print can be logged after delivery. */
 export function TodoPickerSheet(props: RecordPickerProps<TodoListItem>): ReactNode {
-  const todosQuery = useSelectableTodos(props.isOpen);
   return (
     <RecordPickerSheet
       {...props}
       recordName="to-do"
-      query={todosQuery}
+      readPage={(reader, searchText, range) =>
+        listTodos(reader, { status: 'all', searchText }, range)
+      }
       buildOption={buildTodoOption}
     />
   );

@@ -104,7 +104,8 @@ export async function getSpoolListItem(
   return spool ?? null;
 }
 
-export interface SelectableSpoolOptions {
+interface SelectableSpoolOptions {
+  searchText?: string;
   includesArchived?: boolean;
   /** A spool to replace, even a deleted one. Its filament, then its material, is listed first. */
   replacedSpoolId?: string;
@@ -113,7 +114,8 @@ export interface SelectableSpoolOptions {
 /** Returns the spools that a print can use: those with stock first, then by recent use. */
 export async function listSelectableSpools(
   reader: DatabaseReader,
-  { includesArchived = false, replacedSpoolId = '' }: SelectableSpoolOptions = {},
+  { searchText = '', includesArchived = false, replacedSpoolId = '' }: SelectableSpoolOptions,
+  { offset, limit }: PageRange,
 ): Promise<SpoolWithStock[]> {
   const replacedSpool = sql`from spools as replaced where replaced.id = ${replacedSpoolId}`;
   const similarityOrder = sql`filamentKey is not (select replaced.filamentKey ${replacedSpool}),
@@ -123,7 +125,12 @@ export async function listSelectableSpools(
     .selectAll()
     .where('deletedAt', 'is', null)
     .where('archived', 'in', includesArchived ? [0, 1] : [0])
+    .where(buildSearchCondition('spools', searchText))
+    // A search for `7` finds #7 before #70.
+    .orderBy(sql`spoolNumber <> ${searchText.trim().replace('#', '')}`)
     .orderBy(sql`archived, remainingG = 0, ${similarityOrder}, ${SORT_ORDERS.recent}`)
+    .limit(limit)
+    .offset(offset)
     .execute();
   return rows.map(convertSpoolRow);
 }

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { ALL_ROWS } from '@/database/PageRange';
 import { getProjectDetail, type ProjectDetail } from '@/database/projects/getProjectDetail';
 import { listProjects, type ProjectListItem } from '@/database/projects/listProjects';
 import { getLiveRecord } from '@/database/records/readRecords';
@@ -14,18 +13,6 @@ import {
 export function useProjectList(searchText: string): PagedQuery<ProjectListItem> {
   return usePagedDatabaseQuery(['projectList', searchText], (database, range) =>
     listProjects(database, { searchText }, range),
-  );
-}
-
-export function useSelectableProjects(options: {
-  isEnabled: boolean;
-  includesArchived: boolean;
-}): UseQueryResult<ProjectListItem[]> {
-  const { isEnabled, includesArchived } = options;
-  return useDatabaseQuery(
-    ['selectableProjects', includesArchived],
-    database => listProjects(database, { excludesArchived: !includesArchived }, ALL_ROWS),
-    { isEnabled },
   );
 }
 

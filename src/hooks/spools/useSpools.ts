@@ -3,9 +3,7 @@ import { getSpoolDetail, type SpoolDetail } from '@/database/spools/getSpoolDeta
 import {
   getSpoolTabTotals,
   listLowStockSpools,
-  listSelectableSpools,
   listSpools,
-  type SelectableSpoolOptions,
   type SpoolFilter,
   type SpoolListItem,
   type SpoolTabTotals,
@@ -36,17 +34,6 @@ export function useSpoolTabTotals(searchText: string): UseQueryResult<SpoolTabTo
 export function useLowStockSpools(limit: number): UseQueryResult<SpoolListItem[]> {
   return useDatabaseQuery(['lowStockSpools', limit], database =>
     listLowStockSpools(database, limit),
-  );
-}
-
-export function useSelectableSpools({
-  isEnabled,
-  ...options
-}: SelectableSpoolOptions & { isEnabled: boolean }): UseQueryResult<SpoolWithStock[]> {
-  return useDatabaseQuery(
-    ['selectableSpools', options],
-    database => listSelectableSpools(database, options),
-    { isEnabled },
   );
 }
 

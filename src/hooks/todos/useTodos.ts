@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { ALL_ROWS } from '@/database/PageRange';
 import { getTodoDetail, type TodoDetail } from '@/database/todos/getTodoDetail';
 import {
   getTodoCounts,
@@ -24,14 +23,6 @@ export function useTodoCounts(): UseQueryResult<TodoCounts> {
 export function useNextTodos(limit: number): UseQueryResult<TodoListItem[]> {
   return useDatabaseQuery(['nextTodos', limit], database =>
     listTodos(database, { status: 'open' }, { offset: 0, limit }),
-  );
-}
-
-export function useSelectableTodos(isEnabled: boolean): UseQueryResult<TodoListItem[]> {
-  return useDatabaseQuery(
-    ['selectableTodos'],
-    database => listTodos(database, { status: 'all' }, ALL_ROWS),
-    { isEnabled },
   );
 }
 

@@ -12,7 +12,7 @@ import {
 } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 import { enterText, pressButton, pressRadio } from '../../../../test/screenActions';
-import { ALL_ROWS } from '@/database/PageRange';
+import { ALL_ROWS } from '../../../../test/database/allRows';
 
 it('acceptance check 2: a 50 g print leaves 950 g and costs 1.00 in filament', async () => {
   await renderApp({ seed: seedEquipment, route: ['PrintList'] });
