@@ -27,6 +27,7 @@ const DATABASE_FAULTS = [
 ] as const;
 
 export function SwitchSections({ standIns }: { standIns: StandIns }): ReactNode {
+  'use no memo';
   const { billing, networkMonitor, sqlDriver, deniedPermissions } = standIns;
   const { entitlement, updateEntitlement } = useEntitlement();
   // The stand-ins are plain mutable objects, so a change has to request its own render.

@@ -19,7 +19,7 @@ interface LayerStackProps {
 /** Printed layers seen from the side, on a tile tinted by the first colour. */
 export function LayerStack({ layerWidths, colorHexes, size }: LayerStackProps): ReactNode {
   const { colors, isDark } = useTheme();
-  const [firstColorHex = colors.accent] = colorHexes;
+  const firstColorHex = colorHexes[0] ?? colors.accent;
   const hasFaintColor = colorHexes.some(colorHex => isLowContrast(colorHex, isDark));
   const backgroundColor = hasFaintColor ? colors.filamentBackdrop : createTint(firstColorHex, 0.2);
   const layerPitch = STACK_HEIGHT / layerWidths.length;

@@ -31,7 +31,7 @@ export function DateField<Input extends FieldValues, Output>(
   props: DateFieldProps<Input, Output>,
 ): ReactNode {
   const { label, hint, isClearable = false } = props;
-  const field = useField<Input, Output, string | null>(props);
+  const { ref, ...field } = useField<Input, Output, string | null>(props);
   const { clock } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -43,7 +43,7 @@ export function DateField<Input extends FieldValues, Output>(
   return (
     <>
       <PickerButton
-        ref={field.ref}
+        ref={ref}
         label={label}
         valueText={field.value && formatFullDate(field.value)}
         icon={CalendarIcon}

@@ -2,7 +2,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Sheet } from '@/components/common/Sheet';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { formatDateTime } from '@/utils/formatDate';
 import { DateTimePicker } from './DateTimePicker';
 import { PickerButton } from './PickerButton';
@@ -12,8 +12,8 @@ import { useField, type FieldProps } from './useField';
 export function DateTimeField<Input extends FieldValues, Output>(
   props: FieldProps<Input, Output, string>,
 ): ReactNode {
-  const field = useField<Input, Output, string>(props);
-  const { clock } = useServices();
+  const { ref, ...field } = useField<Input, Output, string>(props);
+  const todayMs = useStartOfToday();
   const [isOpen, setIsOpen] = useState(false);
 
   function confirmDate(date: Date): void {
@@ -24,9 +24,9 @@ export function DateTimeField<Input extends FieldValues, Output>(
   return (
     <>
       <PickerButton
-        ref={field.ref}
+        ref={ref}
         label={props.label}
-        valueText={formatDateTime(field.value, clock.getTime())}
+        valueText={formatDateTime(field.value, todayMs)}
         icon={CalendarIcon}
         error={field.error}
         hint={props.hint}

@@ -20,7 +20,7 @@ export function DurationField<Input extends FieldValues, Output>(
   props: DurationFieldProps<Input, Output>,
 ): ReactNode {
   const { label, hint, autoFocus } = props;
-  const field = useField<Input, Output, DurationInput>(props);
+  const { ref, ...field } = useField<Input, Output, DurationInput>(props);
   const sharedProps = {
     isInvalid: field.error !== undefined,
 
@@ -31,7 +31,7 @@ export function DurationField<Input extends FieldValues, Output>(
     <View>
       <FormRow minFieldWidth={100}>
         <InputBox
-          ref={field.ref}
+          ref={ref}
           label={label}
           aria-label={`${label}, hours`}
           unit="h"

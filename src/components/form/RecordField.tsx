@@ -33,14 +33,14 @@ export function RecordField<Input extends FieldValues, Output, Item extends { id
     editorName,
     onSelect,
   } = props;
-  const field = useField<Input, Output, string | null>(props);
+  const { ref, ...field } = useField<Input, Output, string | null>(props);
   const { createRecord } = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
       <PickerButton
-        ref={field.ref}
+        ref={ref}
         label={label}
         valueText={field.value === null ? null : (valueText ?? null)}
         placeholder={isOptional ? 'None' : 'Choose'}

@@ -17,14 +17,14 @@ export function SelectField<Input extends FieldValues, Output>(
   props: SelectFieldProps<Input, Output>,
 ): ReactNode {
   const { label, hint, options } = props;
-  const field = useField<Input, Output, string | null>(props);
+  const { ref, ...field } = useField<Input, Output, string | null>(props);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options?.find(option => option.value === field.value);
 
   return (
     <>
       <PickerButton
-        ref={field.ref}
+        ref={ref}
         label={label}
         valueText={selectedOption?.label ?? null}
         placeholder="Choose"

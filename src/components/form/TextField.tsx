@@ -23,7 +23,7 @@ export function TextField<Input extends FieldValues, Output>({
   suggestions,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactNode {
-  const field = useField<Input, Output, string>({ control, name, label, deps });
+  const { ref, ...field } = useField<Input, Output, string>({ control, name, label, deps });
   const isAutoFocused = useRef(inputProps.autoFocus === true);
 
   /** Leaving a blank field that the app focused does not count as touching it. */
@@ -37,7 +37,7 @@ export function TextField<Input extends FieldValues, Output>({
   return (
     <View>
       <InputBox
-        ref={field.ref}
+        ref={ref}
         label={label}
         value={field.value}
         isInvalid={field.error !== undefined}

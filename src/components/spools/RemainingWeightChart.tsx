@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { useServices } from '@/contexts/ServicesContext';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import type { WeightPoint } from '@/domain/spools/spoolHistory';
 import { SPACING, TYPOGRAPHY, useTheme } from '@/theme';
@@ -44,7 +44,7 @@ function buildStepVertices(
 
 export function RemainingWeightChart({ spool, points }: RemainingWeightChartProps): ReactNode {
   const { colors, fills, fontFamily } = useTheme();
-  const nowMs = useServices().clock.getTime();
+  const nowMs = useCurrentTime(null);
   const [width, setWidth] = useState(0);
   const vertices = buildStepVertices(spool, points, nowMs);
   const maxGrams = Math.max(spool.netWeightG, ...vertices.map(vertex => vertex.grams));

@@ -23,15 +23,13 @@ interface SpoolColorFieldsProps {
 /** The colour's name and up to four hexes. The palette fills the hex that was focused last. */
 export function SpoolColorFields({ form }: SpoolColorFieldsProps): ReactNode {
   const { control } = form;
-  const theme = useTheme();
+  const placeholderHex = useTheme().colors.border;
   const { fields, append, remove } = useFieldArray({ control, name: 'colors' });
   const [activeIndex, setActiveIndex] = useState(0);
   const hexes = useWatch({ control, name: 'colors' }).map(
     ({ hex }) => colorHexInputSchema.safeParse(hex).data,
   );
-  const [colorHex = theme.colors.border, ...extraColorHexes] = hexes.filter(
-    hex => hex !== undefined,
-  );
+  const [colorHex = placeholderHex, ...extraColorHexes] = hexes.filter(hex => hex !== undefined);
 
   function selectColor({ name, hex }: FilamentColor): void {
     form.setValue(`colors.${activeIndex}.hex`, hex, SET_OPTIONS);

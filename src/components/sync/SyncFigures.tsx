@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
-import { useServices } from '@/contexts/ServicesContext';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { useSyncState } from '@/contexts/SyncContext';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatCount } from '@/utils/formatNumber';
 
 export function SyncFigures(): ReactNode {
   const { lastPulledAt, pendingCount } = useSyncState();
-  const nowMs = useServices().clock.getTime();
+  const todayMs = useStartOfToday();
   return (
     <ListCard>
       <ListRow
         title="Last sync"
-        value={lastPulledAt === null ? 'Not yet' : formatDateTime(lastPulledAt, nowMs)}
+        value={lastPulledAt === null ? 'Not yet' : formatDateTime(lastPulledAt, todayMs)}
       />
       <ListRow
         title="Waiting to sync"

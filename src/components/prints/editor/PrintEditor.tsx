@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { DateTimeField } from '@/components/form/DateTimeField';
@@ -41,7 +42,7 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
 
   const { control } = form;
   const { storedPrint } = data;
-  const [firstSpoolId] = listSpoolIds(form.getValues('usages'));
+  const firstSpoolId = useWatch({ control, name: 'usages.0.spoolId' }) ?? undefined;
 
   return (
     <EditorScreen

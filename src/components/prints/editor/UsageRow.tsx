@@ -56,7 +56,7 @@ export function UsageRow({
   const spoolLabel =
     spool ?? data.storedPrint?.usages.find(usage => usage.spoolId === spoolField.value)?.spool;
   const gramsLabel = spoolLabel ? `Grams of ${spoolLabel.colorName}` : 'Grams';
-  const gramsField = useField<PrintInput, PrintValues, string>({
+  const { ref: gramsRef, ...gramsField } = useField<PrintInput, PrintValues, string>({
     control,
     name: `usages.${index}.grams`,
     label: gramsLabel,
@@ -102,7 +102,7 @@ export function UsageRow({
         </Touchable>
         <View style={{ width: GRAMS_INPUT_WIDTH * Math.min(fontScale, 1.5) }}>
           <InputBox
-            ref={gramsField.ref}
+            ref={gramsRef}
             label={gramsLabel}
             isLabelHidden
             unit="g"

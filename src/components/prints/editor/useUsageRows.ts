@@ -37,6 +37,13 @@ export function useUsageRows(form: PrintForm): UsageRows {
     name: 'usages',
   });
   const [request, setRequest] = useState<SpoolRequest | null>(null);
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+
+  function openPicker(nextRequest: SpoolRequest): void {
+    const usedIds = listSpoolIds(form.getValues('usages'));
+    setExcludedIds(usedIds.filter(id => id !== nextRequest.selectedId));
+    setRequest(nextRequest);
+  }
 
   const findRowIndex = (spoolId: string): number =>
     form.getValues('usages').findIndex(usage => usage.spoolId === spoolId);
@@ -47,7 +54,7 @@ export function useUsageRows(form: PrintForm): UsageRows {
 
   function splitUsage({ spoolId, grams, availableG }: StockShortage): void {
     const index = findRowIndex(spoolId);
-    setRequest({
+    openPicker({
       replacedSpoolId: spoolId,
       onSelect: otherSpoolId => {
         if (availableG < MIN_USAGE_WEIGHT_G) {
@@ -67,7 +74,7 @@ export function useUsageRows(form: PrintForm): UsageRows {
       isOpen: request !== null,
       selectedId: request?.selectedId ?? '',
       replacedSpoolId: request?.replacedSpoolId,
-      excludedIds: listSpoolIds(form.getValues('usages')).filter(id => id !== request?.selectedId),
+      excludedIds,
       clearLabel: 'Remove from this print',
       onSelect: spool => request?.onSelect(spool.id),
       onAdd: () => createRecord('SpoolEditor', spoolId => request?.onSelect(spoolId)),
@@ -75,7 +82,7 @@ export function useUsageRows(form: PrintForm): UsageRows {
       onClose: () => setRequest(null),
     },
     addSpool: () =>
-      setRequest({
+      openPicker({
         onSelect: spoolId => {
           const blankIndex = form.getValues('usages').findIndex(usage => usage.spoolId === null);
           if (blankIndex >= 0) {
@@ -88,7 +95,7 @@ export function useUsageRows(form: PrintForm): UsageRows {
         },
       }),
     changeSpool: index =>
-      setRequest({
+      openPicker({
         selectedId: form.getValues(`usages.${index}.spoolId`),
         replacedSpoolId: fields[index]?.unavailableSpool?.id,
         onSelect: spoolId => setSpool(index, spoolId),
