@@ -20,9 +20,9 @@ export interface CommitEvent {
   hasLocalChanges: boolean;
 }
 
-export interface WriteOptions {
-  /** Notifies no subscriber. For one of a series of transactions, whose last one does. */
-  isSilent?: boolean;
+export interface WriteOptions<Result> {
+  /** Returns whether to notify subscribers, so that screens read again. By default they do. */
+  shouldNotify?: (result: Result) => boolean;
 }
 
 export interface Database extends DatabaseReader {
@@ -32,7 +32,7 @@ export interface Database extends DatabaseReader {
    */
   write<Result>(
     work: (transaction: WriteTransaction) => Promise<Result>,
-    options?: WriteOptions,
+    options?: WriteOptions<Result>,
   ): Promise<Result>;
   subscribe(listener: (event: CommitEvent) => void): Unsubscribe;
   /** Stores the server's time minus the device's, which corrects `WriteTransaction.now`. */

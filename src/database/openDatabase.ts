@@ -40,7 +40,7 @@ function createDatabase(
   return {
     sql,
 
-    async write(work, { isSilent = false } = {}) {
+    async write(work, { shouldNotify = () => true } = {}) {
       const outboxRows: OutboxRow[] = [];
       const result = await sql.transaction().execute(async transactionSql => {
         const transaction: WriteTransaction = {
@@ -54,7 +54,7 @@ function createDatabase(
         await refreshStaleStock(transaction);
         return workResult;
       });
-      if (!isSilent) {
+      if (shouldNotify(result)) {
         listeners.notifyAll({ hasLocalChanges: outboxRows.length > 0 });
       }
       return result;

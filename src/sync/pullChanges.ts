@@ -36,9 +36,10 @@ export async function pullChanges(
 /** Returns the stored cursor. It moves with the last transaction, so a crash repeats the page. */
 async function storePage({ database }: SyncRun, page: PullResponse): Promise<number> {
   const chunks = splitIntoChunks(page.records, RECORDS_PER_TRANSACTION);
-  for (const [index, chunk] of chunks.entries()) {
+  for (const [index, values] of chunks.entries()) {
     const cursor = index === chunks.length - 1 ? page.cursor : null;
-    const { hasMissingChildren } = await storePulledRecords(database, chunk, cursor);
+    const part = { values, cursor, isWholePage: chunks.length === 1 };
+    const { hasMissingChildren } = await storePulledRecords(database, part);
     if (hasMissingChildren) {
       return 0;
     }

@@ -29,6 +29,28 @@ describe('pull', () => {
     expect(onCommit).not.toHaveBeenCalled();
   });
 
+  it('notifies no subscriber when it only returns what the device pushed', async () => {
+    const { phone } = await createSyncedDevices();
+    await seedProject(phone.database);
+    const onCommit = jest.fn();
+    phone.database.subscribe(onCommit);
+
+    await phone.sync();
+
+    expect(onCommit).not.toHaveBeenCalled();
+  });
+
+  it('notifies subscribers of a record from another device', async () => {
+    const { account, phone } = await createSyncedDevices();
+    storeProjects(account.dataset, 1);
+    const onCommit = jest.fn();
+    phone.database.subscribe(onCommit);
+
+    await phone.sync();
+
+    expect(onCommit).toHaveBeenCalledTimes(1);
+  });
+
   it('notifies subscribers once for a page of several transactions', async () => {
     const { account, phone } = await createSyncedDevices();
     storeProjects(account.dataset, 600);

@@ -17,6 +17,8 @@ import { deleteOutboxRows } from './outbox';
 import { getPurgedRecords } from './purgedRecords';
 
 export interface MergeResult {
+  /** False if the device had every version already, as when it pulls what it has just pushed. */
+  hasChanges: boolean;
   /** True if a parent returned after this device purged it, and with it deleted its children. */
   hasMissingChildren: boolean;
 }
@@ -27,6 +29,7 @@ export async function mergeRemoteRecords(
   records: readonly SyncRecord[],
 ): Promise<MergeResult> {
   const recordsByType = groupBy(records, record => record.type);
+  let hasChanges = false;
   let hasMissingChildren = false;
   // RECORD_TYPES lists parents before their children, which `requeueSurvivingChildren` relies on.
   for (const type of RECORD_TYPES.filter(candidate => recordsByType.has(candidate))) {
@@ -42,11 +45,12 @@ export async function mergeRemoteRecords(
     await deleteOutboxRows(transaction, type, replacedIds);
     await storeWinners(transaction, type, winners);
 
+    hasChanges ||= winners.length > 0;
     hasMissingChildren ||=
       CHILD_RELATIONS.some(relation => relation.parentType === type) &&
       winners.some(record => record.data !== null && purged.has(record.id));
   }
-  return { hasMissingChildren };
+  return { hasChanges, hasMissingChildren };
 }
 
 /** A child keeps its version when the server purges or restores it with its parent. */

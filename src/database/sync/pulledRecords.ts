@@ -11,14 +11,20 @@ interface PulledRecord {
   id: string;
 }
 
+interface PagePart {
+  values: readonly PulledRecord[];
+  /** Null for all but the last part of a page. */
+  cursor: number | null;
+  isWholePage: boolean;
+}
+
 /**
- * Merges the valid `values` and keeps the others as JSON, in one transaction. `cursor` is null for
- * all but the last part of a page. If the result has missing children, the stored cursor is 0.
+ * Merges the valid `values` and keeps the others as JSON, in one transaction. If the result has
+ * missing children, the stored cursor is 0.
  */
 export function storePulledRecords(
   database: Database,
-  values: readonly PulledRecord[],
-  cursor: number | null,
+  { values, cursor, isWholePage }: PagePart,
 ): Promise<MergeResult> {
   const records = values.map(parseSyncRecord);
   const unreadableRows = values
@@ -34,7 +40,8 @@ export function storePulledRecords(
       await upsertRows(transaction, 'unreadableRecords', ['type', 'id'], unreadableRows);
       return mergeReadableRecords(transaction, readableRecords);
     },
-    { isSilent: cursor === null },
+    // The last of several parts always notifies, because the earlier ones did not.
+    { shouldNotify: ({ hasChanges }) => (isWholePage ? hasChanges : cursor !== null) },
   );
 }
 
