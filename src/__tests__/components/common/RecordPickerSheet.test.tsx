@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, seedLoggedPrint } from '../../../../test/printScreens';
+import { seedLoggedPrint } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/screenActions';
 
 it('loads the options on Retry after a failed read', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});

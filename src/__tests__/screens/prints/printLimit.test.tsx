@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { getLimitUsage } from '@/database/limits';
 import { seedPrintJob } from '../../../../test/factories';
-import { pressButton, seedLoggedPrint } from '../../../../test/printScreens';
+import { seedLoggedPrint } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/screenActions';
 
 function openPrintAtLimit() {
   return renderApp({
