@@ -12,6 +12,7 @@ export async function listRecipients(reader: DatabaseReader): Promise<string[]> 
     .where('deletedAt', 'is', null)
     .groupBy('recipient')
     .orderBy(sql`max(createdAt)`, 'desc')
+    .orderBy('recipient')
     .limit(MAX_RECIPIENT_COUNT)
     .$narrowType<{ recipient: string }>()
     .execute();
