@@ -2,6 +2,12 @@ import { wrap } from 'comlink';
 import type { SqlConnection, SqlDriver } from '@/services/SqlDriver';
 import type { SqliteWorkerApi } from './sqliteWorker';
 
+/**
+ * SQLite copies each page that a statement changes to a statement journal, so a restore is faster
+ * in fewer, larger statements. Its own limit is 32,766.
+ */
+const MAX_PARAMETER_COUNT = 8000;
+
 async function connectToWorker(namespace: string): Promise<SqlConnection> {
   const worker = new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' });
   const workerApi = wrap<SqliteWorkerApi>(worker);
@@ -17,6 +23,7 @@ async function connectToWorker(namespace: string): Promise<SqlConnection> {
   }
 
   return {
+    maxParameterCount: MAX_PARAMETER_COUNT,
     execute: (sql, parameters) => workerApi.executeStatement(sql, parameters),
     async close() {
       await workerApi.closeDatabase();

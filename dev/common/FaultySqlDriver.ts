@@ -28,6 +28,7 @@ export class FaultySqlDriver implements SqlDriver {
     const connection = await this.driver.open();
     return {
       close: () => connection.close(),
+      maxParameterCount: connection.maxParameterCount,
       execute: async (sql, parameters) => {
         if (this.fault && FAILING_STATEMENTS[this.fault]?.test(sql)) {
           throw new Error(`FaultySqlDriver.fault is "${this.fault}".`);

@@ -11,6 +11,8 @@ export interface WriteTransaction extends DatabaseReader {
   /** The instant at which the transaction began, corrected by the server's clock. */
   readonly now: string;
   readonly isPro: boolean;
+  /** The parameters that one statement may have on this connection. */
+  readonly maxParameterCount: number;
   /** The outbox rows of this transaction. They are inserted in one statement before it commits. */
   readonly outboxRows: OutboxRow[];
 }

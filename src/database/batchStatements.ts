@@ -1,7 +1,7 @@
 import { CompiledQuery } from 'kysely';
 import type { SqlRow } from '@/services/SqlDriver';
 import { splitIntoChunks } from '@/utils/collections';
-import type { DatabaseReader } from './Database';
+import type { WriteTransaction } from './Database';
 import type { Tables } from './tables';
 
 /** SQLite's limit before 3.32. */
@@ -22,7 +22,7 @@ export function buildValuePlaceholders(rowCount: number, columnCount: number): s
  * Kysely's builder allocates a node for every value, which dominates a restore on Hermes.
  */
 export async function upsertRows<TableName extends keyof Tables>(
-  { sql }: DatabaseReader,
+  { sql, maxParameterCount }: WriteTransaction,
   tableName: TableName,
   keyColumns: readonly (keyof Tables[TableName] & string)[],
   rows: readonly Partial<Tables[TableName]>[],
@@ -38,7 +38,7 @@ export async function upsertRows<TableName extends keyof Tables>(
   const prefix = `insert into ${tableName} (${columns.join(',')}) values`;
   const suffix = `on conflict (${keyColumns.join(',')}) do update set ${assignments.join(',')}`;
 
-  for (const chunk of splitIntoChunks(rows, Math.floor(MAX_PARAMETER_COUNT / columns.length))) {
+  for (const chunk of splitIntoChunks(rows, Math.floor(maxParameterCount / columns.length))) {
     const placeholders = buildValuePlaceholders(chunk.length, columns.length);
     const parameters = chunk.flatMap(row => columns.map(column => (row as SqlRow)[column]));
     await sql.executeQuery(CompiledQuery.raw(`${prefix} ${placeholders} ${suffix}`, parameters));

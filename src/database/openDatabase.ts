@@ -1,7 +1,7 @@
 import { Kysely } from 'kysely';
 import type { Clock } from '@/services/Clock';
 import type { SqlDriver } from '@/services/SqlDriver';
-import { upsertRows } from './batchStatements';
+import { MAX_PARAMETER_COUNT, upsertRows } from './batchStatements';
 import type { CommitEvent, Database, WriteTransaction } from './Database';
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { createSqlDialect } from './sqlDialect';
@@ -18,11 +18,13 @@ export interface DatabaseOptions {
 
 /** Opens and migrates the device database. A failure rejects and leaves the file as it was. */
 export async function openDatabase(options: DatabaseOptions): Promise<Database> {
-  const sql = new Kysely<Tables>({ dialect: createSqlDialect(await options.sqlDriver.open()) });
+  const connection = await options.sqlDriver.open();
+  const { maxParameterCount = MAX_PARAMETER_COUNT } = connection;
+  const sql = new Kysely<Tables>({ dialect: createSqlDialect(connection) });
   try {
     await migrateDatabase(sql);
     const syncState = await sql.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
-    return createDatabase(sql, options, syncState.clockOffsetMs);
+    return createDatabase(sql, options, syncState.clockOffsetMs, maxParameterCount);
   } catch (error) {
     await sql.destroy();
     throw error;
@@ -33,6 +35,7 @@ function createDatabase(
   sql: Kysely<Tables>,
   { clock, getIsPro }: DatabaseOptions,
   storedClockOffsetMs: number,
+  maxParameterCount: number,
 ): Database {
   const listeners = new ListenerList<CommitEvent>();
   let clockOffsetMs = storedClockOffsetMs;
@@ -47,6 +50,7 @@ function createDatabase(
           sql: transactionSql,
           now: new Date(clock.getTime() + clockOffsetMs).toISOString(),
           isPro: getIsPro(),
+          maxParameterCount,
           outboxRows,
         };
         const workResult = await work(transaction);
