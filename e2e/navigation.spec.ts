@@ -143,6 +143,17 @@ test.describe('in a wide window', () => {
     await expect(page.getByRole('button', { name: /#3(?!\d)/ })).toBeFocused();
   });
 
+  test('closing an editor returns the focus to the button that opened it', async ({ page }) => {
+    await openPreview(page, '/printers');
+    const addButton = page.getByRole('button', { name: 'Add printer' }).first();
+    await addButton.press('Enter');
+    await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+
+    await page.keyboard.press('Escape');
+
+    await expect(addButton).toBeFocused();
+  });
+
   test('Enter in a one-line field saves the editor', async ({ page }) => {
     await openPreview(page, '/printers/edit');
 

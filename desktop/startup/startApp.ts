@@ -2,6 +2,7 @@ import '@fontsource-variable/inter';
 import '../styles.css';
 import type { AppProps } from '@/App';
 import { acquireLogbookLock } from './acquireLogbookLock';
+import { installFocusRestoration } from './installFocusRestoration';
 import { installVisualTabOrder } from './installVisualTabOrder';
 import { isStorageAvailable } from './isStorageAvailable';
 
@@ -21,5 +22,6 @@ export async function startApp(
   await acquireLogbookLock(namespace, async () => (await ui).renderNotice('openElsewhere'));
   const appProps = await createAppProps();
   installVisualTabOrder();
+  installFocusRestoration();
   (await ui).renderApp(appProps);
 }

@@ -1,0 +1,43 @@
+function isFocusLost(): boolean {
+  const { activeElement, body } = document;
+  return activeElement === body || Boolean(activeElement?.closest('[inert], [aria-hidden="true"]'));
+}
+
+/**
+ * A covered screen is `inert`, which drops its keyboard focus. This gives the focus back when the
+ * screen is uncovered, so that Tab continues from the control that opened an editor.
+ */
+export function installFocusRestoration(): void {
+  const focusByScreen = new WeakMap<Element, HTMLElement>();
+  let recentlyFocusedElements: HTMLElement[] = [];
+
+  document.addEventListener('focusin', ({ target }) => {
+    // The editor's first field can take the focus before the observer runs, so two are kept.
+    recentlyFocusedElements =
+      target instanceof HTMLElement && target.matches(':focus-visible')
+        ? [target, ...recentlyFocusedElements.slice(0, 1)]
+        : [];
+  });
+
+  function handleInertChange(screen: HTMLElement): void {
+    if (screen.inert) {
+      const element = recentlyFocusedElements.find(candidate => candidate.closest('[inert]'));
+      if (element && screen.contains(element)) {
+        focusByScreen.set(screen, element);
+      }
+      return;
+    }
+    if (isFocusLost()) {
+      focusByScreen.get(screen)?.focus({ preventScroll: true });
+    }
+    focusByScreen.delete(screen);
+  }
+
+  new MutationObserver(mutations => {
+    for (const { target } of mutations) {
+      if (target instanceof HTMLElement) {
+        handleInertChange(target);
+      }
+    }
+  }).observe(document.body, { attributeFilter: ['inert'], subtree: true });
+}
