@@ -1,6 +1,7 @@
 import js from '@eslint/js';
-import { defineConfig, globalIgnores } from 'eslint/config';
+import stylistic from '@stylistic/eslint-plugin';
 import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -21,6 +22,18 @@ const REACT_PATTERN = {
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks', 'contexts', 'store', 'theme'];
 const DATA_LAYERS = ['database', 'sync', 'api', 'importers', 'exporters'];
 
+const DECLARATIONS = {
+  selector:
+    ':matches(FunctionDeclaration, ClassDeclaration, TSInterfaceDeclaration, ExportNamedDeclaration[declaration.type=/^(Function|Class|TSInterface)Declaration$/])',
+};
+const BLANK_LINES = [
+  { blankLine: 'always', prev: 'import', next: '*' },
+  { blankLine: 'never', prev: 'import', next: 'import' },
+  { blankLine: 'always', prev: '*', next: DECLARATIONS },
+  { blankLine: 'always', prev: DECLARATIONS, next: '*' },
+  { blankLine: 'always', prev: '*', next: { selector: 'ReturnStatement[argument.type=/^JSX/]' } },
+];
+
 /** Returns a config that forbids `files` to import the `src/` directories in `layers`. */
 function restrictImports(files, layers, extraPatterns = []) {
   const layerPatterns = layers.map(layer => ({
@@ -40,13 +53,15 @@ export default defineConfig(
   js.configs.recommended,
   typescript.configs.recommended,
   {
-    plugins: { 'react-hooks': reactHooks },
+    plugins: { '@stylistic': stylistic, 'react-hooks': reactHooks },
     rules: {
+      '@stylistic/padding-line-between-statements': ['error', ...BLANK_LINES],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/immutability': 'error',
       'react-hooks/purity': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      curly: 'error',
       eqeqeq: 'error',
     },
   },

@@ -1,4 +1,4 @@
-import { expect, test as base } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { StatementExecutor } from '../desktop/database/StatementExecutor';
 
 // sqlite-wasm is an ES module that Jest cannot load, so these tests run in Playwright's Node.

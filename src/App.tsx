@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-
 import { AppTheme } from '@/components/app/AppTheme';
 import { DatabaseLoader } from '@/components/app/DatabaseLoader';
 import { ExtraScreenContext, type ExtraScreen } from '@/contexts/ExtraScreenContext';
@@ -40,6 +39,7 @@ export function App({ services, fontFamily, extraScreen }: AppProps): ReactNode 
   if (stores === null) {
     return null;
   }
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,3 +1,5 @@
+import type { AppServices } from '@/services/AppServices';
+import { systemClock } from '@/services/Clock';
 import { InMemorySqlDriver } from './database/InMemorySqlDriver';
 import { FakeAppWindow } from './fakes/FakeAppWindow';
 import { FakeBilling } from './fakes/FakeBilling';
@@ -13,8 +15,6 @@ import { InMemoryFileSharing } from './fakes/InMemoryFileSharing';
 import { InMemoryPhotoStorage } from './fakes/InMemoryPhotoStorage';
 import { InMemoryPreferenceStorage } from './fakes/InMemoryPreferenceStorage';
 import { InMemorySecureStorage } from './fakes/InMemorySecureStorage';
-import type { AppServices } from '@/services/AppServices';
-import { systemClock } from '@/services/Clock';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 

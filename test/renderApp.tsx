@@ -1,13 +1,11 @@
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import { v4 as createUuid } from 'uuid';
-
 import { App } from '@/App';
 import type { Database } from '@/database/Database';
 import { formatPath, LINK_PREFIX } from '@/navigation/linking';
 import type { RouteArguments } from '@/navigation/types';
 import { saveEntitlement } from '@/store/entitlementStore';
-
 import { createTestServices, type TestServices } from './createTestServices';
 import { openTestDatabase } from './database/openTestDatabase';
 

@@ -18,7 +18,12 @@ export async function seedPrintWithPhoto(logbook: {
   await photoStorage.writePhoto(photo.id, PHOTO_BYTES);
   const printJob = await createPrintJob(
     database,
-    buildPrintJobInput({ printer, spool, name: 'Würfel, "190°C"', notes: 'First line\nSecond line' }),
+    buildPrintJobInput({
+      printer,
+      spool,
+      name: 'Würfel, "190°C"',
+      notes: 'First line\nSecond line',
+    }),
     { photoChanges: { photos: [photo], removedPhotoIds: [] } },
   );
   return { printer, spool, printJob, photo };

@@ -23,6 +23,7 @@ export function showFileDialog({ accept = '', multiple = false }: FileDialogOpti
       input.remove();
       resolve([...(input.files ?? [])]);
     }
+
     input.addEventListener('change', resolveWithSelection);
     input.addEventListener('cancel', resolveWithSelection);
     input.click();

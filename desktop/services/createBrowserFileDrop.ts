@@ -1,6 +1,6 @@
 import type { DroppedFile, FileDrop } from '@/services/FileDrop';
-import { createRangeReader } from './browserFiles';
 import { ListenerList } from '@/utils/ListenerList';
+import { createRangeReader } from './browserFiles';
 
 export function createBrowserFileDrop(): FileDrop {
   const dropListeners = new ListenerList<DroppedFile[]>();

@@ -24,9 +24,14 @@ const NOTICES: Record<StartupProblem, ComponentProps<typeof EmptyState>> = {
   },
 };
 
+interface StartupNoticeProps {
+  problem: StartupProblem;
+}
+
 /** Fills the window when the logbook cannot be opened in it. */
-export function StartupNotice({ problem }: { problem: StartupProblem }): ReactNode {
+export function StartupNotice({ problem }: StartupNoticeProps): ReactNode {
   const styles = useStyles();
+
   return (
     <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>
       <View style={styles.brand}>

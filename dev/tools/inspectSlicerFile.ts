@@ -20,7 +20,9 @@ function describePlate({ durationSeconds, filaments, settings, thumbnail }: Slic
 }
 
 async function inspectSlicerFile(path: string | undefined): Promise<void> {
-  if (path === undefined) throw new Error('Usage: npm run -s inspect:slicer -- FILE');
+  if (path === undefined) {
+    throw new Error('Usage: npm run -s inspect:slicer -- FILE');
+  }
   const file = await openLocalFile(path);
   try {
     const plates = await readSlicerFile(file);

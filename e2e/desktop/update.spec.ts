@@ -2,7 +2,7 @@ import { appendFile, cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { BUILD_DIRECTORY } from '../support/environment';
 import { clickButton, fillFields, saveEditor } from '../support/logbookActions';
-import { expect, test as baseTest } from '../support/test';
+import { test as baseTest, expect } from '../support/test';
 
 /** Serves a copy of the build, so that changing it does not update the other tests' windows. */
 const test = baseTest.extend<{ site: { url: string; directory: string } }>({

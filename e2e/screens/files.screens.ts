@@ -29,7 +29,10 @@ async function chooseBackup(page: Page) {
   const logbook = JSON.parse(file.buffer.toString());
   logbook.printJobs.slice(0, 12).forEach(print => (print.id = crypto.randomUUID()));
   logbook.spools[0].updatedAt = '2099-01-01T00:00:00.000Z';
-  await chooseFile(page, 'Restore a backup', { ...file, buffer: Buffer.from(JSON.stringify(logbook)) });
+  await chooseFile(page, 'Restore a backup', {
+    ...file,
+    buffer: Buffer.from(JSON.stringify(logbook)),
+  });
 }
 
 describeScreens('import', [
@@ -100,7 +103,10 @@ describeScreens('backup', [
     name: 'restore-refused',
     path: BACKUP_PATH,
     prepare: page =>
-      chooseFile(page, 'Restore a backup', { name: 'backup.json', buffer: Buffer.from('{"format') }),
+      chooseFile(page, 'Restore a backup', {
+        name: 'backup.json',
+        buffer: Buffer.from('{"format'),
+      }),
     readyText: 'Nothing was restored',
   },
 ]);

@@ -8,7 +8,8 @@ describeScreens('slicer', [
   {
     name: 'filled',
     path,
-    prepare: page => pickSlicerFile(page, 'Seed_tray_0.2mm_PLA_MK4S_1h30m.gcode', buildPrusaGcode()),
+    prepare: page =>
+      pickSlicerFile(page, 'Seed_tray_0.2mm_PLA_MK4S_1h30m.gcode', buildPrusaGcode()),
     readyText: /^Filled from/,
   },
   {

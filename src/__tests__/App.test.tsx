@@ -1,8 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import Bug from 'lucide-react-native/icons/bug';
-
 import { App } from '@/App';
-
 import { createTestServices } from '../../test/createTestServices';
 import { renderApp } from '../../test/renderApp';
 

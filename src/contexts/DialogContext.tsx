@@ -16,8 +16,12 @@ interface Dialogs {
 
 const DialogContext = createContext<Dialogs | null>(null);
 
+interface DialogProviderProps {
+  children: ReactNode;
+}
+
 /** Also hosts the portals of sheets, so that their content can open dialogs and toasts. */
-export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
+export function DialogProvider({ children }: DialogProviderProps): ReactNode {
   const [dialog, setDialog] = useState<ReactNode>(null);
   const cancelOpenDialog = useRef<(() => void) | null>(null);
 
@@ -29,6 +33,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
           setDialog(null);
           resolve(value);
         }
+
         cancelOpenDialog.current = () => resolve(null);
         setDialog(<ChoiceDialog {...options} onChoose={closeDialog} />);
       });

@@ -1,5 +1,4 @@
 import { createContext } from 'react';
-
 import type { AppServices } from '@/services/AppServices';
 import { useRequiredContext } from './useRequiredContext';
 

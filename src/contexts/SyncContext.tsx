@@ -10,8 +10,12 @@ import { useRequiredContext } from './useRequiredContext';
 
 const SyncContext = createContext<SyncEngine | null>(null);
 
+interface SyncProviderProps {
+  children: ReactNode;
+}
+
 /** Runs the sync engine for as long as the database is open. */
-export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
+export function SyncProvider({ children }: SyncProviderProps): ReactNode {
   const database = useDatabase();
   const services = useServices();
   const queryClient = useQueryClient();

@@ -12,7 +12,11 @@ const ToastContext = createContext<Toasts | null>(null);
 /** The toast to draw, which `ToastOutlet` places. */
 export const CurrentToastContext = createContext<ReactNode>(null);
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+interface ToastProviderProps {
+  children: ReactNode;
+}
+
+export function ToastProvider({ children }: ToastProviderProps): ReactNode {
   const [toast, setToast] = useState<(ToastOptions & { id: number }) | null>(null);
   const dismissToast = useCallback(() => setToast(null), []);
   const toasts = useMemo<Toasts>(

@@ -11,13 +11,18 @@ const MAX_CHECK_INTERVAL_MS = MS_PER_MINUTE;
 
 const TodayContext = createContext<number | null>(null);
 
+interface TodayProviderProps {
+  children: ReactNode;
+}
+
 /** Follows the local date while the app stays open, and when it returns to the foreground. */
-export function TodayProvider({ children }: { children: ReactNode }): ReactNode {
+export function TodayProvider({ children }: TodayProviderProps): ReactNode {
   const { clock } = useServices();
   const [todayMs, setTodayMs] = useState(() => startOfDay(clock.getTime()).getTime());
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+
     function updateToday(): void {
       const nowMs = clock.getTime();
       const today = startOfDay(nowMs);
@@ -26,6 +31,7 @@ export function TodayProvider({ children }: { children: ReactNode }): ReactNode 
       clearTimeout(timer);
       timer = setTimeout(updateToday, Math.min(msUntilMidnight, MAX_CHECK_INTERVAL_MS));
     }
+
     updateToday();
     const subscription = AppState.addEventListener('change', updateToday);
     return () => {

@@ -1,5 +1,4 @@
 import { createContext } from 'react';
-
 import type { LimitedType } from '@/domain/limits';
 import { useRequiredContext } from './useRequiredContext';
 

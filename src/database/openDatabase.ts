@@ -7,7 +7,6 @@ import { migrateDatabase } from './migrations/migrateDatabase';
 import { createSqlDialect } from './sqlDialect';
 import { refreshStaleStock } from './stock/refreshStaleStock';
 import type { OutboxRow, Tables } from './tables';
-import { ListenerList } from '@/utils/ListenerList';
 
 export interface DatabaseOptions {
   sqlDriver: SqlDriver;

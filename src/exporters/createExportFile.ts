@@ -1,10 +1,10 @@
 import type { FileSharing, OutputFile } from '@/services/FileSharing';
+import { toCalendarDate } from '@/utils/formatDate';
 import type { ExportTask } from './ExportTask';
 import { writeBackupZip } from './writeBackupZip';
 import { writeLogbookJson } from './writeLogbookJson';
 import { writePrintJobsCsv } from './writePrintJobsCsv';
 import { writeSpoolsCsv } from './writeSpoolsCsv';
-import { toCalendarDate } from '@/utils/formatDate';
 
 const EXPORT_FORMATS = {
   backup: { extension: 'zip', mimeType: 'application/zip', write: writeBackupZip },

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from 'react';
-
 import { usePane } from '@/contexts/PaneContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Shortcut } from '@/services/KeyboardShortcuts';

@@ -6,7 +6,9 @@ import { strFromU8 } from 'fflate';
  */
 export function decodeUtf8(bytes: Uint8Array): string | null {
   try {
-    return strFromU8(bytes, true).replace(/[\x80-\xFF]+/g, sequence => decodeURIComponent(escape(sequence))).replace(/^\uFEFF/, '');
+    return strFromU8(bytes, true)
+      .replace(/[\x80-\xFF]+/g, sequence => decodeURIComponent(escape(sequence)))
+      .replace(/^\uFEFF/, '');
   } catch {
     return null;
   }

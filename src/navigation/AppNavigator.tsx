@@ -6,7 +6,6 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
-
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ToastOutlet } from '@/components/app/ToastOutlet';
 import { UpgradeProvider } from '@/components/pro/UpgradeProvider';
@@ -15,7 +14,6 @@ import { DialogProvider } from '@/contexts/DialogContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useCostSettings } from '@/hooks/settings/useCostSettings';
 import { createNavigationTheme, useTheme } from '@/theme';
-
 import { createAppNavigation } from './createAppNavigation';
 import { LINKING } from './linking';
 import { RootNavigator } from './RootNavigator';

@@ -1,6 +1,5 @@
 import { usePane } from '@/contexts/PaneContext';
 import { useShortcut } from '@/hooks/useShortcut';
-
 import { useAppNavigation } from './useAppNavigation';
 
 /** Rendered before its screen, so that a `close` shortcut of the screen's own takes precedence. */

@@ -1,7 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-
 import { EmptyState } from '@/components/common/EmptyState';
-
 import { SECTION_ICONS } from './sectionIcons';
 
 const PLACEHOLDERS: Record<string, ComponentProps<typeof EmptyState>> = {
@@ -32,7 +30,11 @@ const PLACEHOLDERS: Record<string, ComponentProps<typeof EmptyState>> = {
   },
 };
 
-export function DetailPlaceholder({ listName }: { listName: string }): ReactNode {
+interface DetailPlaceholderProps {
+  listName: string;
+}
+
+export function DetailPlaceholder({ listName }: DetailPlaceholderProps): ReactNode {
   const placeholder = PLACEHOLDERS[listName];
   return placeholder && <EmptyState tone="neutral" {...placeholder} />;
 }

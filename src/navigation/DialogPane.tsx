@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { createThemedStyles, DIALOG_WIDTH, RADIUS, SPACING } from '@/theme';
-
 import { getRouteDefinition } from './routeDefinitions';
 import { useAppNavigation } from './useAppNavigation';
 import { useDialogTransition } from './useDialogTransition';

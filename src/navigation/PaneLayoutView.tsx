@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { UpdatePrompt } from '@/components/app/UpdatePrompt';
 import { createThemedStyles } from '@/theme';
-
 import { DetailPlaceholder } from './DetailPlaceholder';
 import { DialogPane } from './DialogPane';
 import type { PaneLayout } from './paneLayout';

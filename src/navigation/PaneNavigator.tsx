@@ -17,9 +17,7 @@ import {
   type NativeStackTypeBag,
 } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ReactNode } from 'react';
-
 import { useIsWideLayout } from '@/theme';
-
 import { createPaneLayout, PaneLayoutContext } from './paneLayout';
 import { PaneLayoutView } from './PaneLayoutView';
 import { moveSectionToTabs, type StackRoute } from './routeStack';

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-
 import { useExtraScreen } from '@/contexts/ExtraScreenContext';
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -28,7 +27,6 @@ import { TodoDetailScreen } from '@/screens/todos/TodoDetailScreen';
 import { TodoEditorScreen } from '@/screens/todos/TodoEditorScreen';
 import { TodoListScreen } from '@/screens/todos/TodoListScreen';
 import { useIsWideLayout } from '@/theme';
-
 import { createPaneNavigator } from './PaneNavigator';
 import { getRouteDefinition, TABS_ROUTE_NAME } from './routeDefinitions';
 import { ScreenFrame } from './ScreenFrame';

@@ -2,15 +2,13 @@ import { CommonActions, useNavigation, useRoute } from '@react-navigation/native
 import { useContext, useMemo, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
-
 import { PaneContext, type Pane } from '@/contexts/PaneContext';
-
 import { CloseShortcut } from './CloseShortcut';
 import { createAppNavigation } from './createAppNavigation';
-import { useNavigationRoot } from './useNavigationRoot';
 import { getPane, PaneLayoutContext } from './paneLayout';
 import { ScreenErrorState } from './ScreenErrorState';
 import { AppNavigationContext } from './useAppNavigation';
+import { useNavigationRoot } from './useNavigationRoot';
 
 interface ScreenFrameProps {
   isTab: boolean;

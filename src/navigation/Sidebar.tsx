@@ -2,13 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { AppText } from '@/components/common/AppText';
 import { BrandMark } from '@/components/common/BrandMark';
 import { SidebarSyncStatus } from '@/components/sync/SidebarSyncStatus';
 import { useExtraScreen } from '@/contexts/ExtraScreenContext';
 import { createThemedStyles, SPACING } from '@/theme';
-
 import { ROUTE_DEFINITIONS } from './routeDefinitions';
 import { SECTION_ICONS } from './sectionIcons';
 import { SidebarItem } from './SidebarItem';
@@ -43,6 +41,7 @@ export function Sidebar({ sectionName, isCompact }: SidebarProps): ReactNode {
     icon: LucideIcon,
   ): ReactNode {
     const isSelected = name === sectionName;
+
     return (
       <SidebarItem
         key={name}

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
@@ -23,6 +22,7 @@ export function SidebarItem({
 }: SidebarItemProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'textSecondary';
+
   return (
     <Touchable
       role="tab"

@@ -5,7 +5,6 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -14,7 +13,6 @@ import { MoreScreen } from '@/screens/settings/MoreScreen';
 import { SpoolListScreen } from '@/screens/spools/SpoolListScreen';
 import { TodoListScreen } from '@/screens/todos/TodoListScreen';
 import { ICON_SIZE, SPACING, useIsWideLayout } from '@/theme';
-
 import { ROUTE_DEFINITIONS, type TabName } from './routeDefinitions';
 import { ScreenFrame } from './ScreenFrame';
 import { SECTION_ICONS } from './sectionIcons';

@@ -5,12 +5,11 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-
+import { createId } from '@/utils/ids';
 import { RECORD_ROUTES } from './recordRoutes';
 import { getRouteDefinition, isTabName } from './routeDefinitions';
 import { openRoute, replaceRoute, type StackRoute } from './routeStack';
 import type { AppNavigation } from './types';
-import { createId } from '@/utils/ids';
 
 export type NavigationRoot = NavigationContainerRef<ParamListBase>;
 

@@ -8,18 +8,16 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 import { z } from 'zod';
-
 import { OUTCOMES } from '@/domain/records/printJob';
 import { MATERIALS } from '@/domain/records/spool';
 import { TODO_STATUSES } from '@/domain/records/todo';
-
+import { SPOOL_TABS } from '@/domain/spools/spoolList';
 import {
   getRouteDefinition,
   isTabName,
   ROUTE_DEFINITIONS,
   TABS_ROUTE_NAME,
 } from './routeDefinitions';
-import { SPOOL_TABS } from '@/domain/spools/spoolList';
 
 type LinkState = PartialState<NavigationState>;
 

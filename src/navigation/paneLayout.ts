@@ -1,8 +1,6 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createContext } from 'react';
-
 import type { Pane } from '@/contexts/PaneContext';
-
 import { isRecordList, RECORD_ROUTES } from './recordRoutes';
 import { TABS_ROUTE_NAME } from './routeDefinitions';
 import { hasRole, type StackRoute } from './routeStack';

@@ -4,7 +4,6 @@ import type {
   ParamListBase,
   PartialState,
 } from '@react-navigation/native';
-
 import { getRouteDefinition, isTabName } from './routeDefinitions';
 
 export type StackRoute = NavigationRoute<ParamListBase, string>;

@@ -1,7 +1,6 @@
 import { createContext } from 'react';
-
-import type { AppNavigation } from './types';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
+import type { AppNavigation } from './types';
 
 export const AppNavigationContext = createContext<AppNavigation | null>(null);
 

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
-
 import { animateValue } from '@/theme';
 
 interface DialogTransition {

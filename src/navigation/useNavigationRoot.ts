@@ -1,7 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-
-import type { NavigationRoot } from './createAppNavigation';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
+import type { NavigationRoot } from './createAppNavigation';
 
 export function useNavigationRoot(): NavigationRoot {
   return useRequiredContext(NavigationContainerRefContext, 'NavigationContainer');

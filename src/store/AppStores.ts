@@ -1,11 +1,9 @@
 import { createContext } from 'react';
 import type { StoreApi } from 'zustand';
-
+import { useRequiredContext } from '@/contexts/useRequiredContext';
 import type { PreferenceStorage } from '@/services/PreferenceStorage';
-
 import { loadAppearanceStore, type AppearanceState } from './appearanceStore';
 import { loadEntitlementStore, type EntitlementState } from './entitlementStore';
-import { useRequiredContext } from '@/contexts/useRequiredContext';
 
 export interface AppStores {
   appearanceStore: StoreApi<AppearanceState>;

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-
 import type { PreferenceStorage } from '@/services/PreferenceStorage';
 import type { ThemeMode } from '@/theme';
-
 import { readPreference, writePreference } from './preferences';
 
 const THEME_MODE_KEY = 'themeMode';

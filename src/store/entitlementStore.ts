@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-
 import type { PreferenceStorage } from '@/services/PreferenceStorage';
-
 import { readPreference, writePreference } from './preferences';
 
 const ENTITLEMENT_KEY = 'entitlement';

@@ -1,5 +1,4 @@
 import type { z } from 'zod';
-
 import type { PreferenceStorage } from '@/services/PreferenceStorage';
 
 /** Returns `defaultValue` if the JSON under `key` is missing, unreadable or fails `schema`. */

@@ -1,5 +1,4 @@
-import initSqlJs from 'sql.js';
-import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase, type SqlJsStatic } from 'sql.js';
 import { MAX_PARAMETER_COUNT } from '@/database/batchStatements';
 import type { SqlConnection, SqlDriver, SqlRow, SqlValue } from '@/services/SqlDriver';
 

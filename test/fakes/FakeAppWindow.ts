@@ -1,6 +1,5 @@
 import type { AppWindow } from '@/services/AppWindow';
 import type { Unsubscribe } from '@/services/Subscription';
-
 import { ListenerList } from '@/utils/ListenerList';
 
 export class FakeAppWindow implements AppWindow {

@@ -1,5 +1,4 @@
 import { v4 as createUuid } from 'uuid';
-
 import type { Billing, BillingProduct, BillingResult } from '@/services/Billing';
 import { systemClock, type Clock } from '@/services/Clock';
 

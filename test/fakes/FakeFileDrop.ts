@@ -1,6 +1,5 @@
 import type { DroppedFile, FileDrop } from '@/services/FileDrop';
 import type { Unsubscribe } from '@/services/Subscription';
-
 import { ListenerList } from '@/utils/ListenerList';
 
 export class FakeFileDrop implements FileDrop {

@@ -1,6 +1,5 @@
 import type { NetworkMonitor } from '@/services/NetworkMonitor';
 import type { Unsubscribe } from '@/services/Subscription';
-
 import { ListenerList } from '@/utils/ListenerList';
 
 export class FakeNetworkMonitor implements NetworkMonitor {

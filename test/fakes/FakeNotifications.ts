@@ -1,8 +1,7 @@
 import type { Notifications, StockNotification } from '@/services/Notifications';
 import type { Unsubscribe } from '@/services/Subscription';
-
-import type { FakePermissionService } from './FakePermissionService';
 import { ListenerList } from '@/utils/ListenerList';
+import type { FakePermissionService } from './FakePermissionService';
 
 export class FakeNotifications implements Notifications {
   readonly shownNotifications: StockNotification[] = [];

@@ -1,5 +1,4 @@
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
-
 import type { FakePermissionService } from './FakePermissionService';
 
 /** Returns `result`, unless `permissions` denies the source. */

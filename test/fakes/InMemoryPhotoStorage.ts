@@ -1,5 +1,4 @@
 import { strToU8 } from 'fflate';
-
 import type { ImageInput, ImageSize, PhotoStorage, PhotoVariant } from '@/services/PhotoStorage';
 
 const JPEG_START = [0xff, 0xd8, 0xff];

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-
 import { Columns } from '@/components/common/Columns';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
-
 import type { StandIns } from '../standIns';
 import { LastMailSection } from './LastMailSection';
 import { ScenarioSection, type ScenarioSectionProps } from './ScenarioSection';

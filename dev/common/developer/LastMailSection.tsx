@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import axios, { HttpStatusCode } from 'axios';
 import type { ReactNode } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';

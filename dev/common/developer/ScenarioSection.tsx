@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';

@@ -1,12 +1,10 @@
 import { useReducer, type ReactNode } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { FilterChip } from '@/components/common/FilterChip';
 import { Section } from '@/components/common/Section';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { useEntitlement } from '@/hooks/pro/useEntitlement';
-
 import type { StandIns } from '../standIns';
 
 const BILLING_OUTCOMES = [
@@ -26,7 +24,11 @@ const DATABASE_FAULTS = [
   { fault: 'read-failure', label: 'Fail database reads' },
 ] as const;
 
-export function SwitchSections({ standIns }: { standIns: StandIns }): ReactNode {
+interface SwitchSectionsProps {
+  standIns: StandIns;
+}
+
+export function SwitchSections({ standIns }: SwitchSectionsProps): ReactNode {
   'use no memo';
   const { billing, networkMonitor, sqlDriver, deniedPermissions } = standIns;
   const { entitlement, updateEntitlement } = useEntitlement();

@@ -84,6 +84,7 @@ export class InMemoryServer implements ServerTransport {
         clearTimeout(timer);
         reject(new AxiosError('The request was aborted.', AxiosError.ECONNABORTED, config));
       }
+
       const timer =
         this.delayMs < timeoutMs
           ? setTimeout(resolve, this.delayMs)

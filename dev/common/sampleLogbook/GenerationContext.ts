@@ -1,7 +1,7 @@
 import type { RecordMetadata } from '@/domain/records/metadata';
+import { toCalendarDate } from '@/utils/formatDate';
 import { MS_PER_DAY } from '@/utils/units';
 import { SeededRandom } from './SeededRandom';
-import { toCalendarDate } from '@/utils/formatDate';
 
 export interface LogbookSize {
   printerCount: number;

@@ -1,7 +1,7 @@
 import { clamp } from '@/utils/clamp';
+import { parseHexChannels, type Rgb } from '@/utils/parseHexChannels';
 import { Bitmap } from './Bitmap';
 import type { Vessel } from './vessels';
-import { parseHexChannels, type Rgb } from '@/utils/parseHexChannels';
 
 const WIDTH_PX = 880;
 const HEIGHT_PX = 660;

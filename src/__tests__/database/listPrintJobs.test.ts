@@ -1,8 +1,8 @@
 import { listPrintJobs, listPrintJobsByMonth } from '@/database/printJobs/listPrintJobs';
 import { deleteRecord, updateRecord } from '@/database/records/writeRecords';
+import { ALL_ROWS } from '../../../test/database/allRows';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { seedPrinter, seedPrintJob, seedProject, seedSpool } from '../../../test/factories';
-import { ALL_ROWS } from '../../../test/database/allRows';
 
 async function seedLogbook() {
   const database = await openTestDatabase();

@@ -6,11 +6,10 @@ import {
   listSpools,
 } from '@/database/spools/listSpools';
 import { adjustSpoolWeight, createSpools } from '@/database/spools/writeSpools';
+import { ALL_ROWS } from '../../../test/database/allRows';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { buildSpoolFields, seedPrinter, seedPrintJob, seedSpool } from '../../../test/factories';
 import { FakeClock } from '../../../test/fakes/FakeClock';
-
-import { ALL_ROWS } from '../../../test/database/allRows';
 
 async function openInventory() {
   const database = await openTestDatabase();

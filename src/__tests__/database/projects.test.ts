@@ -2,6 +2,7 @@ import type { Database } from '@/database/Database';
 import { getProjectDetail } from '@/database/projects/getProjectDetail';
 import { listProjects, type ProjectFilter } from '@/database/projects/listProjects';
 import { deleteRecord } from '@/database/records/writeRecords';
+import { ALL_ROWS } from '../../../test/database/allRows';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import {
   seedPrinter,
@@ -10,7 +11,6 @@ import {
   seedSpool,
   seedTodo,
 } from '../../../test/factories';
-import { ALL_ROWS } from '../../../test/database/allRows';
 
 let database: Database;
 

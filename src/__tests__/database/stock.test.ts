@@ -1,11 +1,11 @@
-import { getRecords } from '@/database/records/readRecords';
-import { storeRecords } from '@/database/records/storeRecords';
-import { undeleteRecord } from '@/database/records/writeRecords';
 import {
   createPrintJob,
   deletePrintJob,
   updatePrintJob,
 } from '@/database/printJobs/writePrintJobs';
+import { getRecords } from '@/database/records/readRecords';
+import { storeRecords } from '@/database/records/storeRecords';
+import { undeleteRecord } from '@/database/records/writeRecords';
 import { getSpool } from '@/database/spools/readSpools';
 import { adjustSpoolWeight, updateSpool } from '@/database/spools/writeSpools';
 import { buildSpoolSnapshot } from '@/domain/spools/spoolLabel';

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-
 import { seedPrinter } from '../../../test/factories';
 import { DESKTOP_WIDTH, PHONE_WIDTH, renderApp, resizeWindow } from '../../../test/renderApp';
 import { enterText, pressButton } from '../../../test/screenActions';

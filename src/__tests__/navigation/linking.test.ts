@@ -1,5 +1,4 @@
 import { findFocusedRoute } from '@react-navigation/native';
-
 import { formatPath, parsePath } from '@/navigation/linking';
 import { ROUTE_DEFINITIONS } from '@/navigation/routeDefinitions';
 

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Linking } from 'react-native';
-
 import { seedPrinter } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 

@@ -27,6 +27,7 @@ function renderPrint(routeName: RouteName, photoCount = 0, services = createTest
     });
     return { printJobId: id, photoIds };
   }
+
   return renderApp({ seed, services, route: ({ printJobId }) => [routeName, { printJobId }] });
 }
 

@@ -127,6 +127,7 @@ describe('notifications', () => {
 
   it('opens the spool of the notification that launched the app', async () => {
     const services = createTestServices();
+
     async function seedAndPress(database: Database) {
       const spool = await seedRunOut(database);
       services.notifications.subscribeToPress = listener => {

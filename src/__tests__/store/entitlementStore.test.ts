@@ -1,5 +1,4 @@
 import { loadEntitlementStore } from '@/store/entitlementStore';
-
 import { InMemoryPreferenceStorage } from '../../../test/fakes/InMemoryPreferenceStorage';
 
 describe('loadEntitlementStore', () => {

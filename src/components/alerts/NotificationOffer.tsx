@@ -13,6 +13,7 @@ interface NotificationOfferProps {
 /** Comes before the system's prompt, which can be shown only once. */
 export function NotificationOffer({ onAnswer }: NotificationOfferProps): ReactNode {
   const runAction = useRunAction();
+
   return (
     <Card>
       <View>

@@ -12,6 +12,7 @@ interface ShortageRowProps {
 
 export function ShortageRow({ alert: { todo, spool, requiredG } }: ShortageRowProps): ReactNode {
   const { navigate } = useAppNavigation();
+
   return (
     <ListRow
       leading={<SpoolStockGauge spool={spool} />}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
-
 import { ErrorState } from '@/components/common/ErrorState';
 import { createThemedStyles } from '@/theme';
 
@@ -15,9 +14,14 @@ function renderErrorState({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
+interface AppBackgroundProps {
+  children: ReactNode;
+}
+
 /** Paints the window, and shows an error in it if anything outside a screen fails to render. */
-export function AppBackground({ children }: { children: ReactNode }): ReactNode {
+export function AppBackground({ children }: AppBackgroundProps): ReactNode {
   const styles = useStyles();
+
   return (
     <View style={styles.background}>
       <ErrorBoundary fallbackRender={renderErrorState}>{children}</ErrorBoundary>

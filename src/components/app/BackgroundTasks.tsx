@@ -1,5 +1,5 @@
-import { usePhotoCleanup } from '@/hooks/photos/usePhotoCleanup';
 import { useStockNotifications } from '@/hooks/alerts/useStockNotifications';
+import { usePhotoCleanup } from '@/hooks/photos/usePhotoCleanup';
 
 /** Runs the work that belongs to no screen. It comes after the navigator, which it may use. */
 export function BackgroundTasks(): null {

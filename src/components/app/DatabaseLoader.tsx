@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
-
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { DatabaseProvider } from '@/contexts/DatabaseContext';
@@ -10,8 +9,12 @@ import { NewerDatabaseError } from '@/database/migrations/migrateDatabase';
 import { openDatabase } from '@/database/openDatabase';
 import { useAppStores } from '@/store/AppStores';
 
+interface DatabaseLoaderProps {
+  children: ReactNode;
+}
+
 /** Renders `children` once the database is open. */
-export function DatabaseLoader({ children }: { children: ReactNode }): ReactNode {
+export function DatabaseLoader({ children }: DatabaseLoaderProps): ReactNode {
   const { sqlDriver, clock } = useServices();
   const { entitlementStore } = useAppStores();
   const {

@@ -1,6 +1,5 @@
 import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-
 import { CurrentToastContext } from '@/contexts/ToastContext';
 
 /**

@@ -2,7 +2,6 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
@@ -10,8 +9,12 @@ import { IconButton } from '@/components/common/IconButton';
 import { useServices } from '@/contexts/ServicesContext';
 import { createThemedStyles, SPACING } from '@/theme';
 
+interface UpdatePromptProps {
+  isDeferred: boolean;
+}
+
 /** Offers a downloaded update. Installing reloads the window, so it waits while `isDeferred`. */
-export function UpdatePrompt({ isDeferred }: { isDeferred: boolean }): ReactNode {
+export function UpdatePrompt({ isDeferred }: UpdatePromptProps): ReactNode {
   const styles = useStyles();
   const { appWindow } = useServices();
   const [update, setUpdate] = useState<{ install: () => void } | null>(null);
@@ -21,6 +24,7 @@ export function UpdatePrompt({ isDeferred }: { isDeferred: boolean }): ReactNode
   if (update === null || isDeferred) {
     return null;
   }
+
   return (
     <View role="status" style={styles.bar}>
       <Icon icon={CircleArrowUp} color="accent" />

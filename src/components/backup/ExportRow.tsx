@@ -19,6 +19,7 @@ interface ExportRowProps extends ExportState {
 
 export function ExportRow(props: ExportRowProps): ReactNode {
   const { kind, icon, title, subtitle, activeExport, startExport } = props;
+
   return (
     <ListRow
       title={title}

@@ -8,11 +8,10 @@ import { Card } from '@/components/common/Card';
 import { IconBadge } from '@/components/common/IconBadge';
 import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import type { ExportState } from '@/hooks/backup/useExport';
+import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
+import { useExportedRecordCounts, type ExportState } from '@/hooks/backup/useExport';
 import { SPACING } from '@/theme';
 import { formatNumber, MISSING_VALUE } from '@/utils/formatNumber';
-import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
-import { useExportedRecordCounts } from '@/hooks/backup/useExport';
 
 const SHOWN_TYPES = ['printJob', 'spool', 'photo'] as const;
 

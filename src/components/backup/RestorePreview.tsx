@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { ListCard } from '@/components/common/ListCard';
+import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
 import { RowContainer } from '@/components/common/RowContainer';
 import { StatusPill } from '@/components/common/StatusPill';
 import { countChangedRecords, hasChanges, type RestorePlan } from '@/importers/backup/planRestore';
 import { SPACING } from '@/theme';
 import { formatFullDate, formatTime } from '@/utils/formatDate';
 import { formatCount, formatNumber } from '@/utils/formatNumber';
-import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
 
 interface RestorePreviewProps {
   exportedAt: string;

@@ -12,6 +12,7 @@ interface ActionMenuProps {
 /** A "More actions" button for a header, and the sheet that it opens. */
 export function ActionMenu({ title, actions, variant }: ActionMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+
   return (
     <>
       <IconButton

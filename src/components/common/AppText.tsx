@@ -26,6 +26,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors, fontFamily } = useTheme();
+
   return (
     <Text
       maxFontSizeMultiplier={LARGE_VARIANT_MAX_SCALES[variant] ?? 2}

@@ -10,6 +10,7 @@ export interface AppTextInputProps extends TextInputProps {
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+
   return (
     <TextInput
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -10,5 +10,6 @@ interface BrandMarkProps {
 
 export function BrandMark({ size = 32 }: BrandMarkProps): ReactNode {
   const { fills } = useTheme();
+
   return <LayerStack layerWidths={LAYER_WIDTHS} colorHexes={[fills.accent]} size={size} />;
 }

@@ -3,8 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
 import { SPACING } from '@/theme';
 
+interface ButtonRowProps {
+  children: ReactNode;
+}
+
 /** A detail's buttons. They fill a narrow screen, and keep their own widths in a wide pane. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+export function ButtonRow({ children }: ButtonRowProps): ReactNode {
   const isWidePane = useIsWideDetailPane();
 
   return (

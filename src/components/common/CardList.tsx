@@ -63,6 +63,7 @@ export function CardList<Item extends { id: string }>({
     // A scroll view, because it centres `empty` in the screen.
     return <ScrollScreen>{empty}</ScrollScreen>;
   }
+
   return (
     <FlashList
       data={entries}

@@ -18,6 +18,7 @@ export function CardListCell({
   children,
 }: CardListCellProps): ReactNode {
   const styles = useStyles();
+
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <RowDivider />}

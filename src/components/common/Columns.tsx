@@ -31,6 +31,7 @@ export function Columns({
   if (!first && !second) {
     return null;
   }
+
   return (
     <View style={isWide ? styles.row : styles.column}>
       {first ? <View style={columnStyle}>{first}</View> : null}

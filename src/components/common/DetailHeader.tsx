@@ -25,6 +25,7 @@ export function DetailHeader({ title, children }: DetailHeaderProps): ReactNode 
   if (!isWidePane) {
     return <ScreenHeader title={title}>{children}</ScreenHeader>;
   }
+
   return (
     <View style={{ paddingTop: insets.top }}>
       {canGoBack && (

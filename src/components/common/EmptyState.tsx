@@ -22,6 +22,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
+
   return (
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: createTint(colors[tone]) }]}>

@@ -32,6 +32,7 @@ export function FilterChip({
 }: FilterChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'textSecondary';
+
   return (
     <Touchable
       role={role}

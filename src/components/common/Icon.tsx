@@ -16,6 +16,7 @@ export function Icon({
   size = ICON_SIZE.md,
 }: IconProps): ReactNode {
   const { colors } = useTheme();
+
   return <Glyph aria-hidden color={colors[color]} size={size} style={styles.icon} />;
 }
 

@@ -28,6 +28,7 @@ export function IconButton({
   ...touchableProps
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
+
   return (
     <Touchable
       aria-label={label}

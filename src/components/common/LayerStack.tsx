@@ -32,6 +32,7 @@ export function LayerStack({ layerWidths, colorHexes, size }: LayerStackProps): 
           const colorHex =
             colorHexes[Math.floor((index * colorHexes.length) / layerWidths.length)] ??
             firstColorHex;
+
           return (
             <Rect
               key={index}

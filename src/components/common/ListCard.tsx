@@ -11,6 +11,7 @@ interface ListCardProps {
 /** A card of a few rows, with dividers between them. For many rows, use `CardList`. */
 export function ListCard({ style, children }: ListCardProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
+
   return (
     <Card style={[styles.card, style]}>
       {rows.map((row, index) => (

@@ -3,7 +3,11 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Section } from './Section';
 
-export function NotesSection({ notes }: { notes: string | null }): ReactNode {
+interface NotesSectionProps {
+  notes: string | null;
+}
+
+export function NotesSection({ notes }: NotesSectionProps): ReactNode {
   return (
     notes !== null && (
       <Section title="Notes">

@@ -111,6 +111,7 @@ export function PickerList<Value extends string>({
       </View>
     );
   }
+
   return (
     <>
       <View style={styles.search}>

@@ -23,6 +23,16 @@ interface PrintThumbnailProps {
 }
 
 /** The picture of a print that has no photo: layers in its filament colours. */
-export function PrintThumbnail({ printJobId, colorHexes, size = 56 }: PrintThumbnailProps): ReactNode {
-  return <LayerStack layerWidths={calculateLayerWidths(printJobId)} colorHexes={colorHexes} size={size} />;
+export function PrintThumbnail({
+  printJobId,
+  colorHexes,
+  size = 56,
+}: PrintThumbnailProps): ReactNode {
+  return (
+    <LayerStack
+      layerWidths={calculateLayerWidths(printJobId)}
+      colorHexes={colorHexes}
+      size={size}
+    />
+  );
 }

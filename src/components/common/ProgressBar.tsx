@@ -15,6 +15,7 @@ export function ProgressBar({ ratio, tone = 'accent', label }: ProgressBarProps)
   const styles = useStyles();
   const { fills } = useTheme();
   const percent = Math.round(clamp(ratio || 0, 0, 1) * 100);
+
   return (
     <View
       role="progressbar"

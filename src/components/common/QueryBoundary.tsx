@@ -46,5 +46,9 @@ export function QueryBoundary<Data>({
     return query.isError ? <ErrorState onRetry={() => query.refetch()} /> : <Skeleton />;
   }
 
-  return header ? <ScrollScreen header={header}>{renderFallback()}</ScrollScreen> : renderFallback();
+  return header ? (
+    <ScrollScreen header={header}>{renderFallback()}</ScrollScreen>
+  ) : (
+    renderFallback()
+  );
 }

@@ -10,6 +10,7 @@ interface ScreenProps {
 /** A header above content that scrolls by itself, such as a `CardList`. */
 export function Screen({ header, children }: ScreenProps): ReactNode {
   const styles = useStyles();
+
   return (
     <View style={styles.screen}>
       {header}

@@ -12,6 +12,7 @@ interface ScrollScreenProps {
 /** A header above a padded, scrolling column of cards and sections. */
 export function ScrollScreen({ header, children }: ScrollScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+
   return (
     <Screen header={header}>
       <ScrollView

@@ -19,6 +19,7 @@ interface StarRatingProps {
 /** A read-only rating, drawn as one SVG because every print row has one. */
 export function StarRating({ rating, size = 13 }: StarRatingProps): ReactNode {
   const { colors, fills } = useTheme();
+
   return (
     <Svg
       role="img"
@@ -30,7 +31,11 @@ export function StarRating({ rating, size = 13 }: StarRatingProps): ReactNode {
       strokeLinejoin="round"
     >
       <Path d={buildStarsPath(STAR_NUMBERS)} fill={colors.border} stroke={colors.border} />
-      <Path d={buildStarsPath(STAR_NUMBERS.slice(0, rating))} fill={fills.warning} stroke={fills.warning} />
+      <Path
+        d={buildStarsPath(STAR_NUMBERS.slice(0, rating))}
+        fill={fills.warning}
+        stroke={fills.warning}
+      />
     </Svg>
   );
 }

@@ -18,6 +18,7 @@ interface StatTileProps {
 /** One figure in a `TileRow`. A tile grows to fit its value, and the row wraps. */
 export function StatTile({ label, value, unit, color, onPress }: StatTileProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+
   return (
     <Card
       aria-label={onPress && `${label}: ${value} ${unit ?? ''}`.trim()}

@@ -13,6 +13,7 @@ interface StatusPillProps {
 
 export function StatusPill({ label, tone = 'neutral', icon }: StatusPillProps): ReactNode {
   const { colors } = useTheme();
+
   return (
     <View style={[styles.pill, { backgroundColor: createTint(colors[tone]) }]}>
       {icon && <Icon icon={icon} color={tone} size={ICON_SIZE.sm} />}

@@ -8,10 +8,19 @@ import { Touchable } from './Touchable';
 
 export const SWIPE_ACTION_WIDTH = 80;
 
-export function SwipeActionButton({ label, icon, tone = 'accent', onPress }: MenuAction): ReactNode {
+export function SwipeActionButton({
+  label,
+  icon,
+  tone = 'accent',
+  onPress,
+}: MenuAction): ReactNode {
   const { colors } = useTheme();
+
   return (
-    <Touchable onPress={onPress} style={[styles.button, { backgroundColor: createTint(colors[tone]) }]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: createTint(colors[tone]) }]}
+    >
       <Icon icon={icon} color={tone} />
       <AppText variant="smallStrong" color={tone} align="center" maxFontSizeMultiplier={1.2}>
         {label}
@@ -21,5 +30,10 @@ export function SwipeActionButton({ label, icon, tone = 'accent', onPress }: Men
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, width: SWIPE_ACTION_WIDTH },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    width: SWIPE_ACTION_WIDTH,
+  },
 });

@@ -2,14 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import type { z } from 'zod';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { FooterBar } from '@/components/common/FooterBar';
 import { SPACING } from '@/theme';
-import type { z } from 'zod';
 import type { EditorForm } from './useEditorForm';
 import type { SaveStatus } from './useEditorSave';
-import { FooterBar } from '@/components/common/FooterBar';
 
 /** `Name: fill this in`. */
 function describeIssue(

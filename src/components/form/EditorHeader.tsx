@@ -10,6 +10,7 @@ interface EditorHeaderProps {
 
 export function EditorHeader({ title }: EditorHeaderProps): ReactNode {
   const { goBack } = useAppNavigation();
+
   return (
     <HeaderBar
       title={title}

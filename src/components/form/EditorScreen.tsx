@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Screen } from '@/components/common/Screen';
 import { useServices } from '@/contexts/ServicesContext';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { SPACING } from '@/theme';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
@@ -11,7 +12,6 @@ import { FormScrollView } from './FormScrollView';
 import { SubmitFormContext } from './SubmitFormContext';
 import type { EditorForm } from './useEditorForm';
 import { useEditorSave, type SaveHandler } from './useEditorSave';
-import { useBottomInset } from '@/hooks/useBottomInset';
 
 interface EditorScreenProps<Input extends FieldValues, Output> {
   title: string;

@@ -11,6 +11,7 @@ interface FormRowProps {
 /** Fields side by side, in equal widths. */
 export function FormRow({ minFieldWidth = 136, children }: FormRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.row}>
       {Children.toArray(children)

@@ -35,6 +35,7 @@ export function PickerButton({
   onPress,
 }: PickerButtonProps): ReactNode {
   const fieldStyles = useFieldStyles();
+
   return (
     <View>
       <Touchable

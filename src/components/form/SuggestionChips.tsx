@@ -21,6 +21,7 @@ export function SuggestionChips({ suggestions, text, onSelect }: SuggestionChips
   if (matches.length === 0 || suggestions.includes(text)) {
     return null;
   }
+
   return (
     <ChipGroup style={styles.chips}>
       {matches.map(suggestion => (

@@ -12,7 +12,11 @@ import { MonthSection } from './MonthSection';
 import { SuccessRateCard } from './SuccessRateCard';
 import { UpNextSection } from './UpNextSection';
 
-export function Dashboard({ summary }: { summary: HomeSummary }): ReactNode {
+interface DashboardProps {
+  summary: HomeSummary;
+}
+
+export function Dashboard({ summary }: DashboardProps): ReactNode {
   const { recordCounts, outcomeCounts, month } = summary;
   const isWide = useIsWideLayout();
   const hasPrints = recordCounts.printJob > 0;

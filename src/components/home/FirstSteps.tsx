@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
@@ -38,12 +37,17 @@ const STEPS = [
 
 type Step = (typeof STEPS)[number];
 
+interface FirstStepsProps {
+  recordCounts: LimitUsage;
+}
+
 /** The three prompts that Home shows until the first print is logged. */
-export function FirstSteps({ recordCounts }: { recordCounts: LimitUsage }): ReactNode {
+export function FirstSteps({ recordCounts }: FirstStepsProps): ReactNode {
   const openEditor = useOpenEditor();
 
   function renderStep(step: Step): ReactNode {
     const isDone = recordCounts[step.type] > 0;
+
     return (
       <ListRow
         key={step.type}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import { ListCard } from '@/components/common/ListCard';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Section } from '@/components/common/Section';

@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import { Section } from '@/components/common/Section';
 import { StatTile } from '@/components/common/StatTile';
 import { TileRow } from '@/components/common/TileRow';
@@ -8,7 +7,11 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatHoursValue, formatNumber, formatWeightParts } from '@/utils/formatNumber';
 import { MINUTES_PER_HOUR } from '@/utils/units';
 
-export function MonthSection({ month }: { month: MonthSummary }): ReactNode {
+interface MonthSectionProps {
+  month: MonthSummary;
+}
+
+export function MonthSection({ month }: MonthSectionProps): ReactNode {
   const { navigate } = useAppNavigation();
   const { printCount, durationMin, grams, fromDate, toDate } = month;
   const openPrints = (): void => navigate('PrintList', { fromDate, toDate });

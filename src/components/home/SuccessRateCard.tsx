@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { LegendRow } from '@/components/common/LegendRow';
@@ -9,12 +8,15 @@ import { calculateSuccessRate, type OutcomeCounts } from '@/domain/prints/succes
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING, useTheme } from '@/theme';
 import { formatNumber, formatPercent } from '@/utils/formatNumber';
-
 import { SuccessRing } from './SuccessRing';
 
 const LEGEND_MIN_WIDTH = 110;
 
-export function SuccessRateCard({ outcomeCounts }: { outcomeCounts: OutcomeCounts }): ReactNode {
+interface SuccessRateCardProps {
+  outcomeCounts: OutcomeCounts;
+}
+
+export function SuccessRateCard({ outcomeCounts }: SuccessRateCardProps): ReactNode {
   const { fills } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { navigate } = useAppNavigation();

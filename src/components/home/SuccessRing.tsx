@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
-
 import { AppText } from '@/components/common/AppText';
 import { useTheme } from '@/theme';
 import { sumBy } from '@/utils/collections';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Button } from '@/components/common/Button';
 import type { LimitUsage } from '@/domain/limits';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
-
 import { FirstSteps } from './FirstSteps';
 import { WelcomeHero } from './WelcomeHero';
 
+interface WelcomeProps {
+  recordCounts: LimitUsage;
+}
+
 /** Home for a logbook without any record. */
-export function Welcome({ recordCounts }: { recordCounts: LimitUsage }): ReactNode {
+export function Welcome({ recordCounts }: WelcomeProps): ReactNode {
   const { navigate } = useAppNavigation();
   const isPro = useIsPro();
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { BrandMark } from '@/components/common/BrandMark';
 import { SpoolGauge } from '@/components/common/SpoolGauge';

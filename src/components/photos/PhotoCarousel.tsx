@@ -29,6 +29,7 @@ export function PhotoCarousel({ printJobId }: PhotoCarouselProps): ReactNode {
   if (photoIds.length === 0) {
     return null;
   }
+
   return (
     <ColumnSection title="Photos">
       <View style={styles.frame}>

@@ -36,6 +36,7 @@ export function PhotoImage({
   if (uri === null && fallback !== undefined) {
     return fallback;
   }
+
   return (
     <View style={[styles.frame, style]}>
       {uri ? (

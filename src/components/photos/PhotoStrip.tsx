@@ -15,6 +15,7 @@ interface PhotoStripProps {
 /** The viewer's row of thumbnails. */
 export function PhotoStrip({ photoIds, selectedIndex, onSelect }: PhotoStripProps): ReactNode {
   const styles = useStyles();
+
   return (
     <View role="tablist" aria-label="Photos" style={styles.strip}>
       {photoIds.map((photoId, index) => (

@@ -30,6 +30,7 @@ export function MaintenanceBanners(): ReactNode {
     );
   }
   const since = printer.lastMaintenanceHours === null ? 'without any' : 'since the last one';
+
   return (
     <Banner
       tone="warning"

@@ -13,6 +13,7 @@ interface MaintenanceProgressProps {
 
 export function MaintenanceProgress({ schedule }: MaintenanceProgressProps): ReactNode {
   const { isDue, hoursUntilDue, hoursSinceLast, intervalHours } = schedule;
+
   return (
     <Card>
       <View style={styles.line}>

@@ -5,8 +5,8 @@ import { getPrintedHoursSince, type PrinterSummary } from '@/database/printers/r
 import { roundPrinterHours } from '@/domain/maintenanceSchedule';
 import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import { formatNumberInput } from '@/utils/formatNumber';
-import type { MaintenanceFormInput, MaintenanceFormValues } from './maintenanceFormSchema';
 import { getDayEnd } from '@/utils/localDays';
+import type { MaintenanceFormInput, MaintenanceFormValues } from './maintenanceFormSchema';
 
 /** Sets the hours field to the printer's hours at the end of the chosen date, unless it was edited. */
 export function usePrinterHoursAutofill(

@@ -10,7 +10,7 @@ import { SpoolPickerSheet } from '@/components/spools/SpoolPickerSheet';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import { usePrintLinks } from '@/hooks/prints/usePrints';
 import type { PrintListParams } from '@/navigation/types';
-import { OUTCOME_OPTIONS, OUTCOME_APPEARANCES } from './outcomeAppearances';
+import { OUTCOME_APPEARANCES, OUTCOME_OPTIONS } from './outcomeAppearances';
 import { describeDateRange } from './printListText';
 
 type RecordFilterName = 'printerId' | 'spoolId' | 'projectId';

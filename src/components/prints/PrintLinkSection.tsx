@@ -19,6 +19,7 @@ export function PrintLinkSection({
   if (!printer && !project && !todo) {
     return null;
   }
+
   return (
     <Section title="Linked to">
       <ListCard>

@@ -17,6 +17,7 @@ interface PrintSummaryProps {
 
 export function PrintSummary({ detail: { printJob, printer } }: PrintSummaryProps): ReactNode {
   const todayMs = useStartOfToday();
+
   return (
     <DetailHero
       picture={

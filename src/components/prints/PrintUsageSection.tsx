@@ -29,6 +29,7 @@ export function PrintUsageSection({
         {usages.map(usage => {
           const spool = spools.find(({ id }) => id === usage.spoolId);
           const label = spool ?? usage.spool;
+
           return (
             <ListRow
               key={usage.id}

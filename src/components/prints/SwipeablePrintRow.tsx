@@ -17,6 +17,7 @@ export const SwipeablePrintRow = memo(function SwipeablePrintRow({
 }: SwipeablePrintRowProps): ReactNode {
   const { navigate } = useAppNavigation();
   const { logPrint, deletePrint } = usePrintActions();
+
   return (
     <SwipeableRow
       recordId={print.id}

@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Contrast from 'lucide-react-native/icons/contrast';
-import { OUTCOMES, type Outcome } from '@/domain/records/printJob';
 import type { StatusAppearance } from '@/components/common/StatusAppearance';
+import { OUTCOMES, type Outcome } from '@/domain/records/printJob';
 
 export const OUTCOME_APPEARANCES: Record<Outcome, StatusAppearance> = {
   success: { label: 'Success', tone: 'success', icon: CircleCheck },

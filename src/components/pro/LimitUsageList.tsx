@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
 import { FREE_LIMITS, type LimitedType } from '@/domain/limits';
 import { useLimitUsage } from '@/hooks/pro/useLimitUsage';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
-
-import { RECORD_TYPE_LABELS } from '@/components/common/recordTypeLabels';
 import { MISSING_VALUE } from '@/utils/formatNumber';
 
 const LIMITED_TYPES = ['printJob', 'spool', 'printer', 'project', 'todo'] as const;
 const COLUMN_WIDTH = 64;
 
-export function LimitUsageList({ blockedType }: { blockedType?: LimitedType }): ReactNode {
+interface LimitUsageListProps {
+  blockedType?: LimitedType;
+}
+
+export function LimitUsageList({ blockedType }: LimitUsageListProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { data: usage } = useLimitUsage();
@@ -23,6 +25,7 @@ export function LimitUsageList({ blockedType }: { blockedType?: LimitedType }): 
     const ratio = (usage?.[type] ?? 0) / FREE_LIMITS[type];
     const usageText = `${usage?.[type] ?? MISSING_VALUE} of ${FREE_LIMITS[type]}`;
     const isBlocked = type === blockedType;
+
     return (
       <View
         key={type}

@@ -1,10 +1,9 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { SPACING } from '@/theme';

@@ -2,7 +2,6 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconBadge } from '@/components/common/IconBadge';
@@ -12,7 +11,6 @@ import { useUpgrade } from '@/contexts/UpgradeContext';
 import { useEntitlement } from '@/hooks/pro/useEntitlement';
 import { SPACING } from '@/theme';
 import { formatFullDate } from '@/utils/formatDate';
-
 import { LimitUsageList } from './LimitUsageList';
 
 export function ProStatusCard(): ReactNode {
@@ -34,6 +32,7 @@ export function ProStatusCard(): ReactNode {
       </Card>
     );
   }
+
   return (
     <Card style={styles.card}>
       <ListRow

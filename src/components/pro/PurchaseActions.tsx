@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -16,7 +15,11 @@ import { SPACING } from '@/theme';
 
 const SIGN_IN_LABEL = 'Already have Pro? Sign in';
 
-export function PurchaseActions({ onClose }: { onClose: () => void }): ReactNode {
+interface PurchaseActionsProps {
+  onClose: () => void;
+}
+
+export function PurchaseActions({ onClose }: PurchaseActionsProps): ReactNode {
   const { data: product, isError, isPending, refetch } = useProProduct();
   const { pendingAction, requestPro } = useProPurchase();
   const { showToast } = useToast();
@@ -50,6 +53,7 @@ export function PurchaseActions({ onClose }: { onClose: () => void }): ReactNode
       </>
     );
   }
+
   return (
     <>
       {notice && (

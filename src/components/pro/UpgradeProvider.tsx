@@ -1,11 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
-
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { UpgradeContext, type Upgrade } from '@/contexts/UpgradeContext';
 import { getLimitUsage } from '@/database/limits';
 import { exceedsFreeLimit, LimitError } from '@/domain/limits';
 import { useAppStores } from '@/store/AppStores';
-
 import { UpgradeSheet } from './UpgradeSheet';
 import type { BlockedAddition } from './upgradeText';
 
@@ -14,7 +12,11 @@ interface UpgradeRequest {
   resolve: (isPro: boolean) => void;
 }
 
-export function UpgradeProvider({ children }: { children: ReactNode }): ReactNode {
+interface UpgradeProviderProps {
+  children: ReactNode;
+}
+
+export function UpgradeProvider({ children }: UpgradeProviderProps): ReactNode {
   const database = useDatabase();
   const { entitlementStore } = useAppStores();
   const [request, setRequest] = useState<UpgradeRequest | null>(null);

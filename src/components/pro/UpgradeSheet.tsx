@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Sheet } from '@/components/common/Sheet';
-
 import { LimitUsageList } from './LimitUsageList';
 import { ProBenefitList } from './ProBenefitList';
 import { PurchaseActions } from './PurchaseActions';
@@ -18,6 +16,7 @@ export function UpgradeSheet({ blockedAddition, onClose }: UpgradeSheetProps): R
   const reason = blockedAddition
     ? describeBlockedAddition(blockedAddition)
     : 'Room for everything you print, on every device.';
+
   return (
     <Sheet
       isOpen

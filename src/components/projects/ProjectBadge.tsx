@@ -3,7 +3,12 @@ import { IconBadge } from '@/components/common/IconBadge';
 import type { ProjectStatus } from '@/domain/records/project';
 import { PROJECT_STATUS_APPEARANCES } from './projectStatusAppearances';
 
-export function ProjectBadge({ status }: { status: ProjectStatus }): ReactNode {
+interface ProjectBadgeProps {
+  status: ProjectStatus;
+}
+
+export function ProjectBadge({ status }: ProjectBadgeProps): ReactNode {
   const { icon, tone } = PROJECT_STATUS_APPEARANCES[status];
+
   return <IconBadge icon={icon} tone={tone} />;
 }

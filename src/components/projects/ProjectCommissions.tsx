@@ -9,7 +9,11 @@ import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/formatNumber';
 
-export function ProjectCommissions({ totals }: { totals: CommissionTotals }): ReactNode {
+interface ProjectCommissionsProps {
+  totals: CommissionTotals;
+}
+
+export function ProjectCommissions({ totals }: ProjectCommissionsProps): ReactNode {
   const { commissionCount, paidAmount, unpaidAmount, printCost, profit } = totals;
   const currency = useCurrency();
 

@@ -8,8 +8,8 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import type { ProjectFields } from '@/domain/records/project';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { useSaveRecord } from '@/hooks/records/useSaveRecord';
+import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { buildProjectInput, projectFormSchema } from './projectFormSchema';
 import { PROJECT_STATUS_OPTIONS } from './projectStatusAppearances';
 

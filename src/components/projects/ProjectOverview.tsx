@@ -9,15 +9,19 @@ import { NotesSection } from '@/components/common/NotesSection';
 import { Section } from '@/components/common/Section';
 import { RecentPrints } from '@/components/prints/RecentPrints';
 import type { ProjectDetail } from '@/database/projects/getProjectDetail';
-import { useOpenEditor } from '@/hooks/records/useOpenEditor';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
+import { useOpenEditor } from '@/hooks/records/useOpenEditor';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ProjectCommissions } from './ProjectCommissions';
 import { ProjectCostCard } from './ProjectCostCard';
 import { ProjectSummary } from './ProjectSummary';
 import { ProjectTodos } from './ProjectTodos';
 
-export function ProjectOverview({ detail }: { detail: ProjectDetail }): ReactNode {
+interface ProjectOverviewProps {
+  detail: ProjectDetail;
+}
+
+export function ProjectOverview({ detail }: ProjectOverviewProps): ReactNode {
   const { project, printTotals, commissionTotals } = detail;
   const projectId = project.id;
   const { navigate, goBack } = useAppNavigation();

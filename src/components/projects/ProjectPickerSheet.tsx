@@ -22,6 +22,7 @@ function buildProjectOption({ id, name, status, printCount }: ProjectListItem): 
 
 export function ProjectPickerSheet(props: RecordPickerProps<ProjectListItem>): ReactNode {
   const excludesArchived = !props.includesArchived;
+
   return (
     <RecordPickerSheet
       {...props}

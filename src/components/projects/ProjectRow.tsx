@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/common/ListRow';
 import { SwipeableRow } from '@/components/common/SwipeableRow';
 import type { ProjectListItem } from '@/database/projects/listProjects';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
+import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
 import { formatMoney } from '@/utils/formatMoney';
@@ -13,7 +13,11 @@ import { joinDetails } from '@/utils/formatText';
 import { BudgetBar } from './BudgetBar';
 import { ProjectBadge } from './ProjectBadge';
 
-export function ProjectRow({ project }: { project: ProjectListItem }): ReactNode {
+interface ProjectRowProps {
+  project: ProjectListItem;
+}
+
+export function ProjectRow({ project }: ProjectRowProps): ReactNode {
   const { id, name, status, budget, printCount, printCost, openTodoCount } = project;
   const { navigate } = useAppNavigation();
   const actions = useProjectActions(project);

@@ -16,7 +16,11 @@ function describeDates({ startDate, endDate }: Project, nowMs: number): string |
   return start ? `From ${start}` : end && `Until ${end}`;
 }
 
-export function ProjectSummary({ project }: { project: Project }): ReactNode {
+interface ProjectSummaryProps {
+  project: Project;
+}
+
+export function ProjectSummary({ project }: ProjectSummaryProps): ReactNode {
   const todayMs = useStartOfToday();
   const appearance = PROJECT_STATUS_APPEARANCES[project.status];
 

@@ -11,7 +11,11 @@ import { useProjectTodos } from '@/hooks/todos/useTodos';
 const INITIAL_TODO_COUNT = 5;
 const TODO_COUNT_STEP = 20;
 
-export function ProjectTodos({ projectId }: { projectId: string }): ReactNode {
+interface ProjectTodosProps {
+  projectId: string;
+}
+
+export function ProjectTodos({ projectId }: ProjectTodosProps): ReactNode {
   const [visibleCount, setVisibleCount] = useState(INITIAL_TODO_COUNT);
   // The extra row tells whether there are more.
   const todosQuery = useProjectTodos(projectId, visibleCount + 1);

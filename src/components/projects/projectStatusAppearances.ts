@@ -1,8 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
-import { PROJECT_STATUSES, type ProjectStatus } from '@/domain/records/project';
 import type { StatusAppearance } from '@/components/common/StatusAppearance';
+import { PROJECT_STATUSES, type ProjectStatus } from '@/domain/records/project';
 
 export const PROJECT_STATUS_APPEARANCES: Record<ProjectStatus, StatusAppearance> = {
   active: { label: 'Active', icon: FolderKanban, tone: 'accent' },

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { BrandMark } from '@/components/common/BrandMark';
 import { SPACING } from '@/theme';
-
 import { version } from '../../../package.json';
 
 export function AboutFooter(): ReactNode {

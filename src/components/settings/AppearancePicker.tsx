@@ -4,7 +4,6 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
@@ -26,6 +25,7 @@ export function AppearancePicker(): ReactNode {
   function renderOption({ mode, label, icon }: (typeof OPTIONS)[number]): ReactNode {
     const isSelected = mode === themeMode;
     const color = isSelected ? 'accent' : 'textSecondary';
+
     return (
       <Touchable
         key={mode}

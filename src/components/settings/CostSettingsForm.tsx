@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
@@ -17,7 +16,6 @@ import { CURRENCY_NAMES } from '@/domain/currencies';
 import type { CostSettingsFields } from '@/domain/records/costSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoney } from '@/utils/formatMoney';
-
 import { buildCostSettingsInput, costSettingsFormSchema } from './costSettingsFormSchema';
 import { PriceExample } from './PriceExample';
 
@@ -30,7 +28,11 @@ const CURRENCY_OPTIONS = Object.entries(CURRENCY_NAMES).map(([code, name]) => ({
   keywords: code,
 }));
 
-export function CostSettingsForm({ settings }: { settings: CostSettingsFields }): ReactNode {
+interface CostSettingsFormProps {
+  settings: CostSettingsFields;
+}
+
+export function CostSettingsForm({ settings }: CostSettingsFormProps): ReactNode {
   const database = useDatabase();
   const { goBack } = useAppNavigation();
   const { showToast } = useToast();

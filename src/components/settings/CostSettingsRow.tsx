@@ -1,12 +1,10 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
-
 import { useCostSettings } from '@/hooks/settings/useCostSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoneyRate } from '@/utils/formatMoney';
 import { formatNumber } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
-
 import { MenuRow } from './MenuRow';
 
 export function CostSettingsRow(): ReactNode {

@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { useDeleteAllData } from '@/hooks/settings/useDeleteAllData';
@@ -9,6 +8,7 @@ import { useRunAction } from '@/hooks/useRunAction';
 export function DeleteAllDataRow(): ReactNode {
   const runAction = useRunAction();
   const deleteAllData = useDeleteAllData();
+
   return (
     <ListRow
       leading={<IconBadge icon={Trash} tone="error" />}

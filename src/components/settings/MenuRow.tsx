@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
 import type { Tone } from '@/theme';

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { calculatePrintCost } from '@/domain/cost';
 import type { CostSettingsFields } from '@/domain/records/costSettings';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatDuration } from '@/utils/formatNumber';
-
 import { costSettingsFormSchema, type CostSettingsInput } from './costSettingsFormSchema';
 
 const EXAMPLE_COST = 5;
@@ -32,6 +30,7 @@ export function PriceExample({ control }: PriceExampleProps): ReactNode {
   if (settings === undefined) {
     return null;
   }
+
   return (
     <View>
       <AppText variant="caption" color="textSecondary">

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-
 import { ListCard } from '@/components/common/ListCard';
 import { Section } from '@/components/common/Section';
 import { ProStatusCard } from '@/components/pro/ProStatusCard';
 import { useProProduct } from '@/hooks/pro/useProPurchase';
-
 import { RestorePurchaseRow } from './RestorePurchaseRow';
 import { SyncRow } from './SyncRow';
 

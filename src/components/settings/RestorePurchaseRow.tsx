@@ -1,7 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
-
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { useToast } from '@/contexts/ToastContext';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { createThemedStyles, SPACING } from '@/theme';
@@ -14,6 +13,7 @@ const SHORTCUTS = [
 
 export function ShortcutList(): ReactNode {
   const styles = useStyles();
+
   return (
     <Card>
       {SHORTCUTS.map(({ action, keys }) => (

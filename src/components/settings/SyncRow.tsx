@@ -1,11 +1,9 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import type { ReactNode } from 'react';
-
 import { useUpgrade } from '@/contexts/UpgradeContext';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-
 import { MenuRow } from './MenuRow';
 
 export function SyncRow(): ReactNode {
@@ -23,6 +21,7 @@ export function SyncRow(): ReactNode {
   if (isSignedIn) {
     return <MenuRow icon={icon} title="Sync" subtitle={label} onPress={() => navigate('Sync')} />;
   }
+
   return (
     <MenuRow
       icon={Cloud}

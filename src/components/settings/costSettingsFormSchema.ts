@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { acceptChoice, acceptNumber } from '@/components/form/inputSchemas';
 import { costSettingsFieldsSchema, type CostSettingsFields } from '@/domain/records/costSettings';
 import { formatNumberInput } from '@/utils/formatNumber';

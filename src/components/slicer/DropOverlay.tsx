@@ -10,6 +10,7 @@ interface DropOverlayProps {
 
 export function DropOverlay({ title }: DropOverlayProps): ReactNode {
   const styles = useStyles();
+
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={styles.outline}>

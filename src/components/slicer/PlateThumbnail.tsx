@@ -29,6 +29,7 @@ export function PlateThumbnail({ fill, size }: PlateThumbnailProps): ReactNode {
   const colorHexes = matches.flatMap(
     ({ spool, filament }) => spool?.colorHex ?? filament.colorHex ?? [],
   );
+
   return (
     <PrintThumbnail
       printJobId={name}

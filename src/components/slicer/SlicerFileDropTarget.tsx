@@ -22,8 +22,12 @@ const OVERLAY_TITLES: Record<DropAction, string> = {
 
 /** Returns null for a screen that has unsaved input or takes another kind of file. */
 function getDropAction(routeName = 'Home'): DropAction | null {
-  if (routeName === 'PrintEditor') return 'fillPrint';
-  if (routeName === 'TodoEditor') return 'fillTodo';
+  if (routeName === 'PrintEditor') {
+    return 'fillPrint';
+  }
+  if (routeName === 'TodoEditor') {
+    return 'fillTodo';
+  }
   const isBusy = routeName === 'Backup' || getRouteDefinition(routeName).role === 'dialog';
   return isBusy ? null : 'logPrint';
 }
@@ -62,9 +66,14 @@ export function SlicerFileDropTarget(): ReactNode {
     const file = files.find(
       ({ mimeType }) => action !== 'fillPrint' || !mimeType.startsWith('image/'),
     );
-    if (action === null || file === undefined) return;
-    if (action === 'logPrint') runAction(() => logPrint(file));
-    else useDroppedFileStore.setState({ file });
+    if (action === null || file === undefined) {
+      return;
+    }
+    if (action === 'logPrint') {
+      runAction(() => logPrint(file));
+    } else {
+      useDroppedFileStore.setState({ file });
+    }
   });
 
   useEffect(() => fileDrop?.subscribeToDrag(isDragging => handleDrag(isDragging)), [fileDrop]);

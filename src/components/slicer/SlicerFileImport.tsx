@@ -12,6 +12,7 @@ import { SlicerFillNote } from './SlicerFillNote';
 /** An editor's "Fill from slicer file" button, with the plate choice and the outcome. */
 export function SlicerFileImport(props: SlicerImportOptions): ReactNode {
   const { state, pickFile, applyFill, reset } = useSlicerImport(props);
+
   return (
     <View style={styles.container}>
       <Button

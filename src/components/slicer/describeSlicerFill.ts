@@ -1,6 +1,6 @@
-import { calculateColorDistance } from '@/domain/spools/colorDistance';
 import type { FilamentMatch, SlicerFill } from '@/domain/slicer/buildSlicerFill';
 import { DEFAULT_DIAMETER_MM } from '@/domain/slicer/estimateWeight';
+import { calculateColorDistance } from '@/domain/spools/colorDistance';
 import { formatDuration, formatGrams } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
@@ -30,8 +30,12 @@ export function listCautions({ durationMin, totalGrams, matches }: SlicerFill): 
 }
 
 function describeEstimate({ filament, isEstimate }: FilamentMatch): string | null {
-  if (!isEstimate) return null;
-  if (filament.volumeMm3 !== null) return 'The grams are an estimate from the filament’s volume.';
+  if (!isEstimate) {
+    return null;
+  }
+  if (filament.volumeMm3 !== null) {
+    return 'The grams are an estimate from the filament’s volume.';
+  }
   const diameterMm = filament.diameterMm ?? DEFAULT_DIAMETER_MM;
   return `The grams are an estimate from the length of ${diameterMm} mm filament.`;
 }

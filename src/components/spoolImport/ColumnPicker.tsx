@@ -34,6 +34,7 @@ export function ColumnPicker({
   onChange,
 }: ColumnPickerProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+
   return (
     <>
       <PickerButton

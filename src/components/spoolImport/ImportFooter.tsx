@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { FooterBar } from '@/components/common/FooterBar';
 import { FREE_LIMITS } from '@/domain/limits';
 import { SPACING } from '@/theme';
 import { formatCount } from '@/utils/formatNumber';
-import { FooterBar } from '@/components/common/FooterBar';
 
 interface ImportFooterProps {
   newCount: number;

@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { CardList } from '@/components/common/CardList';
 import { FREE_LIMITS } from '@/domain/limits';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { useImportPreview } from '@/hooks/spoolImport/useImportPreview';
 import { useImportSpools, type ImportSummary } from '@/hooks/spoolImport/useImportSpools';
 import type { ExistingSpools } from '@/importers/spools/planSpoolImport';
@@ -42,7 +42,7 @@ export function ImportReview({ existing, onImported, ...fileProps }: ImportRevie
           <>
             <ImportFileCard {...fileProps} mapping={mapping} setColumn={setColumn} />
             <CurrencyBanner table={table} mapping={mapping} />
-{inventory.questions.map(question => (
+            {inventory.questions.map(question => (
               <QuestionCard key={question.id} question={question} onAnswer={setAnswer} />
             ))}
           </>

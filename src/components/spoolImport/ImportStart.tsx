@@ -21,6 +21,7 @@ interface ImportStartProps {
 
 export function ImportStart({ isReading, error, onChooseFile }: ImportStartProps): ReactNode {
   const { fileDrop } = useServices();
+
   return (
     <>
       {error && (

@@ -12,8 +12,8 @@ import type { SpoolWithStock } from '@/domain/records/spool';
 import { ADJUSTMENT_REASONS } from '@/domain/records/spoolAdjustment';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatNumberInput } from '@/utils/formatNumber';
-import { adjustWeightFormSchema } from './adjustWeightFormSchema';
 import { AdjustmentPreview } from './AdjustmentPreview';
+import { adjustWeightFormSchema } from './adjustWeightFormSchema';
 import { ADJUSTMENT_APPEARANCES } from './spoolLabels';
 
 type AdjustWeightValues = z.output<typeof adjustWeightFormSchema>;

@@ -13,6 +13,7 @@ export function AdjustmentPreview({ spool, remainingG }: AdjustmentPreviewProps)
   if (remainingG === undefined) {
     return <SpoolHero spool={spool} caption="now" />;
   }
+
   return (
     <SpoolHero spool={{ ...spool, remainingG }} caption={`was ${formatGrams(spool.remainingG)}`} />
   );

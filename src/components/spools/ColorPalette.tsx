@@ -23,6 +23,7 @@ export const ColorPalette = memo(function ColorPalette({
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < MEDIUM_MIN_WINDOW_WIDTH;
   const cellWidth = `${99.9 / COLUMN_COUNTS[isNarrow ? 'narrow' : 'medium']}%` as const;
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.palette}>
       {FILAMENT_COLORS.map(color => (

@@ -8,8 +8,8 @@ import { Section } from '@/components/common/Section';
 import { SpoolGauge } from '@/components/common/SpoolGauge';
 import { TextField } from '@/components/form/TextField';
 import type { EditorForm } from '@/components/form/useEditorForm';
-import { FILAMENT_COLORS, type FilamentColor } from '@/domain/spools/filamentColors';
 import { MAX_EXTRA_COLOR_COUNT } from '@/domain/records/spool';
+import { FILAMENT_COLORS, type FilamentColor } from '@/domain/spools/filamentColors';
 import { SPACING, useTheme } from '@/theme';
 import { ColorPalette } from './ColorPalette';
 import { colorHexInputSchema, type SpoolFormInput, type SpoolFormValues } from './spoolFormSchema';
@@ -52,6 +52,7 @@ export function SpoolColorFields({ form }: SpoolColorFieldsProps): ReactNode {
   }
 
   const canAddColor = fields.length <= MAX_EXTRA_COLOR_COUNT;
+
   return (
     <Section
       title="Colour"

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { RecordField } from '@/components/form/RecordField';
 import type { FieldProps } from '@/components/form/useField';
-import { useLiveRecord } from '@/hooks/records/useLiveRecord';
 import { describeSpool } from '@/domain/spools/spoolLabel';
+import { useLiveRecord } from '@/hooks/records/useLiveRecord';
 import { joinDetails } from '@/utils/formatText';
 import { SpoolPickerSheet } from './SpoolPickerSheet';
 

@@ -20,8 +20,10 @@ export function SpoolHistoryRow({ entry }: SpoolHistoryRowProps): ReactNode {
 
   if (entry.kind === 'adjustment') {
     const { label, icon } = ADJUSTMENT_APPEARANCES[entry.adjustment.reason];
+
     return <ListRow icon={icon} title={label} subtitle={subtitle} value={value} />;
   }
+
   return (
     <ListRow
       icon={Layers}

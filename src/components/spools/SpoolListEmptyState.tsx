@@ -56,6 +56,7 @@ export function SpoolListEmptyState(props: SpoolListEmptyStateProps): ReactNode 
       </EmptyState>
     );
   }
+
   return (
     <EmptyState icon={Disc3} {...EMPTY_TEXTS.active}>
       <Button label="Add a spool" icon={Plus} onPress={addSpool} />

@@ -26,6 +26,7 @@ export interface SpoolPickerSheetProps extends RecordPickerProps<SpoolWithStock>
 
 export function SpoolPickerSheet({ replacedSpoolId, ...props }: SpoolPickerSheetProps): ReactNode {
   const { includesArchived } = props;
+
   return (
     <RecordPickerSheet
       {...props}

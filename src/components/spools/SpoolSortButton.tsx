@@ -14,6 +14,7 @@ interface SpoolSortButtonProps {
 
 export function SpoolSortButton({ sort, onChange }: SpoolSortButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+
   return (
     <>
       <IconButton icon={ArrowUpDown} label="Sort spools" onPress={() => setIsOpen(true)} />

@@ -17,6 +17,7 @@ export function StockPill({ spool }: StockPillProps): ReactNode {
   if (stockState === 'empty') {
     return <StatusPill label="Empty" tone="error" />;
   }
+
   return (
     <RunOutPill
       spoolId={spool.id}

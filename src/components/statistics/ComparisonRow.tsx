@@ -23,6 +23,7 @@ interface ComparisonRowProps {
 /** A title and figures in equal columns, which line up with those of the rows around it. */
 export function ComparisonRow({ title, detail, figures, onPress }: ComparisonRowProps): ReactNode {
   const descriptions = figures.map(({ label, value }) => `${label} ${value}`);
+
   return (
     <RowContainer
       aria-label={[title, detail, ...descriptions].join(', ')}

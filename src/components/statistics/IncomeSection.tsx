@@ -6,7 +6,7 @@ import { Section } from '@/components/common/Section';
 import type { IncomeStatistics } from '@/database/statistics/getStatistics';
 import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { roundMoney, formatMoney } from '@/utils/formatMoney';
+import { formatMoney, roundMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/formatNumber';
 import { HeadlineFigure } from './HeadlineFigure';
 

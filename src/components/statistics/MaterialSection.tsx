@@ -18,6 +18,7 @@ interface MaterialSectionProps {
 
 export function MaterialSection({ materials, onOpenPrints }: MaterialSectionProps): ReactNode {
   const totalGrams = sumBy(materials, ({ grams }) => grams);
+
   return (
     <Section title="Filament by material">
       <ListCard>

@@ -14,6 +14,7 @@ interface MetricTileProps {
 export function MetricTile({ label, value, isSelected, onPress }: MetricTileProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWideLayout();
+
   return (
     <Touchable
       role="radio"

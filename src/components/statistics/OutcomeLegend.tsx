@@ -6,6 +6,7 @@ import { RADIUS, SPACING, useTheme } from '@/theme';
 
 export function OutcomeLegend(): ReactNode {
   const { fills } = useTheme();
+
   return (
     <View style={styles.legend}>
       {OUTCOME_OPTIONS.map(({ label, tone }) => (

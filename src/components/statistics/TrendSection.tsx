@@ -28,7 +28,9 @@ export function TrendSection({ buckets, metric, onOpenPrints }: TrendSectionProp
   const selected =
     buckets.find(bucket => bucket.fromDate === selectedDate) ??
     buckets.filter(bucket => bucket.outcomeTotals.length > 0).at(-1);
-  if (selected === undefined) return null;
+  if (selected === undefined) {
+    return null;
+  }
 
   const title = `${METRIC_TEXTS[metric].label} by ${selected.unit}`;
   const hasSelectedPrints = selected.outcomeTotals.length > 0;
@@ -47,8 +49,11 @@ export function TrendSection({ buckets, metric, onOpenPrints }: TrendSectionProp
   }));
 
   function handleColumnPress(index: number): void {
-    if (buckets[index] === selected && hasSelectedPrints) openSelected();
-    else setSelectedDate(buckets[index]?.fromDate);
+    if (buckets[index] === selected && hasSelectedPrints) {
+      openSelected();
+    } else {
+      setSelectedDate(buckets[index]?.fromDate);
+    }
   }
 
   return (

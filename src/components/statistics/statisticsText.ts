@@ -54,14 +54,18 @@ export const METRIC_TEXTS: Record<Metric, MetricText> = {
 
 /** `800`, `12k` or `4M`. Hermes has no compact notation in `Intl`. */
 function formatCompactNumber(value: number): string {
-  if (value >= 1e6) return `${formatNumber(value / 1e6)}M`;
+  if (value >= 1e6) {
+    return `${formatNumber(value / 1e6)}M`;
+  }
   return value >= 1e4 ? `${formatNumber(value / 1e3)}k` : formatNumber(value);
 }
 
 /** `8–14`, `Jan` or `2027`: for an axis. */
 export function formatBucketTick({ unit, fromDate, toDate }: Bucket): string {
   const start = toLocalDate(fromDate);
-  if (unit !== 'week') return format(start, unit === 'month' ? 'MMM' : 'yyyy');
+  if (unit !== 'week') {
+    return format(start, unit === 'month' ? 'MMM' : 'yyyy');
+  }
   const days = new Set([start.getDate(), toLocalDate(toDate).getDate()]);
   return [...days].join('–');
 }
@@ -69,6 +73,8 @@ export function formatBucketTick({ unit, fromDate, toDate }: Bucket): string {
 /** `8–14 January`, `January 2027` or `2027`. */
 export function formatBucketTitle(bucket: Bucket): string {
   const start = toLocalDate(bucket.fromDate);
-  if (bucket.unit === 'week') return `${formatBucketTick(bucket)} ${format(start, 'MMMM')}`;
+  if (bucket.unit === 'week') {
+    return `${formatBucketTick(bucket)} ${format(start, 'MMMM')}`;
+  }
   return format(start, bucket.unit === 'month' ? 'MMMM yyyy' : 'yyyy');
 }

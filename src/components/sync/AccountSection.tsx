@@ -7,8 +7,13 @@ import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { useAccountActions } from '@/hooks/sync/useAccountActions';
 
-export function AccountSection({ email }: { email: string }): ReactNode {
+interface AccountSectionProps {
+  email: string;
+}
+
+export function AccountSection({ email }: AccountSectionProps): ReactNode {
   const { isDeleting, confirmSignOut, confirmAccountDeletion } = useAccountActions();
+
   return (
     <Section title="Account">
       <ListCard>

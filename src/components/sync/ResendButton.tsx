@@ -22,6 +22,7 @@ export function ResendButton({ sentAtMs, ...buttonProps }: ResendButtonProps): R
   if (remainingSeconds <= 0) {
     return <Button variant="text" label="Send a new code" {...buttonProps} />;
   }
+
   return (
     <View style={styles.countdown}>
       <AppText color="textSecondary" align="center" isTabular>

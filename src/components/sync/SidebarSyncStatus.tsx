@@ -7,14 +7,19 @@ import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { RADIUS, SPACING } from '@/theme';
 
+interface SidebarSyncStatusProps {
+  isCompact: boolean;
+}
+
 /** Renders nothing while signed out. Only a state that needs attention is coloured. */
-export function SidebarSyncStatus({ isCompact }: { isCompact: boolean }): ReactNode {
+export function SidebarSyncStatus({ isCompact }: SidebarSyncStatusProps): ReactNode {
   const { isSignedIn, label, tone, icon } = useSyncSummary();
   const { navigate } = useAppNavigation();
   if (!isSignedIn) {
     return null;
   }
   const color = tone === 'warning' || tone === 'error' ? tone : 'textSecondary';
+
   return (
     <Touchable
       aria-label={`Sync: ${label}`}

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { useSyncEngine } from '@/contexts/SyncContext';
 import { useToast } from '@/contexts/ToastContext';
-import { useHaptics } from '@/hooks/useHaptics';
 import { useIsOnline } from '@/hooks/sync/useIsOnline';
 import type { SignInOutcome, SignInRefusal } from '@/hooks/sync/useSignIn';
+import { useHaptics } from '@/hooks/useHaptics';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -39,6 +39,7 @@ export function SignInSteps(): ReactNode {
   if (step !== 'email' && step !== 'code') {
     return <RefusalStep refusal={step} onRestart={() => setStep('email')} />;
   }
+
   return (
     <>
       {!isOnline && (

@@ -20,6 +20,7 @@ export function StatusHeading({
   children,
 }: StatusHeadingProps): ReactNode {
   const color = useTheme().colors[tone];
+
   return (
     <View style={styles.heading}>
       <View style={[styles.ring, { backgroundColor: createTint(color, 0.07) }]}>

@@ -10,6 +10,7 @@ export function SyncOffState(): ReactNode {
   const isPro = useIsPro();
   const { showUpgrade } = useUpgrade();
   const { navigate } = useAppNavigation();
+
   return (
     <EmptyState
       icon={CloudOff}

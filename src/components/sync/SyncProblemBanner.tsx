@@ -15,6 +15,7 @@ export function SyncProblemBanner(): ReactNode {
     return null;
   }
   const { label, tone, icon } = PROBLEM_DESCRIPTIONS[problem];
+
   return (
     <Banner
       tone={tone}

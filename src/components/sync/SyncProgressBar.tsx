@@ -15,6 +15,7 @@ const PHASE_LABELS: Record<SyncPhase, string> = {
 
 export function SyncProgressBar({ phase, remainingCount, totalCount }: SyncProgress): ReactNode {
   const completedCount = totalCount - remainingCount;
+
   return (
     <View style={styles.progress}>
       <View style={styles.labels}>

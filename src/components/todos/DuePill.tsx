@@ -5,7 +5,11 @@ import { countDaysUntil } from '@/domain/todos/todoGroup';
 import { formatDate, toCalendarDate } from '@/utils/formatDate';
 import { formatCount } from '@/utils/formatNumber';
 
-export function DuePill({ dueDate }: { dueDate: string }): ReactNode {
+interface DuePillProps {
+  dueDate: string;
+}
+
+export function DuePill({ dueDate }: DuePillProps): ReactNode {
   const todayMs = useStartOfToday();
   const dayCount = countDaysUntil(dueDate, toCalendarDate(todayMs));
 
@@ -15,6 +19,7 @@ export function DuePill({ dueDate }: { dueDate: string }): ReactNode {
   if (dayCount === 0) {
     return <StatusPill tone="error" label="Due today" />;
   }
+
   return (
     <StatusPill
       tone={dayCount === 1 ? 'warning' : 'neutral'}

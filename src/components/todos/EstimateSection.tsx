@@ -57,6 +57,7 @@ export function EstimateSection({ detail, estimate }: EstimateSectionProps): Rea
 
   const { onePiece, allPieces, missingInputs } = estimate;
   const hasSeveralPieces = todo.quantity > 1;
+
   return (
     <Section
       title={hasSeveralPieces ? `Estimate for all ${todo.quantity}` : 'Estimate'}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { CostAndPrice } from '@/components/prints/CostAndPrice';
 import {
   calculateTodoEstimate,
   getQuotePrice,
@@ -9,7 +10,6 @@ import {
 } from '@/domain/todos/todoEstimate';
 import { useLiveRecord } from '@/hooks/records/useLiveRecord';
 import { todoEstimateSchema, type TodoFormControl } from './todoFormSchema';
-import { CostAndPrice } from '@/components/prints/CostAndPrice';
 
 interface LiveEstimateProps extends Pick<TodoEstimateInput, 'printer' | 'costSettings'> {
   control: TodoFormControl;

@@ -5,7 +5,11 @@ import { useShortageAlert } from '@/hooks/alerts/useStockAlerts';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatWeight } from '@/utils/formatNumber';
 
-export function ShortageBanner({ todoId }: { todoId: string }): ReactNode {
+interface ShortageBannerProps {
+  todoId: string;
+}
+
+export function ShortageBanner({ todoId }: ShortageBannerProps): ReactNode {
   const alert = useShortageAlert(todoId);
   const { navigate } = useAppNavigation();
 

@@ -10,14 +10,14 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
+import { ProjectField } from '@/components/projects/ProjectField';
+import { SpoolField } from '@/components/spools/SpoolField';
 import { useSaveRecord } from '@/hooks/records/useSaveRecord';
 import type { TodoEditorData } from '@/hooks/todos/useTodoEditorData';
 import { LiveEstimate } from './LiveEstimate';
 import { buildTodoInput, todoFormSchema } from './todoFormSchema';
 import { TodoSlicerImport } from './TodoSlicerImport';
 import { TODO_STATUS_OPTIONS } from './todoStatusAppearances';
-import { ProjectField } from '@/components/projects/ProjectField';
-import { SpoolField } from '@/components/spools/SpoolField';
 
 interface TodoFormProps extends TodoEditorData {
   title: string;

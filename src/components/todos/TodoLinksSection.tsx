@@ -16,8 +16,12 @@ import { formatGrams } from '@/utils/formatNumber';
 const WEB_URL_PATTERN = /^https?:\/\/\S+$/i;
 const BADGE_SIZE = 36;
 
+interface TodoLinksSectionProps {
+  detail: TodoDetail;
+}
+
 /** The to-do's spool, project and model. */
-export function TodoLinksSection({ detail }: { detail: TodoDetail }): ReactNode {
+export function TodoLinksSection({ detail }: TodoLinksSectionProps): ReactNode {
   const {
     spool,
     project,
@@ -30,6 +34,7 @@ export function TodoLinksSection({ detail }: { detail: TodoDetail }): ReactNode 
   if (!spool && !project && modelRef === null) {
     return null;
   }
+
   return (
     <Section title="Details">
       <ListCard>

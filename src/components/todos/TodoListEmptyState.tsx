@@ -70,6 +70,7 @@ export function TodoListEmptyState(props: TodoListEmptyStateProps): ReactNode {
       </EmptyState>
     );
   }
+
   return (
     <EmptyState icon={ListChecks} tone="neutral" title={`No to-dos are ${filter}`}>
       {showAllButton}

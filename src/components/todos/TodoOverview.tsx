@@ -8,8 +8,8 @@ import { RecentPrints } from '@/components/prints/RecentPrints';
 import type { TodoDetail } from '@/database/todos/getTodoDetail';
 import { calculateTodoEstimate, getQuotePrice } from '@/domain/todos/todoEstimate';
 import { isTodoOpen } from '@/domain/todos/todoStatus';
-import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
+import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoney, roundMoney } from '@/utils/formatMoney';
 import { CommissionSection } from './CommissionSection';
@@ -19,7 +19,11 @@ import { TodoButtons } from './TodoButtons';
 import { TodoLinksSection } from './TodoLinksSection';
 import { TodoSummary } from './TodoSummary';
 
-export function TodoOverview({ detail }: { detail: TodoDetail }): ReactNode {
+interface TodoOverviewProps {
+  detail: TodoDetail;
+}
+
+export function TodoOverview({ detail }: TodoOverviewProps): ReactNode {
   const {
     todo,
     printTotals,

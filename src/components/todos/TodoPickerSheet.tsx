@@ -5,8 +5,8 @@ import { RecordPickerSheet } from '@/components/common/RecordPickerSheet';
 import { listTodos, type TodoListItem } from '@/database/todos/listTodos';
 import { formatRecipient, formatTodoTitle } from '@/domain/todos/todoLabel';
 import { joinDetails } from '@/utils/formatText';
-import { TodoStatusIcon } from './TodoStatusIcon';
 import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
+import { TodoStatusIcon } from './TodoStatusIcon';
 
 function buildTodoOption(todo: TodoListItem): PickerOption {
   const { label: statusLabel } = TODO_STATUS_APPEARANCES[todo.status];

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { StatusPill } from '@/components/common/StatusPill';
-import { getPaymentState } from '@/domain/todos/commission';
 import type { Todo } from '@/domain/records/todo';
+import { getPaymentState } from '@/domain/todos/commission';
 import { isTodoOpen } from '@/domain/todos/todoStatus';
 import { DuePill } from './DuePill';
 
+interface TodoPillProps {
+  todo: Todo;
+}
+
 /** Shows what matters next: the due date while `todo` is open, and its payment afterwards. */
-export function TodoPill({ todo }: { todo: Todo }): ReactNode {
+export function TodoPill({ todo }: TodoPillProps): ReactNode {
   if (isTodoOpen(todo)) {
     return todo.dueDate !== null && <DuePill dueDate={todo.dueDate} />;
   }

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { formatDurationInput } from '@/components/form/inputSchemas';
-import type { EditorForm } from '@/components/form/useEditorForm';
+import { AS_USER_EDIT, type EditorForm } from '@/components/form/useEditorForm';
 import { SlicerFileImport } from '@/components/slicer/SlicerFileImport';
 import type { TodoFields } from '@/domain/records/todo';
 import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
 import { formatNumberInput } from '@/utils/formatNumber';
 import type { TodoFormInput } from './todoFormSchema';
-import { AS_USER_EDIT } from '@/components/form/useEditorForm';
+
+interface TodoSlicerImportProps {
+  form: EditorForm<TodoFormInput, TodoFields>;
+}
 
 /** Takes the file's plate as one piece. It keeps a typed title, and whatever the file omits. */
-export function TodoSlicerImport({
-  form,
-}: {
-  form: EditorForm<TodoFormInput, TodoFields>;
-}): ReactNode {
+export function TodoSlicerImport({ form }: TodoSlicerImportProps): ReactNode {
   function applyFill({ name, totalGrams, durationMin, usages }: SlicerFill): void {
     const spool = usages.find(usage => usage.spool !== null)?.spool;
     if (form.getValues('title').trim() === '') {

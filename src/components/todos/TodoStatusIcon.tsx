@@ -4,7 +4,12 @@ import type { TodoStatus } from '@/domain/records/todo';
 import { ICON_SIZE } from '@/theme';
 import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
 
-export function TodoStatusIcon({ status }: { status: TodoStatus }): ReactNode {
+interface TodoStatusIconProps {
+  status: TodoStatus;
+}
+
+export function TodoStatusIcon({ status }: TodoStatusIconProps): ReactNode {
   const { icon, tone } = TODO_STATUS_APPEARANCES[status];
+
   return <Icon icon={icon} color={tone} size={ICON_SIZE.lg} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { PickerSheet } from '@/components/common/PickerSheet';
 import type { TodoStatus } from '@/domain/records/todo';
-import { TodoStatusIcon } from './TodoStatusIcon';
 import { TODO_STATUS_OPTIONS } from './todoStatusAppearances';
+import { TodoStatusIcon } from './TodoStatusIcon';
 
 const OPTIONS = TODO_STATUS_OPTIONS.map(({ value, label }) => ({
   value,

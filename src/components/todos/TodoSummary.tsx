@@ -16,7 +16,11 @@ import { TodoPill } from './TodoPill';
 import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
 import { TodoStatusSheet } from './TodoStatusSheet';
 
-export function TodoSummary({ todo }: { todo: Todo }): ReactNode {
+interface TodoSummaryProps {
+  todo: Todo;
+}
+
+export function TodoSummary({ todo }: TodoSummaryProps): ReactNode {
   const todayMs = useStartOfToday();
   const { setStatus } = useTodoActions(todo);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

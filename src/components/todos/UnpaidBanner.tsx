@@ -6,7 +6,11 @@ import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/formatNumber';
 
-export function UnpaidBanner({ counts }: { counts: TodoCounts }): ReactNode {
+interface UnpaidBannerProps {
+  counts: TodoCounts;
+}
+
+export function UnpaidBanner({ counts }: UnpaidBannerProps): ReactNode {
   const currency = useCurrency();
   return (
     counts.unpaidCount > 0 && (

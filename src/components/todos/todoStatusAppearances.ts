@@ -3,8 +3,8 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import PackageCheck from 'lucide-react-native/icons/package-check';
-import { TODO_STATUSES, type TodoStatus } from '@/domain/records/todo';
 import type { StatusAppearance } from '@/components/common/StatusAppearance';
+import { TODO_STATUSES, type TodoStatus } from '@/domain/records/todo';
 
 export const TODO_STATUS_APPEARANCES: Record<TodoStatus, StatusAppearance> = {
   planned: { label: 'Planned', icon: CircleDashed, tone: 'neutral' },

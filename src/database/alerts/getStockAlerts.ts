@@ -1,4 +1,8 @@
 import { sql, type NotNull, type SqlBool } from 'kysely';
+import type { DatabaseReader } from '@/database/Database';
+import { SPARE_COUNT } from '@/database/spools/listSpools';
+import { convertSpoolRow } from '@/database/spools/readSpools';
+import { IS_OPEN_TODO } from '@/database/todos/listTodos';
 import {
   findStockAlerts,
   FORECAST_WINDOW_DAYS,
@@ -8,10 +12,6 @@ import {
   type TodoDemand,
 } from '@/domain/alerts/stockAlerts';
 import { MS_PER_DAY } from '@/utils/units';
-import type { DatabaseReader } from '@/database/Database';
-import { SPARE_COUNT } from '@/database/spools/listSpools';
-import { convertSpoolRow } from '@/database/spools/readSpools';
-import { IS_OPEN_TODO } from '@/database/todos/listTodos';
 
 /** Leaves out the spools that no rule can flag. `findStockAlerts` decides for the rest. */
 const IS_CANDIDATE = sql<SqlBool>`(

@@ -1,6 +1,6 @@
-import type { PrintJob } from '@/domain/records/printJob';
 import type { DatabaseReader } from '@/database/Database';
 import { convertRowToRecord } from '@/database/records/recordTables';
+import type { PrintJob } from '@/domain/records/printJob';
 import { EXPORT_PAGE_SIZE } from './readExportedRecords';
 
 export interface NamedPrintJob extends PrintJob {

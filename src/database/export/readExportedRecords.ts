@@ -1,13 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { DatabaseReader } from '@/database/Database';
+import { convertRowToRecord, TABLE_NAMES } from '@/database/records/recordTables';
+import type { RowOf } from '@/database/tables';
 import {
   CHILD_RELATIONS,
   RECORD_TYPES,
   type RecordOf,
   type RecordType,
 } from '@/domain/records/recordTypes';
-import type { DatabaseReader } from '@/database/Database';
-import { convertRowToRecord, TABLE_NAMES } from '@/database/records/recordTables';
-import type { RowOf } from '@/database/tables';
 
 export const EXPORT_PAGE_SIZE = 500;
 

@@ -1,6 +1,6 @@
-import type { PhotoStorage } from '@/services/PhotoStorage';
 import { queryInChunks } from '@/database/batchStatements';
 import type { DatabaseReader } from '@/database/Database';
+import type { PhotoStorage } from '@/services/PhotoStorage';
 
 /**
  * Deletes the files of those `photoIds` that have no record. A deleted record keeps its file until

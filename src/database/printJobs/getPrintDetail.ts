@@ -1,6 +1,6 @@
-import type { PrintJob } from '@/domain/records/printJob';
 import type { DatabaseReader } from '@/database/Database';
 import { getLiveRecord } from '@/database/records/readRecords';
+import type { PrintJob } from '@/domain/records/printJob';
 import { getPrintLinks, type PrintLinks } from './getPrintLinks';
 
 export interface PrintDetail extends PrintLinks {

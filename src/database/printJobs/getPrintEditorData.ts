@@ -1,3 +1,7 @@
+import type { DatabaseReader } from '@/database/Database';
+import { listPrintPhotos } from '@/database/photos/readPhotos';
+import { getLastUsedPrinter } from '@/database/printers/getLastUsedPrinter';
+import { getLiveRecord } from '@/database/records/readRecords';
 import {
   applyTodoToDraft,
   BLANK_USAGE,
@@ -8,10 +12,6 @@ import {
 } from '@/domain/prints/printDraft';
 import type { StockReturn } from '@/domain/prints/printStock';
 import type { PrintJob } from '@/domain/records/printJob';
-import type { DatabaseReader } from '@/database/Database';
-import { listPrintPhotos } from '@/database/photos/readPhotos';
-import { getLastUsedPrinter } from '@/database/printers/getLastUsedPrinter';
-import { getLiveRecord } from '@/database/records/readRecords';
 import { getPrintDetail } from './getPrintDetail';
 import { getPrintLinks, type PrintLinks } from './getPrintLinks';
 import { listStockReturns } from './listStockReturns';

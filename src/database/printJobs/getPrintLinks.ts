@@ -1,10 +1,10 @@
+import type { DatabaseReader } from '@/database/Database';
+import { getLiveRecord } from '@/database/records/readRecords';
+import { getSpools } from '@/database/spools/readSpools';
 import type { Printer } from '@/domain/records/printer';
 import type { Project } from '@/domain/records/project';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import type { Todo } from '@/domain/records/todo';
-import type { DatabaseReader } from '@/database/Database';
-import { getLiveRecord } from '@/database/records/readRecords';
-import { getSpools } from '@/database/spools/readSpools';
 
 export interface PrintLinkIds {
   printerId?: string | null;

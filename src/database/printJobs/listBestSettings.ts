@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { PrintJob, PrintSettings } from '@/domain/records/printJob';
 import type { DatabaseReader } from '@/database/Database';
+import type { PrintJob, PrintSettings } from '@/domain/records/printJob';
 import { CURRENT_PRINTER_NAME } from './listPrintJobs';
 
 export type BestSettings = PrintSettings &

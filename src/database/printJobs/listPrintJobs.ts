@@ -1,15 +1,15 @@
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Outcome, PrintJob, SpoolUsage } from '@/domain/records/printJob';
-import type { Material } from '@/domain/records/spool';
-import { getColorHexes } from '@/domain/spools/spoolLabel';
-import { groupBy } from '@/utils/collections';
 import type { DatabaseReader } from '@/database/Database';
 import type { PageRange } from '@/database/PageRange';
 import { selectCoverPhotoId } from '@/database/photos/readPhotos';
 import { buildSearchCondition } from '@/database/searchCondition';
 import type { Tables } from '@/database/tables';
+import type { Outcome, PrintJob, SpoolUsage } from '@/domain/records/printJob';
+import type { Material } from '@/domain/records/spool';
+import { getColorHexes } from '@/domain/spools/spoolLabel';
+import { groupBy } from '@/utils/collections';
 import { getDayEnd, getDayStart } from '@/utils/localDays';
 
 export interface PrintFilter {

@@ -1,7 +1,7 @@
-import type { PrintJob } from '@/domain/records/printJob';
-import { calculateStockReturn, type StockReturn } from '@/domain/prints/printStock';
 import type { DatabaseReader } from '@/database/Database';
 import { queryStockLedgers } from '@/database/stock/stockLedgers';
+import { calculateStockReturn, type StockReturn } from '@/domain/prints/printStock';
+import type { PrintJob } from '@/domain/records/printJob';
 
 /** Returns what removing `printJob` would do to each of its spools that still exists. */
 export async function listStockReturns(

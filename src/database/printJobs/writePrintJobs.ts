@@ -1,7 +1,3 @@
-import { calculatePrintCost } from '@/domain/cost';
-import { getNextInstant } from '@/domain/records/metadata';
-import type { PrintCost, PrintJob, PrintJobFields, SpoolUsage } from '@/domain/records/printJob';
-import { createId } from '@/utils/ids';
 import { queryInChunks } from '@/database/batchStatements';
 import type { Database, WriteTransaction } from '@/database/Database';
 import { getLiveRecord, getRecordOrThrow } from '@/database/records/readRecords';
@@ -13,6 +9,10 @@ import {
   writeTombstone,
 } from '@/database/records/writeRecords';
 import { preserveStock } from '@/database/stock/adjustStock';
+import { calculatePrintCost } from '@/domain/cost';
+import { getNextInstant } from '@/domain/records/metadata';
+import type { PrintCost, PrintJob, PrintJobFields, SpoolUsage } from '@/domain/records/printJob';
+import { createId } from '@/utils/ids';
 import { writePrintPhotos, type PhotoChanges } from './writePrintPhotos';
 
 export type UsageInput = Omit<SpoolUsage, 'id' | 'recordedAt'>;

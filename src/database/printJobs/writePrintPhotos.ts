@@ -1,10 +1,10 @@
-import type { Photo } from '@/domain/records/photo';
-import { indexById } from '@/utils/collections';
 import type { WriteTransaction } from '@/database/Database';
+import { storePhotoFileRows } from '@/database/photos/photoFiles';
 import { getRecords } from '@/database/records/readRecords';
 import { storeLocalRecords } from '@/database/records/storeRecords';
 import { buildNewRecord, buildRevisedRecord } from '@/database/records/writeRecords';
-import { storePhotoFileRows } from '@/database/photos/photoFiles';
+import type { Photo } from '@/domain/records/photo';
+import { indexById } from '@/utils/collections';
 
 /** A photo in the editor. A new one has its file in `PhotoStorage` and no record yet. */
 export type DraftPhoto = Pick<Photo, 'id' | 'width' | 'height'>;

@@ -1,6 +1,6 @@
-import { countJobs } from '@/domain/prints/successRate';
 import type { Database } from '@/database/Database';
 import { writeTombstone } from '@/database/records/writeRecords';
+import { countJobs } from '@/domain/prints/successRate';
 import { getPrinter } from './readPrinters';
 
 /** Throws if the printer has live prints; such a printer can only be archived. */

@@ -1,6 +1,6 @@
-import type { Printer } from '@/domain/records/printer';
 import type { DatabaseReader } from '@/database/Database';
 import { convertRowToRecord } from '@/database/records/recordTables';
+import type { Printer } from '@/domain/records/printer';
 
 /** Returns the unarchived printer with the latest print, or else the first one that was added. */
 export async function getLastUsedPrinter({ sql }: DatabaseReader): Promise<Printer | null> {

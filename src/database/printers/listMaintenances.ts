@@ -1,6 +1,6 @@
-import type { Maintenance } from '@/domain/records/maintenance';
 import type { DatabaseReader } from '@/database/Database';
 import { convertRowToRecord } from '@/database/records/recordTables';
+import type { Maintenance } from '@/domain/records/maintenance';
 
 /** Returns the printer's live maintenance entries, newest first. */
 export async function listMaintenances(

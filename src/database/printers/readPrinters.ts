@@ -1,10 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Printer } from '@/domain/records/printer';
-import type { Outcome } from '@/domain/records/printJob';
-import type { OutcomeCounts } from '@/domain/prints/successRate';
-import { MINUTES_PER_HOUR } from '@/utils/units';
 import type { DatabaseReader } from '@/database/Database';
 import { convertRowToRecord } from '@/database/records/recordTables';
+import type { OutcomeCounts } from '@/domain/prints/successRate';
+import type { Printer } from '@/domain/records/printer';
+import type { Outcome } from '@/domain/records/printJob';
+import { MINUTES_PER_HOUR } from '@/utils/units';
 
 export type PrinterSummary = Printer & {
   outcomeCounts: OutcomeCounts;

@@ -1,5 +1,3 @@
-import { calculateCommissionTotals, type CommissionTotals } from '@/domain/todos/commission';
-import type { Project } from '@/domain/records/project';
 import type { DatabaseReader } from '@/database/Database';
 import {
   getLinkedPrintTotals,
@@ -7,6 +5,8 @@ import {
 } from '@/database/printJobs/getLinkedPrintTotals';
 import { getLiveRecord } from '@/database/records/readRecords';
 import { selectCommissions } from '@/database/todos/selectCommissions';
+import type { Project } from '@/domain/records/project';
+import { calculateCommissionTotals, type CommissionTotals } from '@/domain/todos/commission';
 
 export interface ProjectDetail {
   project: Project;

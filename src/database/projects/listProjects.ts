@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import type { Project } from '@/domain/records/project';
 import type { DatabaseReader } from '@/database/Database';
 import type { PageRange } from '@/database/PageRange';
 import { convertRowToRecord } from '@/database/records/recordTables';
 import { buildSearchCondition } from '@/database/searchCondition';
 import { IS_OPEN_TODO } from '@/database/todos/listTodos';
+import type { Project } from '@/domain/records/project';
 
 export interface ProjectFilter {
   searchText?: string;

@@ -1,6 +1,6 @@
+import type { DatabaseReader } from '@/database/Database';
 import type { RecordMetadata } from '@/domain/records/metadata';
 import type { RecordType } from '@/domain/records/recordTypes';
-import type { DatabaseReader } from '@/database/Database';
 import { TABLE_NAMES } from './recordTables';
 
 export type StoredVersion = Omit<RecordMetadata, 'createdAt'>;

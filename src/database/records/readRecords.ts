@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import type { RecordOf, RecordType } from '@/domain/records/recordTypes';
 import { queryInChunks } from '@/database/batchStatements';
 import type { DatabaseReader } from '@/database/Database';
 import type { RowOf } from '@/database/tables';
+import type { RecordOf, RecordType } from '@/domain/records/recordTypes';
 import { convertRowToRecord, TABLE_NAMES } from './recordTables';
 
 /** Returns the records among `ids` that exist, tombstones included, in no particular order. */

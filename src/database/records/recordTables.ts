@@ -1,3 +1,4 @@
+import type { RowOf, Tables } from '@/database/tables';
 import { recordMetadataSchema } from '@/domain/records/metadata';
 import {
   FIELDS_SCHEMAS,
@@ -10,7 +11,6 @@ import { sumGrams } from '@/domain/spools/stock';
 import type { SqlRow, SqlValue } from '@/services/SqlDriver';
 import { roundGrams } from '@/utils/rounding';
 import { normalizeSearchText } from '@/utils/searchText';
-import type { RowOf, Tables } from '@/database/tables';
 
 export const TABLE_NAMES = {
   costSettings: 'costSettings',

@@ -1,8 +1,8 @@
-import type { PrintJob } from '@/domain/records/printJob';
-import type { RecordOf, RecordType } from '@/domain/records/recordTypes';
 import { upsertRows } from '@/database/batchStatements';
 import type { WriteTransaction } from '@/database/Database';
 import type { SpoolUsageRow, Tables } from '@/database/tables';
+import type { PrintJob } from '@/domain/records/printJob';
+import type { RecordOf, RecordType } from '@/domain/records/recordTypes';
 import { convertRecordToRow, TABLE_NAMES } from './recordTables';
 
 type RecordTableName = (typeof TABLE_NAMES)[RecordType];

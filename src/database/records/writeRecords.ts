@@ -1,3 +1,5 @@
+import type { Database, WriteTransaction } from '@/database/Database';
+import { assertWithinLimit } from '@/database/limits';
 import { getNextInstant, type RecordMetadata } from '@/domain/records/metadata';
 import {
   FIELDS_SCHEMAS,
@@ -6,8 +8,6 @@ import {
   type RecordType,
 } from '@/domain/records/recordTypes';
 import { createId } from '@/utils/ids';
-import type { Database, WriteTransaction } from '@/database/Database';
-import { assertWithinLimit } from '@/database/limits';
 import { getRecordOrThrow } from './readRecords';
 import { storeLocalRecords } from './storeRecords';
 

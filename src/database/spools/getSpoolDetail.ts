@@ -1,11 +1,11 @@
+import type { DatabaseReader } from '@/database/Database';
+import { convertRowToRecord } from '@/database/records/recordTables';
 import {
   buildSpoolHistory,
   buildWeightSeries,
   type SpoolHistoryEntry,
   type WeightPoint,
 } from '@/domain/spools/spoolHistory';
-import type { DatabaseReader } from '@/database/Database';
-import { convertRowToRecord } from '@/database/records/recordTables';
 import { getSpoolListItem, type SpoolListItem } from './listSpools';
 
 export interface SpoolDetail {

@@ -1,9 +1,9 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import type { SpoolWithStock } from '@/domain/records/spool';
-import { SPOOL_TABS, type SpoolSort, type SpoolTab } from '@/domain/spools/spoolList';
 import type { DatabaseReader } from '@/database/Database';
 import type { PageRange } from '@/database/PageRange';
 import { buildSearchCondition } from '@/database/searchCondition';
+import type { SpoolWithStock } from '@/domain/records/spool';
+import { SPOOL_TABS, type SpoolSort, type SpoolTab } from '@/domain/spools/spoolList';
 import { convertSpoolRow } from './readSpools';
 
 export type SpoolListItem = SpoolWithStock & {

@@ -1,8 +1,8 @@
-import type { SpoolWithStock } from '@/domain/records/spool';
 import { queryInChunks } from '@/database/batchStatements';
 import type { DatabaseReader } from '@/database/Database';
 import { convertRowToRecord } from '@/database/records/recordTables';
 import type { Tables } from '@/database/tables';
+import type { SpoolWithStock } from '@/domain/records/spool';
 
 export function convertSpoolRow(row: Tables['spools']): SpoolWithStock {
   const { remainingG, lastUsedAt } = row;

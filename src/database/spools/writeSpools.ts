@@ -1,9 +1,9 @@
-import { spoolWeightSchema } from '@/domain/records/fields';
-import type { Spool, SpoolFields } from '@/domain/records/spool';
-import type { AdjustmentReason } from '@/domain/records/spoolAdjustment';
 import type { Database } from '@/database/Database';
 import { applyChanges, buildNewRecord, insertRecords } from '@/database/records/writeRecords';
 import { insertAdjustments } from '@/database/stock/adjustStock';
+import { spoolWeightSchema } from '@/domain/records/fields';
+import type { Spool, SpoolFields } from '@/domain/records/spool';
+import type { AdjustmentReason } from '@/domain/records/spoolAdjustment';
 
 export type SpoolChanges = Partial<Omit<SpoolFields, 'initialWeightG'> & { remainingG: number }>;
 

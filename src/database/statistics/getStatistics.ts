@@ -1,4 +1,5 @@
-import { calculateCommissionTotals, type CommissionTotals } from '@/domain/todos/commission';
+import type { DatabaseReader } from '@/database/Database';
+import { selectCommissions } from '@/database/todos/selectCommissions';
 import {
   getPeriodRange,
   splitIntoBuckets,
@@ -7,8 +8,7 @@ import {
   type Period,
 } from '@/domain/statistics/periods';
 import type { OutcomeTotals } from '@/domain/statistics/printTotals';
-import type { DatabaseReader } from '@/database/Database';
-import { selectCommissions } from '@/database/todos/selectCommissions';
+import { calculateCommissionTotals, type CommissionTotals } from '@/domain/todos/commission';
 import {
   getPrintDateRange,
   listBucketTotals,

@@ -1,11 +1,11 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { DatabaseReader } from '@/database/Database';
 import type { Material } from '@/domain/records/spool';
 import type { Bucket, DateRange } from '@/domain/statistics/periods';
 import type { OutcomeTotals } from '@/domain/statistics/printTotals';
 import { toCalendarDate } from '@/utils/formatDate';
-import { MINUTES_PER_HOUR } from '@/utils/units';
-import type { DatabaseReader } from '@/database/Database';
 import { getDayEnd, getDayStart } from '@/utils/localDays';
+import { MINUTES_PER_HOUR } from '@/utils/units';
 
 export interface MaterialTotal {
   material: Material;

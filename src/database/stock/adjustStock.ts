@@ -1,7 +1,7 @@
-import type { AdjustmentReason } from '@/domain/records/spoolAdjustment';
-import { buildAdjustment, calculateRemainingWeight } from '@/domain/spools/stock';
 import type { WriteTransaction } from '@/database/Database';
 import { buildNewRecord, insertRecords } from '@/database/records/writeRecords';
+import type { AdjustmentReason } from '@/domain/records/spoolAdjustment';
+import { buildAdjustment, calculateRemainingWeight } from '@/domain/spools/stock';
 import { getStockLedgers } from './stockLedgers';
 
 /** Records one adjustment for each entry of `weightsBySpoolId`, which states the new stock. */

@@ -1,9 +1,9 @@
 import { CompiledQuery, sql } from 'kysely';
+import { buildValuePlaceholders } from '@/database/batchStatements';
+import type { WriteTransaction } from '@/database/Database';
 import { calculateRemainingWeight, getLatestEntryInstant } from '@/domain/spools/stock';
 import type { SqlValue } from '@/services/SqlDriver';
 import { splitIntoChunks } from '@/utils/collections';
-import { buildValuePlaceholders } from '@/database/batchStatements';
-import type { WriteTransaction } from '@/database/Database';
 import { queryStockLedgers, type SpoolLedger } from './stockLedgers';
 
 /** Each spool scans its statement's `values` list, so short lists are faster than full ones. */

@@ -1,8 +1,8 @@
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import type { LedgerAdjustment, LedgerUsage, StockLedger } from '@/domain/spools/stock';
-import { groupBy } from '@/utils/collections';
 import type { DatabaseReader } from '@/database/Database';
 import type { Tables } from '@/database/tables';
+import type { LedgerAdjustment, LedgerUsage, StockLedger } from '@/domain/spools/stock';
+import { groupBy } from '@/utils/collections';
 
 export interface SpoolLedger extends StockLedger<LedgerUsage & { startedAt: string }> {
   spoolId: string;

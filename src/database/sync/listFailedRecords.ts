@@ -1,7 +1,7 @@
-import { CHILD_RELATIONS, type RecordOf, type RecordType } from '@/domain/records/recordTypes';
-import { groupBy } from '@/utils/collections';
 import type { DatabaseReader } from '@/database/Database';
 import { getRecords } from '@/database/records/readRecords';
+import { CHILD_RELATIONS, type RecordOf, type RecordType } from '@/domain/records/recordTypes';
+import { groupBy } from '@/utils/collections';
 
 export interface FailedRecord {
   type: RecordType;

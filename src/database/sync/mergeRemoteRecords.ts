@@ -1,4 +1,9 @@
 import { sql } from 'kysely';
+import { ID_CHUNK_SIZE, queryInChunks, upsertRows } from '@/database/batchStatements';
+import type { DatabaseReader, WriteTransaction } from '@/database/Database';
+import type { StoredVersion } from '@/database/records/listRecordVersions';
+import { TABLE_NAMES } from '@/database/records/recordTables';
+import { storeRecords } from '@/database/records/storeRecords';
 import { isNewerVersion } from '@/domain/records/metadata';
 import {
   CHILD_RELATIONS,
@@ -8,11 +13,6 @@ import {
 } from '@/domain/records/recordTypes';
 import type { SyncRecord } from '@/domain/records/syncRecord';
 import { groupBy, indexById, splitIntoChunks } from '@/utils/collections';
-import { ID_CHUNK_SIZE, queryInChunks, upsertRows } from '@/database/batchStatements';
-import type { DatabaseReader, WriteTransaction } from '@/database/Database';
-import type { StoredVersion } from '@/database/records/listRecordVersions';
-import { TABLE_NAMES } from '@/database/records/recordTables';
-import { storeRecords } from '@/database/records/storeRecords';
 import { deleteOutboxRows } from './outbox';
 import { getPurgedRecords } from './purgedRecords';
 

@@ -1,10 +1,10 @@
 import { sql as rawSql } from 'kysely';
-import type { RecordType } from '@/domain/records/recordTypes';
-import { convertToSyncRecord, type SyncRecord } from '@/domain/records/syncRecord';
-import { groupBy, indexById, splitIntoChunks } from '@/utils/collections';
 import { ID_CHUNK_SIZE } from '@/database/batchStatements';
 import type { DatabaseReader } from '@/database/Database';
 import { getRecords } from '@/database/records/readRecords';
+import type { RecordType } from '@/domain/records/recordTypes';
+import { convertToSyncRecord, type SyncRecord } from '@/domain/records/syncRecord';
+import { groupBy, indexById, splitIntoChunks } from '@/utils/collections';
 import { getPurgedRecords } from './purgedRecords';
 
 export interface SyncCounts {

@@ -1,12 +1,12 @@
 import { sql as rawSql } from 'kysely';
-import type { UploadState } from '@/domain/records/photo';
-import { splitIntoChunks } from '@/utils/collections';
 import { ID_CHUNK_SIZE } from '@/database/batchStatements';
 import type { Database, DatabaseReader } from '@/database/Database';
+import { storePhotoFileRows } from '@/database/photos/photoFiles';
 import { getRecords } from '@/database/records/readRecords';
 import { storeLocalRecords } from '@/database/records/storeRecords';
 import { buildRevisedRecord } from '@/database/records/writeRecords';
-import { storePhotoFileRows } from '@/database/photos/photoFiles';
+import type { UploadState } from '@/domain/records/photo';
+import { splitIntoChunks } from '@/utils/collections';
 
 export interface RemotePhoto {
   photoId: string;

@@ -1,7 +1,7 @@
-import { parseSyncRecord, type SyncRecord } from '@/domain/records/syncRecord';
-import { splitIntoChunks } from '@/utils/collections';
 import { ID_CHUNK_SIZE, upsertRows } from '@/database/batchStatements';
 import type { Database, WriteTransaction } from '@/database/Database';
+import { parseSyncRecord, type SyncRecord } from '@/domain/records/syncRecord';
+import { splitIntoChunks } from '@/utils/collections';
 import { mergeRemoteRecords, type MergeResult } from './mergeRemoteRecords';
 import { updateSyncState } from './syncState';
 

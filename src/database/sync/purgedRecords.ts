@@ -1,9 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
-import { CHILD_RELATIONS, RECORD_TYPES, type RecordType } from '@/domain/records/recordTypes';
-import type { SyncRecord } from '@/domain/records/syncRecord';
 import { queryInChunks } from '@/database/batchStatements';
 import type { Database, DatabaseReader, WriteTransaction } from '@/database/Database';
 import { TABLE_NAMES } from '@/database/records/recordTables';
+import { CHILD_RELATIONS, RECORD_TYPES, type RecordType } from '@/domain/records/recordTypes';
+import type { SyncRecord } from '@/domain/records/syncRecord';
 
 type ChildRelation = (typeof CHILD_RELATIONS)[number];
 

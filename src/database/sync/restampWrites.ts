@@ -1,9 +1,9 @@
-import { groupBy } from '@/utils/collections';
-import { createId } from '@/utils/ids';
 import { upsertRows } from '@/database/batchStatements';
 import type { Database } from '@/database/Database';
 import { getRecords } from '@/database/records/readRecords';
 import { storeLocalRecords } from '@/database/records/storeRecords';
+import { groupBy } from '@/utils/collections';
+import { createId } from '@/utils/ids';
 import type { RecordWrite } from './outbox';
 import { getPurgedRecords } from './purgedRecords';
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { RECORD_TYPES } from '@/domain/records/recordTypes';
 import type { Database, DatabaseReader } from '@/database/Database';
 import { TABLE_NAMES } from '@/database/records/recordTables';
 import type { SyncStateRow } from '@/database/tables';
+import { RECORD_TYPES } from '@/domain/records/recordTypes';
 
 export function getSyncState(reader: DatabaseReader): Promise<SyncStateRow> {
   return reader.sql.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();

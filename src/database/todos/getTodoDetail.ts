@@ -1,8 +1,3 @@
-import type { CostSettingsFields } from '@/domain/records/costSettings';
-import type { Printer } from '@/domain/records/printer';
-import type { Project } from '@/domain/records/project';
-import type { SpoolWithStock } from '@/domain/records/spool';
-import type { Todo } from '@/domain/records/todo';
 import { getCostSettings } from '@/database/costSettings';
 import type { DatabaseReader } from '@/database/Database';
 import { getLastUsedPrinter } from '@/database/printers/getLastUsedPrinter';
@@ -12,6 +7,11 @@ import {
 } from '@/database/printJobs/getLinkedPrintTotals';
 import { getLiveRecord } from '@/database/records/readRecords';
 import { getSpool } from '@/database/spools/readSpools';
+import type { CostSettingsFields } from '@/domain/records/costSettings';
+import type { Printer } from '@/domain/records/printer';
+import type { Project } from '@/domain/records/project';
+import type { SpoolWithStock } from '@/domain/records/spool';
+import type { Todo } from '@/domain/records/todo';
 
 export interface TodoDetail {
   /** Its `spoolId` and `projectId` are null once those records are deleted. */

@@ -1,10 +1,10 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import type { Todo, TodoStatus } from '@/domain/records/todo';
-import { OPEN_TODO_STATUSES } from '@/domain/todos/todoStatus';
 import type { DatabaseReader } from '@/database/Database';
 import type { PageRange } from '@/database/PageRange';
 import { convertRowToRecord } from '@/database/records/recordTables';
 import { buildSearchCondition } from '@/database/searchCondition';
+import type { Todo, TodoStatus } from '@/domain/records/todo';
+import { OPEN_TODO_STATUSES } from '@/domain/todos/todoStatus';
 
 /** `open` is planned or printing. */
 export type TodoStatusFilter = 'all' | 'open' | 'unpaid' | TodoStatus;

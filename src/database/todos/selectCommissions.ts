@@ -1,7 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Commission } from '@/domain/todos/commission';
 import type { DatabaseReader } from '@/database/Database';
 import type { Tables } from '@/database/tables';
+import type { Commission } from '@/domain/todos/commission';
 
 /** Selects the live to-dos that have an agreed price, each with the cost of its prints. */
 export function selectCommissions(

@@ -1,8 +1,8 @@
-import { indexById } from '@/utils/collections';
-import { roundGrams, roundHalfUp } from '@/utils/rounding';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import type { Todo } from '@/domain/records/todo';
 import { getStockState } from '@/domain/spools/stock';
+import { indexById } from '@/utils/collections';
+import { roundGrams, roundHalfUp } from '@/utils/rounding';
 
 export const FORECAST_WINDOW_DAYS = 30;
 export const RUN_OUT_ALERT_DAYS = 14;

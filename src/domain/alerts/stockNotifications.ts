@@ -1,6 +1,6 @@
+import { describeSpool } from '@/domain/spools/spoolLabel';
 import type { StockNotification } from '@/services/Notifications';
 import { formatCount, formatGrams } from '@/utils/formatNumber';
-import { describeSpool } from '@/domain/spools/spoolLabel';
 import type { SpoolActivity, StockAlerts } from './stockAlerts';
 
 /** Turning on Pro or restoring a backup can start many conditions at once. */

@@ -1,6 +1,6 @@
-import { roundGrams } from '@/utils/rounding';
 import type { PrintCost, PrintJob, PrintJobFields } from '@/domain/records/printJob';
 import type { Todo } from '@/domain/records/todo';
+import { roundGrams } from '@/utils/rounding';
 
 export interface DraftUsage {
   spoolId: string | null;

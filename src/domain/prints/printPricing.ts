@@ -1,11 +1,11 @@
-import { formatMoney } from '@/utils/formatMoney';
 import { buildPrintRates } from '@/domain/cost';
-import type { UsageAmount } from './printStock';
 import type { CostSettingsFields } from '@/domain/records/costSettings';
 import type { Printer } from '@/domain/records/printer';
 import type { PrintCost, PrintJob, PrintRates } from '@/domain/records/printJob';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { buildSpoolSnapshot, type SpoolSnapshot } from '@/domain/spools/spoolLabel';
+import { formatMoney } from '@/utils/formatMoney';
+import type { UsageAmount } from './printStock';
 
 /** `original` keeps a stored print's prices for whatever it already used. */
 export type PriceBasis = 'today' | 'original';

@@ -1,7 +1,7 @@
-import { roundGrams } from '@/utils/rounding';
-import { MS_PER_MINUTE } from '@/utils/units';
 import type { PrintJobFields, SpoolUsage } from '@/domain/records/printJob';
 import { calculateRemainingWeight, sumGrams, type StockLedger } from '@/domain/spools/stock';
+import { roundGrams } from '@/utils/rounding';
+import { MS_PER_MINUTE } from '@/utils/units';
 
 export type UsageAmount = Pick<SpoolUsage, 'spoolId' | 'grams'>;
 

@@ -1,9 +1,9 @@
+import { MIN_USAGE_WEIGHT_G } from '@/domain/records/fields';
+import { printSettingsSchema, type PrintSettings } from '@/domain/records/printJob';
+import type { SpoolWithStock } from '@/domain/records/spool';
 import { groupBy, sumBy } from '@/utils/collections';
 import { roundGrams } from '@/utils/rounding';
 import { SECONDS_PER_MINUTE } from '@/utils/units';
-import { MIN_USAGE_WEIGHT_G } from '@/domain/records/fields';
-import { type PrintSettings, printSettingsSchema } from '@/domain/records/printJob';
-import type { SpoolWithStock } from '@/domain/records/spool';
 import { estimateWeightG } from './estimateWeight';
 import { findSlicerMaterial, matchSpool } from './matchSpool';
 import type { SlicedFilament, SlicedPlate } from './slicedPlate';
@@ -64,7 +64,9 @@ export function buildSlicerFill(input: SlicerFillInput): SlicerFill {
 }
 
 function weighFilament(filament: SlicedFilament, spool: SpoolWithStock | null): FilamentMatch {
-  if (filament.grams !== null) return { filament, spool, grams: filament.grams, isEstimate: false };
+  if (filament.grams !== null) {
+    return { filament, spool, grams: filament.grams, isEstimate: false };
+  }
   const material = spool?.material ?? findSlicerMaterial(filament.material ?? '');
   const grams = estimateWeightG(filament, material);
   return { filament, spool, grams, isEstimate: grams !== null };
@@ -72,7 +74,9 @@ function weighFilament(filament: SlicedFilament, spool: SpoolWithStock | null): 
 
 /** Returns null if any weight is unknown, since a partial sum would look complete. */
 function sumGrams(matches: FilamentMatch[]): number | null {
-  if (matches.length === 0 || matches.some(match => match.grams === null)) return null;
+  if (matches.length === 0 || matches.some(match => match.grams === null)) {
+    return null;
+  }
   return Math.max(MIN_USAGE_WEIGHT_G, roundGrams(sumBy(matches, match => match.grams ?? 0)));
 }
 

@@ -1,5 +1,5 @@
-import { roundGrams } from '@/utils/rounding';
 import type { Material } from '@/domain/records/spool';
+import { roundGrams } from '@/utils/rounding';
 import type { SlicedFilament } from './slicedPlate';
 
 export const DEFAULT_DIAMETER_MM = 1.75;
@@ -21,7 +21,9 @@ const DENSITIES: Record<Material, number | null> = {
 export function estimateWeightG(filament: SlicedFilament, material: Material): number | null {
   const volumeMm3 = filament.volumeMm3 ?? calculateVolumeMm3(filament);
   const density = DENSITIES[material];
-  if (volumeMm3 === null || density === null) return null;
+  if (volumeMm3 === null || density === null) {
+    return null;
+  }
   return roundGrams((volumeMm3 / MM3_PER_CM3) * density);
 }
 

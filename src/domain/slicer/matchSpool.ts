@@ -1,6 +1,6 @@
+import type { Material, SpoolWithStock } from '@/domain/records/spool';
 import { calculateColorDistance } from '@/domain/spools/colorDistance';
 import { findMaterial } from '@/domain/spools/materialNames';
-import type { Material, SpoolWithStock } from '@/domain/records/spool';
 import { getMaterialName } from '@/domain/spools/spoolLabel';
 import type { SlicedFilament } from './slicedPlate';
 
@@ -34,8 +34,12 @@ export function matchSpool(
 }
 
 function hasMaterial(spool: SpoolWithStock, { material }: SlicedFilament): boolean {
-  if (material === null) return true;
-  if (spool.material !== findSlicerMaterial(material)) return false;
+  if (material === null) {
+    return true;
+  }
+  if (spool.material !== findSlicerMaterial(material)) {
+    return false;
+  }
   // `Other` covers unrelated plastics, so PVA must not match a spool of HIPS.
   return (
     spool.material !== 'Other' ||

@@ -1,7 +1,7 @@
-import { sumBy } from '@/utils/collections';
-import { roundGrams } from '@/utils/rounding';
 import { getNextInstant } from '@/domain/records/metadata';
 import type { SpoolAdjustmentFields } from '@/domain/records/spoolAdjustment';
+import { sumBy } from '@/utils/collections';
+import { roundGrams } from '@/utils/rounding';
 
 export interface LedgerUsage {
   printJobId: string;

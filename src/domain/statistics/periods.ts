@@ -66,7 +66,9 @@ export function getPeriodRange(period: Period, today: string): DateRange | null 
 export function splitIntoBuckets({ fromDate, toDate }: DateRange): Bucket[] {
   const interval = { start: toLocalDate(fromDate), end: toLocalDate(toDate) };
   const monthCount = differenceInCalendarMonths(interval.end, interval.start) + 1;
-  if (monthCount === 1) return splitIntoWeeks(startOfMonth(interval.start));
+  if (monthCount === 1) {
+    return splitIntoWeeks(startOfMonth(interval.start));
+  }
   if (monthCount <= MAX_BUCKET_COUNT) {
     return eachMonthOfInterval(interval).map(month => ({
       unit: 'month',

@@ -1,6 +1,6 @@
+import type { Outcome } from '@/domain/records/printJob';
 import { sumBy } from '@/utils/collections';
 import { MINUTES_PER_HOUR } from '@/utils/units';
-import type { Outcome } from '@/domain/records/printJob';
 
 export const METRICS = ['printCount', 'hours', 'grams', 'cost'] as const;
 

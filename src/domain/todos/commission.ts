@@ -1,5 +1,5 @@
-import { sumBy } from '@/utils/collections';
 import type { TodoFields } from '@/domain/records/todo';
+import { sumBy } from '@/utils/collections';
 
 export type PaymentState = 'unpriced' | 'unpaid' | 'paid';
 

@@ -1,8 +1,8 @@
-import { formatFullDate } from '@/utils/formatDate';
-import { formatMoney, roundMoney } from '@/utils/formatMoney';
 import type { SpoolLabel } from '@/domain/records/spool';
 import type { TodoFields } from '@/domain/records/todo';
 import { getMaterialName } from '@/domain/spools/spoolLabel';
+import { formatFullDate } from '@/utils/formatDate';
+import { formatMoney, roundMoney } from '@/utils/formatMoney';
 import { formatTodoTitle } from './todoLabel';
 
 export interface QuoteInput {

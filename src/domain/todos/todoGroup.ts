@@ -1,5 +1,5 @@
-import { DAYS_PER_WEEK, MS_PER_DAY } from '@/utils/units';
 import type { TodoFields, TodoStatus } from '@/domain/records/todo';
+import { DAYS_PER_WEEK, MS_PER_DAY } from '@/utils/units';
 import { isTodoOpen } from './todoStatus';
 
 export type DueGroup = 'overdue' | 'today' | 'tomorrow' | 'withinWeek' | 'later' | 'undated';

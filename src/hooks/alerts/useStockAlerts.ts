@@ -2,8 +2,8 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import { getStockAlerts } from '@/database/alerts/getStockAlerts';
 import type { RunOutAlert, ShortageAlert, StockAlerts } from '@/domain/alerts/stockAlerts';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 /** Returns undefined while loading and without Pro. All callers share one query. */
 export function useStockAlerts(): StockAlerts | undefined {

@@ -1,11 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
-import { createExportFile, type ExportKind } from '@/exporters/createExportFile';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { countVisibleRecords, type RecordCounts } from '@/database/export/readExportedRecords';
+import { createExportFile, type ExportKind } from '@/exporters/createExportFile';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 export interface ExportState {
   /** The export that is being written, or null. */

@@ -2,13 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
+import { useHaptics } from '@/hooks/useHaptics';
 import type { Backup } from '@/importers/backup/Backup';
 import { planRestore, type RestorePlan } from '@/importers/backup/planRestore';
 import { readBackup } from '@/importers/backup/readBackup';
 import { restoreBackup } from '@/importers/backup/restoreBackup';
 import { describeImportError } from '@/importers/ImportError';
 import type { PickedFile } from '@/services/FilePicker';
-import { useHaptics } from '@/hooks/useHaptics';
 
 export type RestoreStep = { fileName: string } & (
   | { name: 'reading' | 'restoring'; progress: number }

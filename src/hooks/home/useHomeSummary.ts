@@ -1,16 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
-
 import { useStartOfToday } from '@/contexts/TodayContext';
 import { getLimitUsage } from '@/database/limits';
 import { getOutcomeCounts } from '@/database/printers/readPrinters';
 import { getPrintTotals, type PrintTotals } from '@/database/printJobs/getPrintTotals';
 import type { LimitUsage } from '@/domain/limits';
 import type { OutcomeCounts } from '@/domain/prints/successRate';
-import { toCalendarDate } from '@/utils/formatDate';
-
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { toCalendarDate } from '@/utils/formatDate';
 import { getDayEnd, getDayStart } from '@/utils/localDays';
 
 export interface MonthSummary extends PrintTotals {

@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { listPrintPhotos } from '@/database/photos/readPhotos';
 import type { DraftPhoto } from '@/database/printJobs/writePrintPhotos';
-import type { PhotoVariant } from '@/services/PhotoStorage';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { PhotoVariant } from '@/services/PhotoStorage';
 
 export function usePrintPhotos(printJobId: string): UseQueryResult<DraftPhoto[]> {
   return useDatabaseQuery(['printPhotos', printJobId], database =>

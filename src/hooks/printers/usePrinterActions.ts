@@ -3,11 +3,11 @@ import { useDialog } from '@/contexts/DialogContext';
 import { deleteUnusedPrinter } from '@/database/printers/deleteUnusedPrinter';
 import type { PrinterSummary } from '@/database/printers/readPrinters';
 import { countJobs } from '@/domain/prints/successRate';
-import { formatCount } from '@/utils/formatNumber';
-import { useToggleArchived } from '@/hooks/records/useToggleArchived';
 import { useDeleteRecord } from '@/hooks/records/useDeleteRecord';
 import { useOpenEditor } from '@/hooks/records/useOpenEditor';
+import { useToggleArchived } from '@/hooks/records/useToggleArchived';
 import { useRunAction } from '@/hooks/useRunAction';
+import { formatCount } from '@/utils/formatNumber';
 
 interface PrinterActions {
   addPrinter: () => void;

@@ -1,14 +1,14 @@
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDialog } from '@/contexts/DialogContext';
+import type { PrintEditorRequest } from '@/database/printJobs/getPrintEditorData';
 import { listStockReturns } from '@/database/printJobs/listStockReturns';
 import { deletePrintJob } from '@/database/printJobs/writePrintJobs';
 import { getRecordOrThrow } from '@/database/records/readRecords';
 import type { StockReturn } from '@/domain/prints/printStock';
-import type { PrintEditorRequest } from '@/database/printJobs/getPrintEditorData';
-import { formatGrams } from '@/utils/formatNumber';
 import { useDeleteRecord } from '@/hooks/records/useDeleteRecord';
 import { useOpenEditor } from '@/hooks/records/useOpenEditor';
 import { useRunAction } from '@/hooks/useRunAction';
+import { formatGrams } from '@/utils/formatNumber';
 
 interface PrintActions {
   /** Opens the editor for a new print, or the Upgrade sheet at the free cap. */

@@ -2,15 +2,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { getPrintDetail, type PrintDetail } from '@/database/printJobs/getPrintDetail';
 import {
-  getPrintLinks,
-  type PrintLinkIds,
-  type PrintLinks,
-} from '@/database/printJobs/getPrintLinks';
-import {
   getPrintEditorData,
   type PrintEditorData,
   type PrintEditorRequest,
 } from '@/database/printJobs/getPrintEditorData';
+import {
+  getPrintLinks,
+  type PrintLinkIds,
+  type PrintLinks,
+} from '@/database/printJobs/getPrintLinks';
 import { listBestSettings, type BestSettings } from '@/database/printJobs/listBestSettings';
 import {
   listPrintJobs,

@@ -1,5 +1,4 @@
 import { useStore } from 'zustand';
-
 import { useAppStores } from '@/store/AppStores';
 import type { EntitlementState } from '@/store/entitlementStore';
 

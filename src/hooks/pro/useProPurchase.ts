@@ -1,10 +1,8 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-
 import { useServices } from '@/contexts/ServicesContext';
-import type { BillingProduct } from '@/services/Billing';
-
-import { useEntitlement } from './useEntitlement';
 import { useHaptics } from '@/hooks/useHaptics';
+import type { BillingProduct } from '@/services/Billing';
+import { useEntitlement } from './useEntitlement';
 
 export type BillingAction = 'purchase' | 'restore';
 

@@ -5,8 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { MenuAction } from '@/components/common/ActionSheet';
 import type { Project, ProjectStatus } from '@/domain/records/project';
 import { useDeleteRecord } from '@/hooks/records/useDeleteRecord';
-import { useRunAction } from '@/hooks/useRunAction';
 import { useUndoableChange } from '@/hooks/records/useUndoableChange';
+import { useRunAction } from '@/hooks/useRunAction';
 
 const STATUS_CHANGES: (Omit<MenuAction, 'onPress'> & { status: ProjectStatus })[] = [
   { status: 'active', label: 'Reopen', icon: FolderOpen, tone: 'accent' },

@@ -1,8 +1,8 @@
 import { useUpgrade } from '@/contexts/UpgradeContext';
 import type { LimitedType } from '@/domain/limits';
+import { useRunAction } from '@/hooks/useRunAction';
 import type { RouteArguments } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useRunAction } from '@/hooks/useRunAction';
 
 /** Returns a function that opens the editor of a new record, or offers Pro at the cap of `type`. */
 export function useOpenEditor(): (type: LimitedType, ...route: RouteArguments) => void {

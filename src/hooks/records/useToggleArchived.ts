@@ -1,6 +1,6 @@
-import { useUndoableChange } from './useUndoableChange';
 import type { Printer } from '@/domain/records/printer';
 import type { Spool } from '@/domain/records/spool';
+import { useUndoableChange } from './useUndoableChange';
 
 /** Returns a function that archives or unarchives `record`, which the user knows as `name`. */
 export function useToggleArchived(

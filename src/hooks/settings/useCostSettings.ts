@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { getCostSettings } from '@/database/costSettings';
 import { DEFAULT_COST_SETTINGS, type CostSettingsFields } from '@/domain/records/costSettings';
-import { useEditorQuery, useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDatabaseQuery, useEditorQuery } from '@/hooks/useDatabaseQuery';
 
 export function useCostSettings(): UseQueryResult<CostSettingsFields> {
   return useDatabaseQuery(['costSettings'], getCostSettings);

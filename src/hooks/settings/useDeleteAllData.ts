@@ -6,10 +6,9 @@ import { useToast } from '@/contexts/ToastContext';
 import { eraseLogbook } from '@/database/eraseLogbook';
 import { getLimitUsage } from '@/database/limits';
 import type { LimitUsage } from '@/domain/limits';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatCount } from '@/utils/formatNumber';
-
-import { useIsPro } from '@/hooks/pro/useEntitlement';
 
 function describeRecords({ printJob, spool, printer, project, todo }: LimitUsage): string {
   return `${formatCount(printJob, 'print')}, ${formatCount(spool, 'spool')}, ${formatCount(printer, 'printer')}, ${formatCount(project, 'project')} and ${formatCount(todo, 'to-do')}`;

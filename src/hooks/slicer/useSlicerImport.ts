@@ -4,8 +4,8 @@ import { usePane } from '@/contexts/PaneContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { listAllSpools } from '@/database/spools/readSpools';
 import { buildSlicerFill, type SlicerFill } from '@/domain/slicer/buildSlicerFill';
-import { suggestPrintName } from '@/domain/slicer/suggestPrintName';
 import type { SlicedPlate } from '@/domain/slicer/slicedPlate';
+import { suggestPrintName } from '@/domain/slicer/suggestPrintName';
 import { readSlicerFile } from '@/importers/slicer/readSlicerFile';
 import { describeReadFailure } from '@/importers/slicer/SlicerFileError';
 import type { PickedFile } from '@/services/FilePicker';
@@ -58,14 +58,18 @@ export function useSlicerImport({
   }
 
   async function importFile(file: PickedFile | null): Promise<void> {
-    if (file === null) return;
+    if (file === null) {
+      return;
+    }
     latestFileRef.current = file;
     setState({ status: 'reading' });
     const [plates, spools] = await Promise.all([
       readSlicerFile(file).finally(() => file.release()),
       listAllSpools(database),
     ]);
-    if (latestFileRef.current !== file) return;
+    if (latestFileRef.current !== file) {
+      return;
+    }
 
     const selectedSpoolIds = getSelectedSpoolIds?.() ?? [];
     const choices = plates.map(plate => {
@@ -73,8 +77,11 @@ export function useSlicerImport({
       return { plate, fill: buildSlicerFill({ name, plate, spools, selectedSpoolIds }) };
     });
     const onlyChoice = choices.length === 1 ? choices[0] : undefined;
-    if (onlyChoice) await applyFill(file.name, onlyChoice.fill);
-    else setState({ status: 'choosingPlate', fileName: file.name, choices });
+    if (onlyChoice) {
+      await applyFill(file.name, onlyChoice.fill);
+    } else {
+      setState({ status: 'choosingPlate', fileName: file.name, choices });
+    }
   }
 
   const importDroppedFile = useEffectEvent((file: PickedFile) => {
@@ -83,7 +90,9 @@ export function useSlicerImport({
   });
 
   useEffect(() => {
-    if (isActive && droppedFile !== null) importDroppedFile(droppedFile);
+    if (isActive && droppedFile !== null) {
+      importDroppedFile(droppedFile);
+    }
   }, [isActive, droppedFile]);
 
   return {

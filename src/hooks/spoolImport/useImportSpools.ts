@@ -1,14 +1,14 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useUpgrade } from '@/contexts/UpgradeContext';
-import { readExistingSpools, importSpools } from '@/importers/spools/importSpools';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useRunAction } from '@/hooks/useRunAction';
+import { importSpools, readExistingSpools } from '@/importers/spools/importSpools';
 import type { ParsedInventory } from '@/importers/spools/parseInventory';
 import type { ExistingSpools, SpoolImportPlan } from '@/importers/spools/planSpoolImport';
 import { sumBy } from '@/utils/collections';
-import { useHaptics } from '@/hooks/useHaptics';
-import { useRunAction } from '@/hooks/useRunAction';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 export interface ImportSummary {
   addedCount: number;

@@ -2,11 +2,11 @@ import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDialog } from '@/contexts/DialogContext';
 import { countSpoolPrints } from '@/database/spools/getSpoolDetail';
 import type { Spool } from '@/domain/records/spool';
-import { formatCount } from '@/utils/formatNumber';
-import { useToggleArchived } from '@/hooks/records/useToggleArchived';
 import { useDeleteRecord } from '@/hooks/records/useDeleteRecord';
 import { useOpenEditor } from '@/hooks/records/useOpenEditor';
+import { useToggleArchived } from '@/hooks/records/useToggleArchived';
 import { useRunAction } from '@/hooks/useRunAction';
+import { formatCount } from '@/utils/formatNumber';
 
 interface SpoolActions {
   addSpool: () => void;

@@ -3,8 +3,8 @@ import { getApiErrorCode } from '@/api/ApiError';
 import { useDialog } from '@/contexts/DialogContext';
 import { useSyncEngine } from '@/contexts/SyncContext';
 import { useToast } from '@/contexts/ToastContext';
-import { formatCount } from '@/utils/formatNumber';
 import { useEntitlement } from '@/hooks/pro/useEntitlement';
+import { formatCount } from '@/utils/formatNumber';
 
 interface AccountActions {
   isDeleting: boolean;

@@ -1,7 +1,7 @@
 import { describeSyncState, type SyncDescription } from '@/components/sync/describeSyncState';
 import { useSyncState } from '@/contexts/SyncContext';
-import { MS_PER_MINUTE } from '@/utils/units';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { MS_PER_MINUTE } from '@/utils/units';
 
 export function useSyncSummary(): SyncDescription & { isSignedIn: boolean } {
   const state = useSyncState();

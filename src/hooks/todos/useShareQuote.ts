@@ -1,8 +1,8 @@
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { formatQuote, type QuoteInput } from '@/domain/todos/quote';
-import { toCalendarDate } from '@/utils/formatDate';
 import { useRunAction } from '@/hooks/useRunAction';
+import { toCalendarDate } from '@/utils/formatDate';
 
 export function useShareQuote(): (quote: Omit<QuoteInput, 'today'>) => void {
   const { fileSharing, clock } = useServices();

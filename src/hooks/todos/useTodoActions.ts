@@ -1,9 +1,9 @@
 import { useServices } from '@/contexts/ServicesContext';
 import type { Todo, TodoStatus } from '@/domain/records/todo';
-import { toCalendarDate } from '@/utils/formatDate';
 import { useDeleteRecord } from '@/hooks/records/useDeleteRecord';
-import { useRunAction } from '@/hooks/useRunAction';
 import { useUndoableChange } from '@/hooks/records/useUndoableChange';
+import { useRunAction } from '@/hooks/useRunAction';
+import { toCalendarDate } from '@/utils/formatDate';
 
 interface TodoActions {
   setStatus: (status: TodoStatus) => void;

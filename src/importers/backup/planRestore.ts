@@ -1,10 +1,10 @@
 import type { DatabaseReader } from '@/database/Database';
+import { listStoredPhotoIds } from '@/database/photos/photoFiles';
 import { listRecordVersions, type StoredVersion } from '@/database/records/listRecordVersions';
 import { isNewerVersion } from '@/domain/records/metadata';
 import { RECORD_TYPES, type RecordOf, type RecordType } from '@/domain/records/recordTypes';
 import { indexById, sumBy } from '@/utils/collections';
 import type { Backup } from './Backup';
-import { listStoredPhotoIds } from '@/database/photos/photoFiles';
 
 /** What a restore does with the backup's records of one type. */
 export interface RestoreChanges {

@@ -1,12 +1,12 @@
 import { strFromU8 } from 'fflate';
 import { getPhotoEntryName, LOGBOOK_ENTRY_NAME } from '@/domain/backupFormat';
-import type { ReadableFile } from '@/services/FilePicker';
-import { scaleProgress, yieldToEventLoop, type ProgressListener } from '@/utils/progress';
-import { BYTES_PER_MEGABYTE } from '@/utils/units';
 import { decodeUtf8 } from '@/importers/decodeUtf8';
 import { ImportError } from '@/importers/ImportError';
 import { hasZipSignature, readZipDirectory } from '@/importers/zip/readZipDirectory';
 import { readZipEntry } from '@/importers/zip/readZipEntry';
+import type { ReadableFile } from '@/services/FilePicker';
+import { scaleProgress, yieldToEventLoop, type ProgressListener } from '@/utils/progress';
+import { BYTES_PER_MEGABYTE } from '@/utils/units';
 import type { Backup } from './Backup';
 import {
   BACKUP_MESSAGES,

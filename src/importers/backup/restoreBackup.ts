@@ -1,4 +1,5 @@
 import type { Database, WriteTransaction } from '@/database/Database';
+import { storePhotoFileRows } from '@/database/photos/photoFiles';
 import { storeLocalRecords } from '@/database/records/storeRecords';
 import { buildRevisedRecord } from '@/database/records/writeRecords';
 import type { PhotoStorage } from '@/services/PhotoStorage';
@@ -6,7 +7,6 @@ import { splitIntoChunks, sumBy } from '@/utils/collections';
 import { createProgressCounter, scaleProgress, type ProgressListener } from '@/utils/progress';
 import type { Backup } from './Backup';
 import { countChangedRecords, planRestore, type RestoreChanges } from './planRestore';
-import { storePhotoFileRows } from '@/database/photos/photoFiles';
 
 const WRITE_BATCH_SIZE = 500;
 const PHOTO_PROGRESS_SHARE = 0.8;

@@ -8,9 +8,9 @@ import {
   type RecordOf,
   type RecordType,
 } from '@/domain/records/recordTypes';
+import { ImportError } from '@/importers/ImportError';
 import { splitIntoChunks, sumBy } from '@/utils/collections';
 import { createProgressCounter, yieldToEventLoop, type ProgressListener } from '@/utils/progress';
-import { ImportError } from '@/importers/ImportError';
 import type { Backup, BackupRecords } from './Backup';
 import { BACKUP_MESSAGES } from './backupErrors';
 

@@ -26,7 +26,9 @@ export class SlicerFileError extends Error {
 
 /** Returns the user's message for anything that picking or reading a slicer file throws. */
 export function describeReadFailure(error: unknown): string {
-  if (error instanceof SlicerFileError) return error.message;
+  if (error instanceof SlicerFileError) {
+    return error.message;
+  }
   console.warn('Reading the slicer file failed.', error);
   return 'The file could not be opened. Save it on this device and try again.';
 }

@@ -1,4 +1,4 @@
-import { type SlicedPrint, UNSTATED_FILAMENT } from '@/domain/slicer/slicedPlate';
+import { UNSTATED_FILAMENT, type SlicedPrint } from '@/domain/slicer/slicedPlate';
 import { parseDurationSeconds, parseList, parsePositiveNumber } from './parseValues';
 import { getSlotFilament, getSlotSettings, type Slic3rConfig } from './slic3rConfig';
 

@@ -1,4 +1,4 @@
-import { type SlicedFilament, UNSTATED_FILAMENT } from '@/domain/slicer/slicedPlate';
+import { UNSTATED_FILAMENT, type SlicedFilament } from '@/domain/slicer/slicedPlate';
 import { parseColorHex, parseMetresAsMm, parsePositiveNumber } from './parseValues';
 
 const XML_ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };

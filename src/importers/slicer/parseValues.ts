@@ -1,5 +1,5 @@
-import { roundHalfUp } from '@/utils/rounding';
 import { sumBy } from '@/utils/collections';
+import { roundHalfUp } from '@/utils/rounding';
 
 /** Above any printer's slot count, including the several entries that Bambu Studio keeps a slot. */
 const MAX_LIST_LENGTH = 256;
@@ -52,9 +52,13 @@ export function parseKeyValues(lines: string[], separator: string): Map<string, 
   const values = new Map<string, string>();
   for (const line of lines) {
     const index = line.indexOf(separator);
-    if (index < 0) continue;
+    if (index < 0) {
+      continue;
+    }
     const key = line.slice(0, index).trim().toLowerCase();
-    if (!values.has(key)) values.set(key, line.slice(index + separator.length).trim());
+    if (!values.has(key)) {
+      values.set(key, line.slice(index + separator.length).trim());
+    }
   }
   return values;
 }

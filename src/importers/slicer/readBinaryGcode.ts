@@ -1,9 +1,9 @@
 import { strFromU8 } from 'fflate';
 import type { SlicedPlate } from '@/domain/slicer/slicedPlate';
-import type { ReadableFile } from '@/services/FilePicker';
-import { BYTES_PER_MEGABYTE } from '@/utils/units';
 import { calculateCrc32, createDataView, readExactRange } from '@/importers/zip/binary';
 import { inflatePrefix } from '@/importers/zip/inflatePrefix';
+import type { ReadableFile } from '@/services/FilePicker';
+import { BYTES_PER_MEGABYTE } from '@/utils/units';
 import { parseSlic3rPrint, parseSlotUsages } from './parseSlic3rPrint';
 import { parseKeyValues } from './parseValues';
 import { selectThumbnail } from './selectThumbnail';
@@ -42,8 +42,11 @@ export async function readBinaryGcode(file: ReadableFile): Promise<SlicedPlate> 
 
   for (const block of await listMetadataBlocks(file, checksumLength)) {
     const data = await readBlockData(file, block, checksumLength);
-    if (block.type === THUMBNAIL_BLOCK) images.push(data);
-    else texts.push(strFromU8(data, true));
+    if (block.type === THUMBNAIL_BLOCK) {
+      images.push(data);
+    } else {
+      texts.push(strFromU8(data, true));
+    }
   }
 
   const config = parseKeyValues(texts.join('\n').match(/^.+/gm) ?? [], '=');
@@ -73,7 +76,9 @@ async function listMetadataBlocks(file: ReadableFile, checksumLength: number): P
 async function readBlockHeader(file: ReadableFile, offset: number): Promise<Block> {
   const header = createDataView(await readExactRange(file, offset, MAX_BLOCK_HEADER_BYTES));
   const type = header.getUint16(0, true);
-  if (type > THUMBNAIL_BLOCK) throw new SlicerFileError('corrupted');
+  if (type > THUMBNAIL_BLOCK) {
+    throw new SlicerFileError('corrupted');
+  }
 
   const compression = header.getUint16(2, true);
   const uncompressedSize = header.getUint32(4, true);
@@ -93,14 +98,22 @@ async function readBlockData(
   const isIntact =
     checksumLength === 0 ||
     calculateCrc32(bytes.subarray(0, dataEnd)) === createDataView(bytes).getUint32(dataEnd, true);
-  if (!isIntact) throw new SlicerFileError('corrupted');
+  if (!isIntact) {
+    throw new SlicerFileError('corrupted');
+  }
 
   const data = bytes.subarray(dataStart, dataEnd);
-  if (compression === NO_COMPRESSION) return data;
+  if (compression === NO_COMPRESSION) {
+    return data;
+  }
   // PrusaSlicer uses the other method, Heatshrink, only for G-code blocks.
-  if (compression !== ZLIB_COMPRESSION) throw new SlicerFileError('unsupported');
+  if (compression !== ZLIB_COMPRESSION) {
+    throw new SlicerFileError('unsupported');
+  }
 
   const inflated = inflatePrefix(data.subarray(ZLIB_HEADER_BYTES), uncompressedSize);
-  if (inflated?.length !== uncompressedSize) throw new SlicerFileError('corrupted');
+  if (inflated?.length !== uncompressedSize) {
+    throw new SlicerFileError('corrupted');
+  }
   return inflated;
 }

@@ -1,14 +1,14 @@
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 import type { SlicedPlate, SlicedThumbnail } from '@/domain/slicer/slicedPlate';
-import type { ReadableFile } from '@/services/FilePicker';
-import { BYTES_PER_KILOBYTE, BYTES_PER_MEGABYTE } from '@/utils/units';
 import {
   readZipDirectory,
   type ZipDirectory,
   type ZipEntry,
 } from '@/importers/zip/readZipDirectory';
 import { readZipEntry, readZipEntryPrefix } from '@/importers/zip/readZipEntry';
+import type { ReadableFile } from '@/services/FilePicker';
+import { BYTES_PER_KILOBYTE, BYTES_PER_MEGABYTE } from '@/utils/units';
 import { createGcodeExcerpt, HEAD_BYTES } from './gcode/gcodeExcerpt';
 import { parseGcode } from './gcode/parseGcode';
 import { parseSlic3rConfig, parseSlic3rGcode } from './gcode/parseSlic3rGcode';
@@ -66,9 +66,13 @@ async function readPlates<Source>(
   sources: Source[],
   readPlate: (source: Source, index: number) => Promise<SlicedPlate>,
 ): Promise<SlicedPlate[]> {
-  if (sources.length > MAX_PLATE_COUNT) throw new SlicerFileError('tooLarge');
+  if (sources.length > MAX_PLATE_COUNT) {
+    throw new SlicerFileError('tooLarge');
+  }
   const plates: SlicedPlate[] = [];
-  for (const [index, source] of sources.entries()) plates.push(await readPlate(source, index));
+  for (const [index, source] of sources.entries()) {
+    plates.push(await readPlate(source, index));
+  }
   return plates;
 }
 
@@ -119,8 +123,12 @@ async function readGcodePlate(
 
 async function readThumbnail(archive: Archive, name: string): Promise<SlicedThumbnail | null> {
   const entry = archive.directory.get(name);
-  if (entry === undefined) return null;
-  if (entry.sizeBytes > MAX_THUMBNAIL_BYTES) return { bytes: null };
+  if (entry === undefined) {
+    return null;
+  }
+  if (entry.sizeBytes > MAX_THUMBNAIL_BYTES) {
+    return { bytes: null };
+  }
   return selectThumbnail([await readZipEntry(archive.file, entry, MAX_THUMBNAIL_BYTES)]);
 }
 

@@ -5,7 +5,9 @@ const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
 /** Returns the largest PNG or JPEG among `images`, or null when there is no image at all. */
 export function selectThumbnail(images: Uint8Array[]): SlicedThumbnail | null {
-  if (images.length === 0) return null;
+  if (images.length === 0) {
+    return null;
+  }
   const [largest] = images
     .filter(isPngOrJpeg)
     .sort((first, second) => second.length - first.length);

@@ -1,6 +1,6 @@
 import type { PrintSettings } from '@/domain/records/printJob';
-import { type SlicedFilament, UNSTATED_FILAMENT } from '@/domain/slicer/slicedPlate';
-import { parseColorHex, parseList, parseLeadingNumber, parsePositiveNumber } from './parseValues';
+import { UNSTATED_FILAMENT, type SlicedFilament } from '@/domain/slicer/slicedPlate';
+import { parseColorHex, parseLeadingNumber, parseList, parsePositiveNumber } from './parseValues';
 
 /**
  * The settings of Slic3r's descendants. PrusaSlicer and SuperSlicer keep Slic3r's keys; Bambu

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { findMaterial } from '@/domain/spools/materialNames';
 import {
   DEFAULT_LOW_THRESHOLD_G,
   spoolFieldsSchema,
   spoolLabelSchema,
   type SpoolFields,
 } from '@/domain/records/spool';
+import { findMaterial } from '@/domain/spools/materialNames';
 import { ImportError } from '@/importers/ImportError';
 import { roundHalfUp } from '@/utils/rounding';
 import { GRAMS_PER_KILOGRAM } from '@/utils/units';

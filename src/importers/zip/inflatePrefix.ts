@@ -27,7 +27,9 @@ export function inflatePrefix(compressed: Uint8Array, maxLength: number): Uint8A
   try {
     for (let offset = 0; offset < compressed.length; offset += stepLength) {
       inflater.push(compressed.subarray(offset, offset + stepLength));
-      if (outputLength === maxLength) break;
+      if (outputLength === maxLength) {
+        break;
+      }
     }
   } catch {
     return null;

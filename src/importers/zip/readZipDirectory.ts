@@ -81,7 +81,9 @@ async function locateDirectory(file: ReadableFile): Promise<{ offset: number; le
 
 function findEndRecord(tail: DataView): number {
   let offset = tail.byteLength - END_RECORD_BYTES;
-  while (offset >= 0 && tail.getUint32(offset, true) !== END_RECORD_SIGNATURE) offset -= 1;
+  while (offset >= 0 && tail.getUint32(offset, true) !== END_RECORD_SIGNATURE) {
+    offset -= 1;
+  }
   return offset;
 }
 
@@ -98,7 +100,9 @@ function parseEntries(bytes: Uint8Array): ZipDirectory {
 
 function parseEntry(bytes: Uint8Array): { entry: ZipEntry; recordLength: number } {
   const view = createDataView(bytes);
-  if (view.getUint32(0, true) !== ENTRY_SIGNATURE) throw new Error('Entry signature is missing.');
+  if (view.getUint32(0, true) !== ENTRY_SIGNATURE) {
+    throw new Error('Entry signature is missing.');
+  }
 
   const flags = view.getUint16(8, true);
   const nameEnd = ENTRY_HEADER_BYTES + view.getUint16(28, true);

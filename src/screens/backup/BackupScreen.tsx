@@ -16,8 +16,8 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { Section } from '@/components/common/Section';
 import { useExport } from '@/hooks/backup/useExport';
-import { useFileInput } from '@/hooks/useFileInput';
 import { useRestore } from '@/hooks/backup/useRestore';
+import { useFileInput } from '@/hooks/useFileInput';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function BackupScreen(): ReactNode {

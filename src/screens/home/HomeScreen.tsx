@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-
 import { Button } from '@/components/common/Button';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ScreenHeader } from '@/components/common/ScreenHeader';

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/CardList';
 import { EmptyState } from '@/components/common/EmptyState';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { PrinterRow } from '@/components/printers/PrinterRow';
 import { usePrinterActions } from '@/hooks/printers/usePrinterActions';
 import { usePrinters } from '@/hooks/printers/usePrinters';
-import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 
 export function PrinterListScreen(): ReactNode {
   const printersQuery = usePrinters();

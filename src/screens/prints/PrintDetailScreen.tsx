@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function PrintDetailScreen({ route }: ScreenProps<'PrintDetail'>): ReactNode {
   const detailQuery = usePrintDetail(route.params.printJobId);
+
   return (
     <QueryBoundary query={detailQuery} recordName="print" header={<DetailHeader title="Print" />}>
       {detail => <PrintDetailView detail={detail} />}

@@ -10,6 +10,7 @@ export function PrintEditorScreen({
 }: ScreenProps<'PrintEditor'>): ReactNode {
   const dataQuery = usePrintEditorData(params);
   const title = params.printJobId === undefined ? 'Log print' : 'Edit print';
+
   return (
     <QueryBoundary query={dataQuery} recordName="print" header={<EditorHeader title={title} />}>
       {data => <PrintEditor title={title} data={data} />}

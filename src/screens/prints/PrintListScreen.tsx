@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/CardList';
 import { EmptyState } from '@/components/common/EmptyState';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
@@ -16,7 +17,6 @@ import { usePrintActions } from '@/hooks/prints/usePrintActions';
 import { usePrintList } from '@/hooks/prints/usePrints';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 
 export function PrintListScreen({
   route: { params: filter = {} },

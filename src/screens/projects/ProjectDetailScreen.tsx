@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): ReactNode {
   const detailQuery = useProjectDetail(route.params.projectId);
+
   return (
     <QueryBoundary
       query={detailQuery}

@@ -1,14 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { CardList } from '@/components/common/CardList';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { ProjectListEmptyState } from '@/components/projects/ProjectListEmptyState';
 import { ProjectRow } from '@/components/projects/ProjectRow';
 import { PROJECT_STATUS_OPTIONS } from '@/components/projects/projectStatusAppearances';
-import { useOpenEditor } from '@/hooks/records/useOpenEditor';
 import { useProjectList } from '@/hooks/projects/useProjects';
-import { ListScreenHeader } from '@/components/common/ListScreenHeader';
+import { useOpenEditor } from '@/hooks/records/useOpenEditor';
 
 export function ProjectListScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');

@@ -1,6 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-
 import { Columns } from '@/components/common/Columns';
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListCard } from '@/components/common/ListCard';
@@ -9,11 +8,11 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { Section } from '@/components/common/Section';
 import { AboutFooter } from '@/components/settings/AboutFooter';
-import { ProSection } from '@/components/settings/ProSection';
 import { AppearancePicker } from '@/components/settings/AppearancePicker';
 import { BackupRow } from '@/components/settings/BackupRow';
 import { CostSettingsRow } from '@/components/settings/CostSettingsRow';
 import { DeleteAllDataRow } from '@/components/settings/DeleteAllDataRow';
+import { ProSection } from '@/components/settings/ProSection';
 import { ShortcutList } from '@/components/settings/ShortcutList';
 import { useServices } from '@/contexts/ServicesContext';
 

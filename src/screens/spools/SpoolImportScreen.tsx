@@ -6,10 +6,9 @@ import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { ImportResult } from '@/components/spoolImport/ImportResult';
 import { ImportReview } from '@/components/spoolImport/ImportReview';
 import { ImportStart } from '@/components/spoolImport/ImportStart';
-import { useFileInput } from '@/hooks/useFileInput';
-import type { ImportSummary } from '@/hooks/spoolImport/useImportSpools';
+import { useExistingSpools, type ImportSummary } from '@/hooks/spoolImport/useImportSpools';
 import { useInventoryFile } from '@/hooks/spoolImport/useInventoryFile';
-import { useExistingSpools } from '@/hooks/spoolImport/useImportSpools';
+import { useFileInput } from '@/hooks/useFileInput';
 
 export function SpoolImportScreen(): ReactNode {
   const inventoryFile = useInventoryFile();
@@ -39,6 +38,7 @@ export function SpoolImportScreen(): ReactNode {
       </ScrollScreen>
     );
   }
+
   return (
     <QueryBoundary query={existingQuery} header={header}>
       {existing => (

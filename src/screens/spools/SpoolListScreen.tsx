@@ -2,12 +2,14 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useMemo, useState, type ReactNode } from 'react';
 import { CardList } from '@/components/common/CardList';
 import { IconButton } from '@/components/common/IconButton';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { SORT_LABELS } from '@/components/spools/spoolLabels';
 import { SpoolListEmptyState } from '@/components/spools/SpoolListEmptyState';
 import { SpoolSortButton } from '@/components/spools/SpoolSortButton';
+import { SpoolTabBar } from '@/components/spools/SpoolTabBar';
 import { SwipeableSpoolRow } from '@/components/spools/SwipeableSpoolRow';
 import { type SpoolSort } from '@/domain/spools/spoolList';
 import { useSpoolActions } from '@/hooks/spools/useSpoolActions';
@@ -15,8 +17,6 @@ import { useSpoolList, useSpoolTabTotals } from '@/hooks/spools/useSpools';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatWeight } from '@/utils/formatNumber';
-import { ListScreenHeader } from '@/components/common/ListScreenHeader';
-import { SpoolTabBar } from '@/components/spools/SpoolTabBar';
 
 export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode {
   const tab = route.params?.tab ?? 'active';

@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function TodoDetailScreen({ route }: ScreenProps<'TodoDetail'>): ReactNode {
   const detailQuery = useTodoDetail(route.params.todoId);
+
   return (
     <QueryBoundary query={detailQuery} recordName="to-do" header={<DetailHeader title="To-do" />}>
       {detail => <TodoOverview detail={detail} />}

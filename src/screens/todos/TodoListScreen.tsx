@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { CardList } from '@/components/common/CardList';
+import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
@@ -14,7 +15,6 @@ import { useTodoCounts, useTodoList } from '@/hooks/todos/useTodos';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { toCalendarDate } from '@/utils/formatDate';
-import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 
 export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
   const filter = route.params?.status ?? 'open';

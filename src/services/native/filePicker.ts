@@ -1,9 +1,9 @@
 import {
-  type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
   keepLocalCopy,
   pick,
+  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { stat } from 'react-native-fs';
 import type { FilePicker, PickedFile } from '@/services/FilePicker';

@@ -1,7 +1,7 @@
 import notifee, {
   AuthorizationStatus,
-  type Event,
   EventType,
+  type Event,
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';

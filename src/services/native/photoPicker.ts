@@ -1,7 +1,7 @@
 import {
-  type ImagePickerResponse,
   launchCamera,
   launchImageLibrary,
+  type ImagePickerResponse,
 } from 'react-native-image-picker';
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
 import { convertUriToPath, deletePath } from './fileSystem';

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-
 import { renderApp } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/screenActions';
 

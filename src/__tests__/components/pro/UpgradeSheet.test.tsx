@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
-
 import type { Database } from '@/database/Database';
 import { getLimitUsage } from '@/database/limits';
 import { unavailableBilling } from '@/services/unavailableBilling';
-
 import { createTestServices } from '../../../../test/createTestServices';
 import { seedMaintenance, seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';

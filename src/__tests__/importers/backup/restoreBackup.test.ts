@@ -11,7 +11,6 @@ import {
   restoreFile,
 } from '../../../../test/files/exportLogbook';
 import { PHOTO_BYTES, seedPrintWithPhoto } from '../../../../test/seedPrintWithPhoto';
-
 import version1Export from './version1.json';
 
 async function openBackedUpLogbook() {

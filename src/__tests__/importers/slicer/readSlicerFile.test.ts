@@ -83,7 +83,9 @@ describe('damaged files', () => {
       const plates = await readPlates(bytes);
       return plates.map(plate => plate.filaments[0]?.grams ?? 'unstated').join();
     } catch (error) {
-      if (error instanceof SlicerFileError) return 'refused';
+      if (error instanceof SlicerFileError) {
+        return 'refused';
+      }
       throw error;
     }
   }

@@ -11,7 +11,10 @@ describe('a spreadsheet as people save it', () => {
   it.each([
     ['a byte order mark', `\uFEFF${HEADER}\n${ROW}`],
     ['mixed line ends', `${HEADER}\r\n${ROW}\n\r`],
-    ['semicolons and decimal commas', 'Brand;Material;Colour;Weight;Price\nSunlu;PLA;Black;1000;14,50'],
+    [
+      'semicolons and decimal commas',
+      'Brand;Material;Colour;Weight;Price\nSunlu;PLA;Black;1000;14,50',
+    ],
     ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
     ['upper-case headers', `${HEADER.toUpperCase()}\n${ROW}`],
     ['German headers', 'Hersteller;Material;Farbe;Gewicht;Preis\nSunlu;PLA;Black;1 kg;14,50 €'],
@@ -23,7 +26,9 @@ describe('a spreadsheet as people save it', () => {
     ['padded cells', `${HEADER}\n Sunlu , PLA , Black , 1000 , 14.5 `],
   ])('reads like a clean file with %s', async (_, text) => {
     expect(await parseInventoryText(text)).toMatchObject({
-      spools: [{ brand: 'Sunlu', material: 'PLA', colorName: 'Black', netWeightG: 1000, price: 14.5 }],
+      spools: [
+        { brand: 'Sunlu', material: 'PLA', colorName: 'Black', netWeightG: 1000, price: 14.5 },
+      ],
       rowErrors: [],
     });
   });

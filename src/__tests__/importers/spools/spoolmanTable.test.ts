@@ -25,7 +25,9 @@ describe.each([
   ['JSON', JSON.stringify],
 ])('a Spoolman %s export', (_, serialize) => {
   it('inherits empty values from the filament', async () => {
-    const { spools } = await parseInventoryText(serialize([{ ...SPOOLMAN_SPOOL, used_weight: 50.5 }]));
+    const { spools } = await parseInventoryText(
+      serialize([{ ...SPOOLMAN_SPOOL, used_weight: 50.5 }]),
+    );
 
     expect(spools).toMatchObject([
       {
@@ -45,7 +47,10 @@ describe.each([
   it.each([
     [{}, { initialWeightG: 699.88 }],
     [{ price: 0 }, { price: 0 }],
-    [{ initial_weight: 500, used_weight: 520 }, { netWeightG: 500, initialWeightG: 0 }],
+    [
+      { initial_weight: 500, used_weight: 520 },
+      { netWeightG: 500, initialWeightG: 0 },
+    ],
     [{ archived: true }, { archived: true }],
     [{ 'filament.color_hex': '11223380' }, { colorHex: '#112233' }],
     [
@@ -61,9 +66,17 @@ describe.each([
 });
 
 it('reads the nested objects of Spoolman’s API', async () => {
-  const filament = { id: 1, material: 'ASA', name: 'Red', weight: 750, vendor: { name: 'Extrudr' } };
+  const filament = {
+    id: 1,
+    material: 'ASA',
+    name: 'Red',
+    weight: 750,
+    vendor: { name: 'Extrudr' },
+  };
 
-  const { spools } = await parseInventoryText(JSON.stringify([{ id: 2, used_weight: 50, filament }]));
+  const { spools } = await parseInventoryText(
+    JSON.stringify([{ id: 2, used_weight: 50, filament }]),
+  );
 
   expect(spools).toMatchObject([{ brand: 'Extrudr', material: 'ASA', initialWeightG: 700 }]);
 });

@@ -3,8 +3,8 @@ import { listAllSpools } from '@/database/spools/readSpools';
 import { createInMemoryFile } from '../../../../test/files/createInMemoryFile';
 import { exportBytes, openLogbook } from '../../../../test/files/exportLogbook';
 import { renderApp } from '../../../../test/renderApp';
-import { seedPrintWithPhoto } from '../../../../test/seedPrintWithPhoto';
 import { pressButton } from '../../../../test/screenActions';
+import { seedPrintWithPhoto } from '../../../../test/seedPrintWithPhoto';
 
 async function createBackupFile(kind = 'backup') {
   const logbook = await openLogbook();

@@ -1,7 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-
 import type { Database } from '@/database/Database';
-
 import { createTestServices } from '../../../../test/createTestServices';
 import { seedPrinter, seedPrintJob, seedSpool, seedTodo } from '../../../../test/factories';
 import { FakeClock } from '../../../../test/fakes/FakeClock';

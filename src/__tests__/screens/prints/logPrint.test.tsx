@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { updateCostSettings } from '@/database/costSettings';
 import { listPrintJobs } from '@/database/printJobs/listPrintJobs';
 import { deleteRecord } from '@/database/records/writeRecords';
+import { ALL_ROWS } from '../../../../test/database/allRows';
 import { seedPrintJob, seedTodo } from '../../../../test/factories';
 import {
   enterPrint,
@@ -12,7 +13,6 @@ import {
 } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 import { enterText, pressButton, pressRadio } from '../../../../test/screenActions';
-import { ALL_ROWS } from '../../../../test/database/allRows';
 
 it('acceptance check 2: a 50 g print leaves 950 g and costs 1.00 in filament', async () => {
   await renderApp({ seed: seedEquipment, route: ['PrintList'] });

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
-
 import { getCostSettings } from '@/database/costSettings';
-
 import { renderApp } from '../../../../test/renderApp';
 import { enterText, pressButton } from '../../../../test/screenActions';
 

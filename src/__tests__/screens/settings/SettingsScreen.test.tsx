@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
-
 import type { Database } from '@/database/Database';
 import { getLimitUsage } from '@/database/limits';
 import { loadEntitlementStore } from '@/store/entitlementStore';
-
 import { seedPrinter, seedPrintJob, seedSpool } from '../../../../test/factories';
 import { renderApp } from '../../../../test/renderApp';
 import { pressButton, pressRadio } from '../../../../test/screenActions';

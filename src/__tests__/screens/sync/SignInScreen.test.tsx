@@ -7,9 +7,9 @@ import { InMemoryServer } from '../../../../dev/common/inMemoryServer/InMemorySe
 import { RouteError } from '../../../../dev/common/inMemoryServer/RouteError';
 import { FakeClock } from '../../../../test/fakes/FakeClock';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/screenActions';
 import { createServerServices } from '../../../../test/sync/createServerServices';
 import { createProSession, TEST_EMAIL } from '../../../../test/sync/TestDevice';
-import { enterText, pressButton } from '../../../../test/screenActions';
 
 async function openSignIn({ isPro = true, previousAccountId = null as string | null } = {}) {
   const clock = new FakeClock();

@@ -4,12 +4,12 @@ import { getLiveRecord } from '@/database/records/readRecords';
 import { getSyncState } from '@/database/sync/syncState';
 import type { RouteArguments } from '@/navigation/types';
 import { InMemoryServer } from '../../../../dev/common/inMemoryServer/InMemoryServer';
+import { seedProject } from '../../../../test/factories';
 import { DESKTOP_WIDTH, renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/screenActions';
 import { createServerServices, storeSession } from '../../../../test/sync/createServerServices';
 import { createSyncedDevices } from '../../../../test/sync/createSyncedDevices';
 import { TEST_EMAIL } from '../../../../test/sync/TestDevice';
-import { seedProject } from '../../../../test/factories';
-import { enterText, pressButton } from '../../../../test/screenActions';
 
 interface DeviceOptions<Seeded> {
   route?: RouteArguments;

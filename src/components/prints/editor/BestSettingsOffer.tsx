@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '@/components/common/Banner';
+import { listSettingEntries, SETTING_FIELDS } from '@/components/prints/printSettings';
 import { useBestSettings } from '@/hooks/prints/usePrints';
 import { formatCount, formatNumberInput } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
-import { listSettingEntries, SETTING_FIELDS } from '@/components/prints/printSettings';
 import { applySettings, type PrintForm } from './printForm';
 
 interface BestSettingsOfferProps {
@@ -30,6 +30,7 @@ export function BestSettingsOffer({ form, printerId, spoolId }: BestSettingsOffe
 
   const source = joinDetails([best.name, best.rating !== null && formatCount(best.rating, 'star')]);
   const values = joinDetails(listSettingEntries(best).map(entry => entry.value));
+
   return (
     <Banner
       tone="accent"

@@ -18,6 +18,7 @@ interface FilamentSectionProps {
 
 export function FilamentSection({ usageRows, ...rowProps }: FilamentSectionProps): ReactNode {
   const { rows, pickerProps, addSpool, changeSpool } = usageRows;
+
   return (
     <Section
       title="Filament"

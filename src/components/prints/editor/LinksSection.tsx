@@ -4,12 +4,12 @@ import { Section } from '@/components/common/Section';
 import { DurationField } from '@/components/form/DurationField';
 import { FormRow } from '@/components/form/FormRow';
 import { RecordField } from '@/components/form/RecordField';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
+import { ProjectField } from '@/components/projects/ProjectField';
 import { TodoPickerSheet } from '@/components/todos/TodoPickerSheet';
 import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
 import type { Todo } from '@/domain/records/todo';
 import { type PrintForm } from './printForm';
-import { ProjectField } from '@/components/projects/ProjectField';
-import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 interface LinksSectionProps {
   form: PrintForm;

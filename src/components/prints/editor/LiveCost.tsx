@@ -6,6 +6,8 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
+import { CostAndPrice } from '@/components/prints/CostAndPrice';
+import { CostBreakdown } from '@/components/prints/CostBreakdown';
 import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
 import { calculatePrintCost } from '@/domain/cost';
 import { buildPrintPricing, describeCost } from '@/domain/prints/printPricing';
@@ -14,10 +16,8 @@ import { useCostSettings } from '@/hooks/settings/useCostSettings';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme';
 import { parseNumberOrNull } from '@/utils/parseNumber';
-import { CostBreakdown } from '@/components/prints/CostBreakdown';
 import { parseDurationOrNull } from './printAmounts';
 import type { PrintForm } from './printForm';
-import { CostAndPrice } from '@/components/prints/CostAndPrice';
 
 interface LiveCostProps {
   form: PrintForm;

@@ -13,6 +13,7 @@ export function PhotosSection({ form: { control, setValue } }: PhotosSectionProp
     (isImporting: boolean) => setValue('isImportingPhotos', isImporting),
     [setValue],
   );
+
   return (
     <PhotoField value={field.value} onChange={field.onChange} onImportingChange={setIsImporting} />
   );

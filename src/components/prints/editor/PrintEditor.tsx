@@ -12,7 +12,6 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { PrinterPickerSheet } from '@/components/printers/PrinterPickerSheet';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
-import { listSpoolIds } from '@/domain/prints/printDraft';
 import { useIsWideLayout } from '@/theme';
 import { FilamentSection } from './FilamentSection';
 import { LinksSection } from './LinksSection';

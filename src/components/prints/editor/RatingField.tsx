@@ -25,6 +25,7 @@ export function RatingField({ form: { control } }: RatingFieldProps): ReactNode 
     <View role="radiogroup" aria-label="Rating" style={styles.stars}>
       {STAR_NUMBERS.map(rating => {
         const isFilled = rating <= (field.value ?? 0);
+
         return (
           <Touchable
             key={rating}

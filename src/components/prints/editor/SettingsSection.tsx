@@ -4,8 +4,8 @@ import { Section } from '@/components/common/Section';
 import { FormRow } from '@/components/form/FormRow';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
-import { useIsWideLayout } from '@/theme';
 import { SETTING_FIELDS } from '@/components/prints/printSettings';
+import { useIsWideLayout } from '@/theme';
 import { BestSettingsOffer } from './BestSettingsOffer';
 import type { PrintForm } from './printForm';
 

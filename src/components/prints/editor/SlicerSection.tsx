@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { formatDurationInput } from '@/components/form/inputSchemas';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 import { SlicerFileImport } from '@/components/slicer/SlicerFileImport';
 import { listSpoolIds } from '@/domain/prints/printDraft';
 import { MAX_PHOTO_COUNT } from '@/domain/records/photo';
@@ -7,7 +8,6 @@ import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
 import { usePhotoImport } from '@/hooks/photos/usePhotoImport';
 import { applySettings, type PrintForm } from './printForm';
 import type { UsageRows } from './useUsageRows';
-import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 interface SlicerSectionProps {
   form: PrintForm;

@@ -6,7 +6,8 @@ import {
   acceptText,
   formatDurationInput,
 } from '@/components/form/inputSchemas';
-import type { EditorForm } from '@/components/form/useEditorForm';
+import { AS_USER_EDIT, type EditorForm } from '@/components/form/useEditorForm';
+import { SETTING_FIELDS } from '@/components/prints/printSettings';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
 import type { DraftPhoto } from '@/database/printJobs/writePrintPhotos';
 import type { DraftUsage } from '@/domain/prints/printDraft';
@@ -17,8 +18,6 @@ import {
   type PrintSettings,
 } from '@/domain/records/printJob';
 import { formatNumberInput } from '@/utils/formatNumber';
-import { SETTING_FIELDS } from '@/components/prints/printSettings';
-import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 const { shape } = printJobFieldsSchema;
 

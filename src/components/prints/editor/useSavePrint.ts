@@ -1,3 +1,4 @@
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 import type { SaveHandler } from '@/components/form/useEditorSave';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useUpgrade } from '@/contexts/UpgradeContext';
@@ -12,7 +13,6 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { type PrintForm, type PrintValues } from './printForm';
 import { useSaveQuestions } from './useSaveQuestions';
 import type { UsageRows } from './useUsageRows';
-import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 export function useSavePrint(
   form: PrintForm,

@@ -73,6 +73,7 @@ export function useSaveQuestions(
       });
       return describeCost(cost, sources.costSettings.currency);
     }
+
     const costTexts = { original: describeCostAt('original'), today: describeCostAt('today') };
     return costTexts.original === costTexts.today ? 'today' : choose(buildPriceQuestion(costTexts));
   }

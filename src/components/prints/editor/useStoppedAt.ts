@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { acceptNumber } from '@/components/form/inputSchemas';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 import { createRangeSchema } from '@/domain/records/fields';
 import { scaleAmounts, type AmountInputs } from './printAmounts';
 import { type PrintForm } from './printForm';
-import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 const percentSchema = acceptNumber(createRangeSchema(1, 100, '%').nullable());
 

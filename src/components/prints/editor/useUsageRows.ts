@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useFieldArray, type FieldArrayWithId } from 'react-hook-form';
+import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 import type { SpoolPickerSheetProps } from '@/components/spools/SpoolPickerSheet';
 import { listSpoolIds, type DraftUsage } from '@/domain/prints/printDraft';
 import type { StockShortage } from '@/domain/prints/printStock';
@@ -8,7 +9,6 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatNumberInput } from '@/utils/formatNumber';
 import { roundGrams } from '@/utils/rounding';
 import { buildUsageInput, type PrintForm, type PrintInput } from './printForm';
-import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 
 /** What the open spool picker is for. */
 interface SpoolRequest {

@@ -8,11 +8,15 @@ export function extractImages(comments: string[]): Uint8Array[] {
   let beginIndex: number | null = null;
   comments.forEach((comment, index) => {
     const marker = BLOCK_MARKER.exec(comment)?.[1];
-    if (marker === undefined) return;
+    if (marker === undefined) {
+      return;
+    }
     if (marker === 'end' && beginIndex !== null) {
       const lines = comments.slice(beginIndex + 1, index);
       const base64 = lines.map(line => line.trim()).join('');
-      if (isBase64(base64)) images.push(toByteArray(base64));
+      if (isBase64(base64)) {
+        images.push(toByteArray(base64));
+      }
     }
     beginIndex = marker === 'begin' ? index : null;
   });

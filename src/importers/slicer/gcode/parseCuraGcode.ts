@@ -1,13 +1,13 @@
 import {
+  UNSTATED_FILAMENT,
   type SlicedFilament,
   type SlicedPrint,
-  UNSTATED_FILAMENT,
 } from '@/domain/slicer/slicedPlate';
 import {
   parseKeyValues,
+  parseLeadingNumber,
   parseList,
   parseMetresAsMm,
-  parseLeadingNumber,
   parsePositiveNumber,
 } from '@/importers/slicer/parseValues';
 import type { GcodeExcerpt } from './gcodeExcerpt';
@@ -67,7 +67,9 @@ export function parseCuraGcode({ head, comments }: GcodeExcerpt): SlicedPrint {
 
 function parseAmount(header: Header, tool: number): Pick<SlicedFilament, 'lengthMm' | 'volumeMm3'> {
   const amount = parseList(header.get('filament used'))[tool];
-  if (amount?.endsWith('mm3')) return { lengthMm: null, volumeMm3: parsePositiveNumber(amount) };
+  if (amount?.endsWith('mm3')) {
+    return { lengthMm: null, volumeMm3: parsePositiveNumber(amount) };
+  }
 
   const griffinVolume = header.get(`extruder_train.${tool}.material.volume_used`);
   const isUltiGcode = header.get('flavor') === 'UltiGCode';

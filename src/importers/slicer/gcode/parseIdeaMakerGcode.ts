@@ -1,4 +1,4 @@
-import { type SlicedPrint, UNSTATED_FILAMENT } from '@/domain/slicer/slicedPlate';
+import { UNSTATED_FILAMENT, type SlicedPrint } from '@/domain/slicer/slicedPlate';
 import { parseKeyValues, parsePositiveNumber } from '@/importers/slicer/parseValues';
 import type { GcodeExcerpt } from './gcodeExcerpt';
 import { scanTemperatures } from './scanCommands';

@@ -1,13 +1,13 @@
-import { type SlicedPrint, UNSTATED_FILAMENT } from '@/domain/slicer/slicedPlate';
-import { roundHalfUp } from '@/utils/rounding';
-import { SECONDS_PER_MINUTE } from '@/utils/units';
+import { UNSTATED_FILAMENT, type SlicedPrint } from '@/domain/slicer/slicedPlate';
 import {
   parseDurationSeconds,
   parseKeyValues,
-  parseList,
   parseLeadingNumber,
+  parseList,
   parsePositiveNumber,
 } from '@/importers/slicer/parseValues';
+import { roundHalfUp } from '@/utils/rounding';
+import { SECONDS_PER_MINUTE } from '@/utils/units';
 import type { GcodeExcerpt } from './gcodeExcerpt';
 import type { Temperatures } from './scanCommands';
 
@@ -65,7 +65,9 @@ function parseControllerLists(config: Map<string, string>): Temperatures {
 function parseControllerSections(comments: string[]): Temperatures {
   const findTemperature = (type: string): number | null => {
     const start = comments.findIndex(comment => comment.trim() === `temperatureType,${type}`);
-    if (start < 0) return null;
+    if (start < 0) {
+      return null;
+    }
     const section = parseKeyValues(comments.slice(start), ',');
     const setpoints = parseList(section.get('temperaturesetpoints'));
     return selectSetpoint(setpoints.map(setpoint => setpoint.slice(setpoint.indexOf('|') + 1)));

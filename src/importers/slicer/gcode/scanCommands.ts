@@ -36,7 +36,9 @@ export function scanTemperatures(head: string, usedTools: number[]): Temperature
       bedC = findParameter(command, /\b[SR]([\d.]+)/) ?? bedC;
     } else if (nozzleCodes.includes(code)) {
       const tool = Number(/\bT(\d+)/.exec(command)?.[1] ?? activeTool);
-      if (tool === firstTool) nozzleC = findParameter(command, /\b[SR]([\d.]+)/) ?? nozzleC;
+      if (tool === firstTool) {
+        nozzleC = findParameter(command, /\b[SR]([\d.]+)/) ?? nozzleC;
+      }
     } else {
       // Klipper's start macros take the temperatures as named parameters.
       nozzleC = findParameter(command, /\b(?:EXTRUDER|HOTEND)(?:_TEMP)?=([\d.]+)/) ?? nozzleC;

@@ -1,5 +1,5 @@
-import { FILAMENT_COLORS } from '@/domain/spools/filamentColors';
 import { MAX_EXTRA_COLOR_COUNT, type SpoolLabel } from '@/domain/records/spool';
+import { FILAMENT_COLORS } from '@/domain/spools/filamentColors';
 import { normalizeSearchText } from '@/utils/searchText';
 
 const UNKNOWN_COLOR_NAME = 'Unknown colour';

@@ -1,5 +1,5 @@
-import { findMaterial } from '@/domain/spools/materialNames';
 import { MATERIALS, type SpoolLabel } from '@/domain/records/spool';
+import { findMaterial } from '@/domain/spools/materialNames';
 
 /** A variant is shown in place of its material, so `Silk` beside `PLA` becomes `PLA Silk`. */
 export function parseMaterial(

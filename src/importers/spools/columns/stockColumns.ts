@@ -1,8 +1,8 @@
 import { ImportError } from '@/importers/ImportError';
-import { roundGrams } from '@/utils/rounding';
 import type { ImportContext } from '@/importers/spools/ImportContext';
 import type { QuestionOption } from '@/importers/spools/questions';
 import { getCell, type TableRow } from '@/importers/spools/table/InventoryTable';
+import { roundGrams } from '@/utils/rounding';
 import { createWeightReader } from './weightColumn';
 
 /** Manufacturers overfill a spool by a few percent. */

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
+import { unescapeFormula } from '@/domain/csvFormula';
 import { findMaterial } from '@/domain/spools/materialNames';
 import { ImportError } from '@/importers/ImportError';
 import { matchHeader } from './headerNames';
 import { MAX_COLUMN_COUNT, type Table, type TableRow } from './InventoryTable';
-import { unescapeFormula } from '@/domain/csvFormula';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
