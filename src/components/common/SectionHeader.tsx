@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
     rowGap: SPACING.sm,
+    alignContent: 'center',
     minHeight: 36,
     paddingHorizontal: 2,
     paddingTop: SPACING.sm,
