@@ -1,6 +1,7 @@
 import { Kysely } from 'kysely';
 import type { Clock } from '@/services/Clock';
 import type { SqlDriver } from '@/services/SqlDriver';
+import { ListenerList } from '@/utils/ListenerList';
 import { MAX_PARAMETER_COUNT, upsertRows } from './batchStatements';
 import type { CommitEvent, Database, WriteTransaction } from './Database';
 import { migrateDatabase } from './migrations/migrateDatabase';
