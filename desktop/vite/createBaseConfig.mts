@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import babel from '@rolldown/plugin-babel';
 import type { UserConfig } from 'vite';
 
 export const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../..');
@@ -19,6 +20,10 @@ export function createBaseConfig({ mode, apiBaseUrl }: BaseConfigOptions): UserC
   const define = { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' };
 
   return {
+    // The React Compiler, as babel.config.js applies it for phones: on components and hooks.
+    plugins: [
+      babel({ include: /(\.tsx|\/use\w+\.ts)$/, plugins: ['babel-plugin-react-compiler'] }),
+    ],
     publicDir: resolve(PROJECT_DIRECTORY, 'desktop/public'),
     define: { ...define, 'process.env.API_BASE_URL': JSON.stringify(apiBaseUrl ?? '') },
     resolve: {
