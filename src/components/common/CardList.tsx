@@ -9,6 +9,9 @@ import { KEYBOARD_DISMISS_MODE } from './keyboardDismissMode';
 import { ScrollScreen } from './ScrollScreen';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
 
+/** The phones' default. The browser's is twice this, which delays a list's first frame. */
+const DRAW_DISTANCE = 250;
+
 export interface CardListSection<Item> extends Partial<SectionHeaderProps> {
   key: string;
   items: readonly Item[];
@@ -86,6 +89,7 @@ export function CardList<Item extends { id: string }>({
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
+      drawDistance={DRAW_DISTANCE}
       // The default anchors the first visible row, which hides a row added above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
