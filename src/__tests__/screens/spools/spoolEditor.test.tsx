@@ -137,9 +137,9 @@ describe('a number that another spool has', () => {
       route: ['SpoolEditor'],
     });
     await fillBlackPetg(app.user);
-    await replaceText(app.user, 'Spool number', spoolNumber);
-    await replaceText(app.user, 'Quantity', quantity);
-    await pressSave(app.user);
+    await enterText('Spool number', spoolNumber);
+    await enterText('Quantity', quantity);
+    await pressButton('Save');
     return app;
   }
 
