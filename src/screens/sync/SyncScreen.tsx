@@ -2,6 +2,7 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { Columns } from '@/components/common/Columns';
+import { ColumnSection } from '@/components/common/ColumnSection';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { AccountSection } from '@/components/sync/AccountSection';
@@ -23,7 +24,9 @@ export function SyncScreen(): ReactNode {
         <Columns
           first={
             <>
-              <SyncStatusCard />
+              <ColumnSection title="Status">
+                <SyncStatusCard />
+              </ColumnSection>
               {unreadableCount > 0 && (
                 <Banner
                   tone="warning"
