@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
-import babel from '@rolldown/plugin-babel';
 import type { UserConfig } from 'vite';
+import { reactCompilerPlugin } from './reactCompilerPlugin.mjs';
 
 export const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../..');
 
@@ -20,10 +20,7 @@ export function createBaseConfig({ mode, apiBaseUrl }: BaseConfigOptions): UserC
   const define = { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' };
 
   return {
-    // The React Compiler, as babel.config.js applies it for phones: on components and hooks.
-    plugins: [
-      babel({ include: /(\.tsx|\/use\w+\.ts)$/, plugins: ['babel-plugin-react-compiler'] }),
-    ],
+    plugins: [reactCompilerPlugin],
     publicDir: resolve(PROJECT_DIRECTORY, 'desktop/public'),
     define: { ...define, 'process.env.API_BASE_URL': JSON.stringify(apiBaseUrl ?? '') },
     resolve: {
@@ -33,8 +30,8 @@ export function createBaseConfig({ mode, apiBaseUrl }: BaseConfigOptions): UserC
     optimizeDeps: {
       // Pre-bundling would separate sqlite-wasm from its .wasm file.
       exclude: ['@sqlite.org/sqlite-wasm'],
-      // The dependency scan does not enter workers.
-      include: ['comlink'],
+      // The dependency scan enters neither workers nor the React Compiler's output.
+      include: ['comlink', 'react/compiler-runtime'],
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
         resolve: { extensions: EXTENSIONS },
@@ -49,7 +46,10 @@ export function createBaseConfig({ mode, apiBaseUrl }: BaseConfigOptions): UserC
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: 3000,
       // Libraries mark modules with 'use client', which has no meaning in this build.
-      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false } },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        checks: { moduleLevelDirective: false, pluginTimings: false },
+      },
     },
   };
 }
