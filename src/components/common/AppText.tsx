@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPOGRAPHY, useTheme, type TextColor, type TextVariant } from '@/theme';
+import { createThemedStyles, TYPOGRAPHY, type TextColor, type TextVariant } from '@/theme';
 
 /** Large text scales less, as in the system's own styles, so that an amount stays on one line. */
 const LARGE_VARIANT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
@@ -25,7 +25,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors, fontFamily } = useTheme();
+  const colorStyles = useColorStyles();
 
   return (
     <Text
@@ -33,7 +33,8 @@ export function AppText({
       style={[
         variantStyles[variant],
         isTabular && styles.tabular,
-        { color: colors[color], fontFamily, textAlign: align },
+        colorStyles[color],
+        align && styles[align],
         style,
       ]}
       {...textProps}
@@ -42,4 +43,14 @@ export function AppText({
 }
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+// A browser turns a style sheet into classes once, but converts an inline style at every render.
+const useColorStyles = createThemedStyles(({ colors, fontFamily }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color, fontFamily }])),
+);

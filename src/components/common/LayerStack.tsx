@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { createTint, isLowContrast, RADIUS, useTheme } from '@/theme';
+import { groupBy } from '@/utils/collections';
 
 /** Lengths in a view box of 100 units. */
 const STACK_TOP = 18;
@@ -24,27 +25,27 @@ export function LayerStack({ layerWidths, colorHexes, size }: LayerStackProps): 
   const backgroundColor = hasFaintColor ? colors.filamentBackdrop : createTint(firstColorHex, 0.2);
   const layerPitch = STACK_HEIGHT / layerWidths.length;
   const layerHeight = layerPitch - LAYER_GAP;
+  // Every print row has a stack, so its layers are one path a colour, not one shape each.
+  const allLayers = layerWidths.map((width, index) => {
+    const length = width - layerHeight;
+    const y = STACK_TOP + index * layerPitch + layerHeight / 2;
+    const colorHex = colorHexes[Math.floor((index * colorHexes.length) / layerWidths.length)];
+    return { line: `M${(100 - length) / 2} ${y}h${length}`, colorHex: colorHex ?? firstColorHex };
+  });
+  const layersByColor = groupBy(allLayers, layer => layer.colorHex);
 
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor }]}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
-        {layerWidths.map((width, index) => {
-          const colorHex =
-            colorHexes[Math.floor((index * colorHexes.length) / layerWidths.length)] ??
-            firstColorHex;
-
-          return (
-            <Rect
-              key={index}
-              x={(100 - width) / 2}
-              y={STACK_TOP + index * layerPitch}
-              width={width}
-              height={layerHeight}
-              rx={layerHeight / 2}
-              fill={colorHex}
-            />
-          );
-        })}
+        {[...layersByColor].map(([colorHex, layers]) => (
+          <Path
+            key={colorHex}
+            d={layers.map(layer => layer.line).join('')}
+            stroke={colorHex}
+            strokeWidth={layerHeight}
+            strokeLinecap="round"
+          />
+        ))}
       </Svg>
     </View>
   );
