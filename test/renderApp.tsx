@@ -37,8 +37,11 @@ export function resizeWindow(width: number): void {
 async function startApp(services: TestServices, route: RouteArguments): Promise<void> {
   const [name, params] = route;
   jest.mocked(Linking.getInitialURL).mockResolvedValue(LINK_PREFIX + formatPath(name, params));
-  render(<App services={services} />);
+  const app = <App services={services} />;
+  render(app);
   await screen.findAllByRole('heading');
+  // A render first runs the pending effects. Until they have run, navigation ignores a press.
+  screen.rerender(app);
 }
 
 /** Renders the real app on real SQLite and a device of fakes, and waits for the first screen. */
