@@ -30,8 +30,8 @@ export function createBaseConfig({ mode, apiBaseUrl }: BaseConfigOptions): UserC
     optimizeDeps: {
       // Pre-bundling would separate sqlite-wasm from its .wasm file.
       exclude: ['@sqlite.org/sqlite-wasm'],
-      // The dependency scan enters neither workers nor the React Compiler's output.
-      include: ['comlink', 'react/compiler-runtime'],
+      // The dependency scan does not enter workers.
+      include: ['comlink'],
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
         resolve: { extensions: EXTENSIONS },

@@ -7,6 +7,8 @@ const COMPONENT_OR_HOOK_FILE = /(\.tsx|\/use\w+\.ts)$/;
 export const reactCompilerPlugin: Plugin = {
   name: 'react-compiler',
   enforce: 'pre',
+  // It would add several seconds to the dev server's first page load.
+  apply: 'build',
   transform: {
     filter: { id: { include: COMPONENT_OR_HOOK_FILE, exclude: /\/node_modules\// } },
     async handler(source, filename) {
