@@ -19,10 +19,14 @@ function createViteServer(name: 'preview' | 'desktop', configPath: string, url: 
   };
 }
 
-/** Returns `DATABASE_URL` with a database of its own, which the dev server creates. */
+/**
+ * Returns `DATABASE_URL` with a suffix on the database's name. The dev server creates that database.
+ * A fixed name would be shared by two roles on one server, and only its owner can read it.
+ */
 function getDatabaseUrl() {
-  const url = process.env.DATABASE_URL ?? 'postgresql://localhost/nozzlebook_dev';
-  return url.replace(/\/[^/?]*(\?.*)?$/, `/nozzlebook_e2e_${PORT_BASE}$1`);
+  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost/nozzlebook_dev');
+  url.pathname += `_e2e_${PORT_BASE}`;
+  return url.href;
 }
 
 export const API_SERVER_ENVIRONMENT = { PORT: String(PORTS.api), DATABASE_URL: getDatabaseUrl() };
@@ -37,7 +41,6 @@ const WEB_SERVERS = {
     command: 'poetry -C server run python -m dev',
     url: `${API_URL}/health`,
     env: API_SERVER_ENVIRONMENT,
-    stderr: 'ignore' as const,
   },
 };
 
