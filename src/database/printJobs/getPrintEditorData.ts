@@ -120,6 +120,7 @@ async function getNewDraft(
     ...buildBlankDraft(now),
     printerId,
     projectId: links.project?.id ?? null,
+    hasDefaultSpools: !requestedSpoolId,
     usages:
       spoolIds.length > 0 ? spoolIds.map(spoolId => ({ spoolId, grams: null })) : [BLANK_USAGE],
   };
@@ -127,7 +128,7 @@ async function getNewDraft(
 }
 
 /** Returns the spools in stock from the printer's last print, or else the only spool in stock. */
-async function listDefaultSpoolIds(
+export async function listDefaultSpoolIds(
   { sql }: DatabaseReader,
   printerId: string | null,
 ): Promise<string[]> {

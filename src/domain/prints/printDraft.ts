@@ -19,6 +19,8 @@ export interface PrintDraft extends Omit<
   printerId: string | null;
   durationMin: number | null;
   usages: DraftUsage[];
+  /** True if the spools are the printer's last ones, and not the user's choice. */
+  hasDefaultSpools?: boolean;
   /** True if the amounts come from a failed or partial print, which may have stopped early. */
   isCopyOfUnsuccessfulPrint?: boolean;
 }

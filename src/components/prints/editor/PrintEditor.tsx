@@ -21,6 +21,7 @@ import { buildPrintInput, printFormSchema } from './printForm';
 import { ResultSection } from './ResultSection';
 import { SettingsSection } from './SettingsSection';
 import { SlicerSection } from './SlicerSection';
+import { useDefaultSpools } from './useDefaultSpools';
 import { useDraftLinks } from './useDraftLinks';
 import { useInitialFocus } from './useInitialFocus';
 import { useSavePrint } from './useSavePrint';
@@ -36,6 +37,7 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
   const links = useDraftLinks(form, data.links);
   const usageRows = useUsageRows(form);
   const savePrint = useSavePrint(form, data, usageRows);
+  const applyDefaultSpools = useDefaultSpools(form, data.draft, usageRows);
   const isWide = useIsWideLayout();
   useInitialFocus(form);
 
@@ -75,6 +77,7 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
             picker={PrinterPickerSheet}
             valueText={links.printer?.name ?? storedPrint?.printerName}
             editorName="PrinterEditor"
+            onSelect={printer => applyDefaultSpools(printer.id)}
           />
           <DateTimeField control={control} name="startedAt" label="Started" />
         </FormRow>

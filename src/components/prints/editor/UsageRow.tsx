@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { SpoolGauge } from '@/components/common/SpoolGauge';
@@ -15,7 +16,7 @@ import { formatGrams } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 import { parseNumberOrNull } from '@/utils/parseNumber';
 import { roundGrams } from '@/utils/rounding';
-import type { PrintForm, PrintInput, PrintValues } from './printForm';
+import { isUsageSkipped, type PrintForm, type PrintInput, type PrintValues } from './printForm';
 
 const GRAMS_INPUT_WIDTH = 88;
 
@@ -61,13 +62,20 @@ export function UsageRow({
     name: `usages.${index}.grams`,
     label: gramsLabel,
   });
+  const isSkipped = useWatch({
+    control,
+    name: 'usages',
+    compute: usages => usages[index] !== undefined && isUsageSkipped(usages[index], usages),
+  });
+  const gramsError = isSkipped ? undefined : gramsField.error;
+  const spoolError = isSkipped ? undefined : spoolField.error && 'Choose a spool';
 
   const grams = roundGrams(Math.max(0, parseNumberOrNull(gramsField.value) ?? 0));
   const availableG = spool ? getAvailableGrams(spool, data.stockReturns) : 0;
   const subtitle = spoolLabel
     ? describeSpool(spoolLabel)
     : unavailableSpoolName && `Replaces ${unavailableSpoolName}, which is no longer in use`;
-  const stockText = spool && describeStock(availableG, grams);
+  const stockText = isSkipped ? 'Not used' : spool && describeStock(availableG, grams);
 
   return (
     <View style={styles.container}>
@@ -110,7 +118,7 @@ export function UsageRow({
             placeholder="0"
             selectTextOnFocus
             value={gramsField.value}
-            isInvalid={gramsField.error !== undefined}
+            isInvalid={gramsError !== undefined}
             onChangeText={gramsField.onChange}
             onBlur={gramsField.onBlur}
             style={styles.gramsInput}
@@ -118,7 +126,7 @@ export function UsageRow({
         </View>
       </View>
       <View style={styles.message}>
-        <FieldMessage error={gramsField.error ?? (spoolField.error && 'Choose a spool')} />
+        <FieldMessage error={gramsError ?? spoolError} />
       </View>
     </View>
   );

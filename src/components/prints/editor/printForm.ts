@@ -27,13 +27,33 @@ const usageSchema = z.object({
   unavailableSpool: z.custom<DraftUsage['unavailableSpool']>().optional(),
 });
 
+type UsageInput = z.input<typeof usageSchema>;
+
+/**
+ * Returns whether `usage` is left out of the print: its grams are blank and another row's are not.
+ * A new print starts with every spool of the previous one, and often needs only some of them.
+ */
+export function isUsageSkipped(usage: UsageInput, usages: readonly UsageInput[]): boolean {
+  const hasGrams = ({ grams }: UsageInput): boolean => grams.trim() !== '';
+  return !hasGrams(usage) && usages.some(hasGrams);
+}
+
+// A skipped row is null during validation, so that each issue keeps the index of its row.
+const usagesSchema = z
+  .custom<UsageInput[]>()
+  .transform(usages => usages.map(usage => (isUsageSkipped(usage, usages) ? null : usage)))
+  .pipe(
+    z.array(usageSchema.nullable()).max(MAX_USAGE_COUNT, `Use ${MAX_USAGE_COUNT} spools or fewer`),
+  )
+  .transform(usages => usages.filter(usage => usage !== null));
+
 /** In the order of the fields on screen, since the footer names the first invalid one. */
 export const printFormSchema = z.object({
   name: acceptText(shape.name),
   printerId: acceptChoice(shape.printerId),
   startedAt: shape.startedAt,
   durationMin: acceptDuration(shape.durationMin),
-  usages: z.array(usageSchema).max(MAX_USAGE_COUNT, `Use ${MAX_USAGE_COUNT} spools or fewer`),
+  usages: usagesSchema,
   outcome: shape.outcome,
   rating: shape.rating,
   failureNote: acceptText(shape.failureNote),
@@ -54,11 +74,7 @@ export type PrintInput = z.input<typeof printFormSchema>;
 export type PrintValues = z.output<typeof printFormSchema>;
 export type PrintForm = EditorForm<PrintInput, PrintValues>;
 
-export function buildUsageInput({
-  spoolId,
-  grams,
-  unavailableSpool,
-}: DraftUsage): PrintInput['usages'][number] {
+export function buildUsageInput({ spoolId, grams, unavailableSpool }: DraftUsage): UsageInput {
   return { spoolId, grams: formatNumberInput(grams), unavailableSpool };
 }
 
