@@ -9,9 +9,17 @@ import { SPACING } from '@/theme';
 import { PlateSheet } from './PlateSheet';
 import { SlicerFillNote } from './SlicerFillNote';
 
+interface SlicerFileImportProps extends SlicerImportOptions {
+  /** Shown with the file's own cautions, by an editor that has a printer field. */
+  printerCaution?: string | null;
+}
+
 /** An editor's "Fill from slicer file" button, with the plate choice and the outcome. */
-export function SlicerFileImport(props: SlicerImportOptions): ReactNode {
-  const { state, pickFile, applyFill, reset } = useSlicerImport(props);
+export function SlicerFileImport({
+  printerCaution = null,
+  ...options
+}: SlicerFileImportProps): ReactNode {
+  const { state, pickFile, applyFill, reset } = useSlicerImport(options);
 
   return (
     <View style={styles.container}>
@@ -26,7 +34,12 @@ export function SlicerFileImport(props: SlicerImportOptions): ReactNode {
         <Banner tone="error" icon={FileX} title="Nothing was filled in" message={state.message} />
       )}
       {state.status === 'filled' && (
-        <SlicerFillNote fileName={state.fileName} fill={state.fill} onDismiss={reset} />
+        <SlicerFillNote
+          fileName={state.fileName}
+          fill={state.fill}
+          printerCaution={printerCaution}
+          onDismiss={reset}
+        />
       )}
       {state.status === 'choosingPlate' && (
         <PlateSheet

@@ -14,10 +14,18 @@ import { PlateThumbnail } from './PlateThumbnail';
 interface SlicerFillNoteProps {
   fileName: string;
   fill: SlicerFill;
+  printerCaution: string | null;
   onDismiss: () => void;
 }
 
-export function SlicerFillNote({ fileName, fill, onDismiss }: SlicerFillNoteProps): ReactNode {
+export function SlicerFillNote({
+  fileName,
+  fill,
+  printerCaution,
+  onDismiss,
+}: SlicerFillNoteProps): ReactNode {
+  const cautions = [printerCaution, ...listCautions(fill)].filter(caution => caution !== null);
+
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -30,7 +38,7 @@ export function SlicerFillNote({ fileName, fill, onDismiss }: SlicerFillNoteProp
         </View>
         <IconButton icon={X} label="Dismiss" variant="muted" onPress={onDismiss} />
       </View>
-      {listCautions(fill).map(caution => (
+      {cautions.map(caution => (
         <View key={caution} style={styles.caution}>
           <Icon icon={TriangleAlert} color="warning" />
           <AppText variant="caption" style={styles.text}>

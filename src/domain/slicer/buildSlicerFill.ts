@@ -22,6 +22,7 @@ export interface FilamentMatch extends FilledUsage {
 /** The values that a plate gives an editor. Null means that the file does not state the value. */
 export interface SlicerFill {
   name: string;
+  printerModel: string | null;
   durationMin: number | null;
   /** One for each of the file's filaments. */
   matches: FilamentMatch[];
@@ -48,6 +49,7 @@ export function buildSlicerFill(input: SlicerFillInput): SlicerFill {
   const matchesBySpool = groupBy(matches, match => match.spool ?? match);
   return {
     name,
+    printerModel: plate.printerModel,
     durationMin:
       plate.durationSeconds === null
         ? null

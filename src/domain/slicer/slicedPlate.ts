@@ -13,6 +13,8 @@ export interface SlicedFilament {
 
 /** What a slicer states about one print. */
 export interface SlicedPrint {
+  /** The slicer's name for the target machine, for example `Bambu Lab P1S` or `MK4IS`. */
+  printerModel: string | null;
   durationSeconds: number | null;
   filaments: SlicedFilament[];
   settings: PrintSettings;

@@ -1,6 +1,11 @@
 import { UNSTATED_FILAMENT, type SlicedPrint } from '@/domain/slicer/slicedPlate';
 import { parseDurationSeconds, parseList, parsePositiveNumber } from './parseValues';
-import { getSlotFilament, getSlotSettings, type Slic3rConfig } from './slic3rConfig';
+import {
+  getPrinterModel,
+  getSlotFilament,
+  getSlotSettings,
+  type Slic3rConfig,
+} from './slic3rConfig';
 
 /** The consumption of one zero-based slot. `slot` is null when the file does not identify it. */
 export interface SlotUsage {
@@ -22,6 +27,7 @@ export function parseSlotUsages(config: Slic3rConfig): SlotUsage[] {
 
 export function parseSlic3rPrint(config: Slic3rConfig, usages: SlotUsage[]): SlicedPrint {
   return {
+    printerModel: getPrinterModel(config),
     durationSeconds: parseDurationSeconds(
       config.get('estimated printing time (normal mode)') ?? config.get('estimated printing time'),
     ),

@@ -14,7 +14,7 @@ import { parseGcode } from './gcode/parseGcode';
 import { parseSlic3rConfig, parseSlic3rGcode } from './gcode/parseSlic3rGcode';
 import { parseSliceInfo, type PlateInfo } from './parseSliceInfo';
 import { selectThumbnail } from './selectThumbnail';
-import { getSlotSettings, type Slic3rConfig } from './slic3rConfig';
+import { getPrinterModel, getSlotSettings, type Slic3rConfig } from './slic3rConfig';
 import { SlicerFileError } from './SlicerFileError';
 
 const MAX_PLATE_COUNT = 64;
@@ -100,6 +100,7 @@ async function readDescribedPlate(
   });
   return {
     ...info,
+    printerModel: getPrinterModel(config),
     filaments,
     settings: getSlotSettings(config, firstSlot),
     thumbnail: await readThumbnail(archive, `${path}.png`),

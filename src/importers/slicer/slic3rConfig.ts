@@ -46,6 +46,10 @@ export function getSlotSettings(config: Slic3rConfig, slot: number): PrintSettin
   };
 }
 
+export function getPrinterModel(config: Slic3rConfig): string | null {
+  return config.get('printer_model') || null;
+}
+
 function hasBambuKeys(config: Slic3rConfig): boolean {
   return config.has('nozzle_temperature');
 }

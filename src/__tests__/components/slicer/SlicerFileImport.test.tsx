@@ -94,6 +94,34 @@ describe('picking a file', () => {
   });
 });
 
+describe('with several printers', () => {
+  async function fillForModel(printerModel) {
+    const { services } = await renderApp({
+      seed: async database => {
+        await seedPrintJob(database, await seedPrinterAndSpools(database));
+        await seedPrinter(database, { name: 'Garage', model: 'Bambu Lab P1S' });
+      },
+      route: ['PrintEditor'],
+      isPro: true,
+    });
+    const gcode = buildPrusaGcode({ printer_model: printerModel });
+    services.filePicker.file = createInMemoryFile('Box.gcode', gcode);
+    await pressButton('Fill from slicer file');
+  }
+
+  it('chooses the printer that the file was sliced for', async () => {
+    await fillForModel('Bambu Lab P1S');
+
+    expect(await screen.findByRole('button', { name: 'Printer: Garage' })).toBeOnTheScreen();
+  });
+
+  it('asks to check the printer when none has the file’s model', async () => {
+    await fillForModel('Creality Hi');
+
+    expect(await screen.findByText('Sliced for Creality Hi. Check the printer.')).toBeOnTheScreen();
+  });
+});
+
 describe('dropping a file', () => {
   async function dropFile(file, options = {}) {
     const app = await renderApp({

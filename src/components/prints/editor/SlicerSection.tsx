@@ -1,11 +1,14 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { formatDurationInput } from '@/components/form/inputSchemas';
 import { AS_USER_EDIT } from '@/components/form/useEditorForm';
 import { SlicerFileImport } from '@/components/slicer/SlicerFileImport';
+import { useDatabase } from '@/contexts/DatabaseContext';
+import { listPrinters } from '@/database/printers/readPrinters';
 import { listSpoolIds } from '@/domain/prints/printDraft';
 import { MAX_PHOTO_COUNT } from '@/domain/records/photo';
 import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
 import { usePhotoImport } from '@/hooks/photos/usePhotoImport';
+import { matchPrinters } from '@/importers/slicer/matchPrinters';
 import { applySettings, type PrintForm } from './printForm';
 import type { UsageRows } from './useUsageRows';
 
@@ -15,6 +18,8 @@ interface SlicerSectionProps {
 }
 
 export function SlicerSection({ form, usageRows }: SlicerSectionProps): ReactNode {
+  const database = useDatabase();
+  const [printerCaution, setPrinterCaution] = useState<string | null>(null);
   const { importPhoto } = usePhotoImport();
   const thumbnailId = useRef<string | null>(null);
   const filledName = useRef<string | null>(null);
@@ -28,9 +33,22 @@ export function SlicerSection({ form, usageRows }: SlicerSectionProps): ReactNod
     form.setValue('photos', photos, AS_USER_EDIT);
   }
 
+  /** The current printer stays if it is one of several with the file's model. */
+  async function selectPrinter(printerModel: string | null): Promise<void> {
+    const printers = (await listPrinters(database)).filter(printer => !printer.archived);
+    const matches = printerModel === null ? [] : matchPrinters(printerModel, printers);
+    const printer = matches.find(({ id }) => id === form.getValues('printerId')) ?? matches[0];
+    if (printer) {
+      form.setValue('printerId', printer.id, AS_USER_EDIT);
+    }
+    const isUncertain = printerModel !== null && printers.length > 1 && matches.length !== 1;
+    setPrinterCaution(isUncertain ? `Sliced for ${printerModel}. Check the printer.` : null);
+  }
+
   async function applyFill(fill: SlicerFill): Promise<void> {
     const { name, durationMin, usages, settings, thumbnailBytes } = fill;
-    // The fields enable Save, so the thumbnail must be in the form before them.
+    // The fields enable Save, so the printer and the thumbnail must be in the form before them.
+    await selectPrinter(fill.printerModel);
     await replaceThumbnail(thumbnailBytes);
     // A name that the user, a to-do or a stored print gave is better than a file name.
     const currentName = form.getValues('name');
@@ -51,6 +69,7 @@ export function SlicerSection({ form, usageRows }: SlicerSectionProps): ReactNod
 
   return (
     <SlicerFileImport
+      printerCaution={printerCaution}
       onFill={applyFill}
       getSelectedSpoolIds={() => listSpoolIds(form.getValues('usages'))}
     />

@@ -35,6 +35,7 @@ export function parseCuraGcode({ head, comments }: GcodeExcerpt): SlicedPrint {
   const seconds = parsePositiveNumber(header.get('print.time') ?? header.get('time'));
 
   return {
+    printerModel: header.get('target_machine.name') || header.get('machine name') || null,
     durationSeconds: seconds === PLACEHOLDER_SECONDS && amounts.length === 0 ? null : seconds,
     filaments: amounts.map(({ lengthMm, volumeMm3 }) => ({
       ...UNSTATED_FILAMENT,

@@ -14,6 +14,7 @@ export function parseIdeaMakerGcode({ head, comments }: GcodeExcerpt): SlicedPri
   const usedTools = tools.filter(tool => getLengthMm(tool) !== null);
 
   return {
+    printerModel: null,
     durationSeconds: parsePositiveNumber(values.get('print time')),
     filaments: usedTools.map(tool => ({
       ...UNSTATED_FILAMENT,

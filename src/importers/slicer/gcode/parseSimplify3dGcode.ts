@@ -27,6 +27,7 @@ export function parseSimplify3dGcode({ comments }: GcodeExcerpt): SlicedPrint {
   const mmPerMinute = parsePositiveNumber(getSetting('defaultspeed', 'defaultprintspeed'));
 
   return {
+    printerModel: null,
     durationSeconds: parseDurationSeconds(summary.get('build time')),
     filaments: filament.grams === null && filament.lengthMm === null ? [] : [filament],
     settings: {
