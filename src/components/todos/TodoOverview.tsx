@@ -14,6 +14,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoney, roundMoney } from '@/utils/formatMoney';
 import { CommissionSection } from './CommissionSection';
 import { EstimateSection } from './EstimateSection';
+import { PriceAgreementSection } from './PriceAgreementSection';
 import { ShortageBanner } from './ShortageBanner';
 import { TodoButtons } from './TodoButtons';
 import { TodoLinksSection } from './TodoLinksSection';
@@ -34,27 +35,33 @@ export function TodoOverview({ detail }: TodoOverviewProps): ReactNode {
   const estimate = calculateTodoEstimate(detail);
   const isEstimateRelevant =
     isTodoOpen(todo) || (estimate !== null && printTotals.printCount === 0);
-  // The links fill the space that the short commission leaves beside the estimate.
-  const areLinksInColumn = useIsWideDetailPane() && todo.agreedPrice !== null && isEstimateRelevant;
   const quotePrice = getQuotePrice(todo, estimate);
+  const isAwaitingPrice =
+    todo.agreedPrice === null && todo.recipient !== null && todo.status !== 'cancelled';
+  const hasCommission = todo.agreedPrice !== null || isAwaitingPrice;
+  // The links fill the space that the short commission leaves beside the estimate.
+  const areLinksInColumn = useIsWideDetailPane() && hasCommission && isEstimateRelevant;
+  const editTodo = (): void => navigate('TodoEditor', { todoId: todo.id });
 
+  const agreeAction: MenuAction | null =
+    todo.agreedPrice === null && quotePrice !== null
+      ? {
+          label: `Agree on ${formatMoney(quotePrice, currency)}`,
+          icon: Handshake,
+          onPress: () => setAgreedPrice(roundMoney(quotePrice, currency)),
+        }
+      : null;
   const actions: MenuAction[] = [
+    ...(agreeAction && !isAwaitingPrice ? [agreeAction] : []),
     { label: 'Delete', icon: Trash, tone: 'error', onPress: () => deleteTodo(goBack) },
   ];
-  if (todo.agreedPrice === null && quotePrice !== null) {
-    actions.unshift({
-      label: `Agree on ${formatMoney(quotePrice, currency)}`,
-      icon: Handshake,
-      onPress: () => setAgreedPrice(roundMoney(quotePrice, currency)),
-    });
-  }
 
   return (
     <DetailScreen
       title="To-do"
       hero={<TodoSummary todo={todo} />}
       editLabel="Edit to-do"
-      onEdit={() => navigate('TodoEditor', { todoId: todo.id })}
+      onEdit={editTodo}
       menuTitle={todo.title}
       menuActions={actions}
     >
@@ -62,13 +69,17 @@ export function TodoOverview({ detail }: TodoOverviewProps): ReactNode {
       <TodoButtons detail={detail} estimate={estimate} />
       <Columns
         first={
-          todo.agreedPrice !== null && (
+          hasCommission && (
             <>
-              <CommissionSection
-                detail={detail}
-                agreedPrice={todo.agreedPrice}
-                estimate={estimate}
-              />
+              {todo.agreedPrice === null ? (
+                <PriceAgreementSection agreeAction={agreeAction} onEnterPrice={editTodo} />
+              ) : (
+                <CommissionSection
+                  detail={detail}
+                  agreedPrice={todo.agreedPrice}
+                  estimate={estimate}
+                />
+              )}
               {areLinksInColumn && <TodoLinksSection detail={detail} />}
             </>
           )

@@ -7,10 +7,12 @@ import { FilterChip } from '@/components/common/FilterChip';
 import { HeroIcon } from '@/components/common/HeroIcon';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import type { Todo } from '@/domain/records/todo';
+import { countDaysUntil } from '@/domain/todos/todoGroup';
 import { formatRecipient, formatTodoTitle } from '@/domain/todos/todoLabel';
+import { isTodoOpen } from '@/domain/todos/todoStatus';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { SPACING } from '@/theme';
-import { formatShortDate } from '@/utils/formatDate';
+import { formatShortDate, toCalendarDate } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/formatText';
 import { TodoPill } from './TodoPill';
 import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
@@ -29,6 +31,11 @@ export function TodoSummary({ todo }: TodoSummaryProps): ReactNode {
     formatRecipient(todo),
     todo.dueDate && `Due ${formatShortDate(todo.dueDate, todayMs)}`,
   ]);
+  // From two days ahead, the pill would only repeat the date in `details`.
+  const isPillRedundant =
+    isTodoOpen(todo) &&
+    todo.dueDate !== null &&
+    countDaysUntil(todo.dueDate, toCalendarDate(todayMs)) > 1;
 
   return (
     <DetailHero
@@ -44,7 +51,7 @@ export function TodoSummary({ todo }: TodoSummaryProps): ReactNode {
           aria-label={`Status: ${label}`}
           onPress={() => setIsSheetOpen(true)}
         />
-        <TodoPill todo={todo} />
+        {!isPillRedundant && <TodoPill todo={todo} />}
       </ChipGroup>
       <TodoStatusSheet
         isOpen={isSheetOpen}

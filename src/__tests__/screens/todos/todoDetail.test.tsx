@@ -115,6 +115,22 @@ describe('commission', () => {
     expect(await screen.findByLabelText('Agreed price: $5.72')).toBeOnTheScreen();
   });
 
+  it('offers the suggested price on a delivered to-do that has a recipient', async () => {
+    await renderTodoDetail({ recipient: 'Chess club', status: 'delivered' }, 50);
+
+    await pressButton('Agree on $5.72');
+
+    expect(await screen.findByText('Unpaid')).toBeOnTheScreen();
+  });
+
+  it('opens the editor for another price', async () => {
+    await renderTodoDetail({ recipient: 'Chess club' });
+
+    await pressButton('Enter a price');
+
+    expect(await screen.findByLabelText('Agreed price')).toBeOnTheScreen();
+  });
+
   it('estimates the profit before any print', async () => {
     await renderTodoDetail({ agreedPrice: 30 });
 
@@ -147,4 +163,10 @@ it('brings a deleted to-do back on Undo', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText('Dice tower × 4')).toBeOnTheScreen();
+});
+
+it('states a distant due date once', async () => {
+  await renderTodoDetail({ dueDate: '2027-01-28' });
+
+  expect(screen.getAllByText(/28 Jan/)).toHaveLength(1);
 });
