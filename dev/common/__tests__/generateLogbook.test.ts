@@ -1,4 +1,5 @@
 import { FIELDS_SCHEMAS, RECORD_TYPES } from '@/domain/records/recordTypes';
+import { toCalendarDate } from '@/utils/formatDate';
 import { generateLogbook } from '../sampleLogbook/generateLogbook';
 import { SCENARIO_SIZES } from '../sampleLogbook/seedScenario';
 
@@ -18,4 +19,16 @@ it('generates the same logbook for the same seed', () => {
   const first = generateLogbook(SCENARIO_SIZES.sample, NOW_MS);
 
   expect(generateLogbook(SCENARIO_SIZES.sample, NOW_MS)).toEqual(first);
+});
+
+it('links no print to a project that had already ended', () => {
+  const logbook = generateLogbook(SCENARIO_SIZES.sample, NOW_MS);
+  const doneProject = logbook.project.find(project => project.status === 'done');
+
+  const latePrints = logbook.printJob.filter(
+    ({ projectId, startedAt }) =>
+      projectId === doneProject.id && toCalendarDate(Date.parse(startedAt)) > doneProject.endDate,
+  );
+
+  expect(latePrints).toEqual([]);
 });

@@ -6,6 +6,7 @@ import type { Project } from '@/domain/records/project';
 import type { Spool } from '@/domain/records/spool';
 import type { Todo } from '@/domain/records/todo';
 import { buildSpoolSnapshot } from '@/domain/spools/spoolLabel';
+import { toCalendarDate } from '@/utils/formatDate';
 import { roundGrams, roundHalfUp } from '@/utils/rounding';
 import { FAILURE_NOTES, MODELS, PRINT_NOTES, TEMPERATURES } from './catalog';
 import type { GenerationContext } from './GenerationContext';
@@ -26,11 +27,18 @@ export function generatePrintJobs(context: GenerationContext, sources: PrintSour
   const { random, size } = context;
   const unlinkedTodos = sources.todos.filter(todo => todo.status !== 'planned');
 
+  function isInTodoProject(todo: Todo, { startedAt }: PrintJob): boolean {
+    const project = sources.projects.find(({ id }) => id === todo.projectId);
+    return project === undefined || isWithinProject(project, startedAt);
+  }
+
   return Array.from({ length: size.printCount }, (_, index) => {
     // The exponent makes recent weeks busier, so that this month's figures are not empty.
     const age = ((index + 0.3 + random.nextFraction() / 2) / size.printCount) ** 1.15;
     const printJob = generatePrintJob(context, sources, context.getInstant(-age * size.dayCount));
-    const todoIndex = unlinkedTodos.findIndex(todo => todo.title === printJob.name);
+    const todoIndex = unlinkedTodos.findIndex(
+      todo => todo.title === printJob.name && isInTodoProject(todo, printJob),
+    );
     const [todo] = todoIndex === -1 ? [] : unlinkedTodos.splice(todoIndex, 1);
     return todo ? { ...printJob, todoId: todo.id, projectId: todo.projectId } : printJob;
   });
@@ -70,7 +78,7 @@ function generatePrintJob(
     startedAt,
     printerId: printer.id,
     printerName: printer.name,
-    projectId: random.nextFraction() < 0.25 ? random.pickItem(projects).id : null,
+    projectId: pickProjectId(context, projects, startedAt),
     todoId: null,
     outcome,
     failureNote: outcome === 'success' ? null : random.pickItem(FAILURE_NOTES),
@@ -80,6 +88,21 @@ function generatePrintJob(
     speedMms: random.pickItem([120, 170, 200]),
     infillPct: random.pickItem([10, 15, 15, 25]),
   };
+}
+
+/** Links some prints to a project, and only within that project's dates. */
+function pickProjectId(
+  { random }: GenerationContext,
+  projects: readonly Project[],
+  startedAt: string,
+): string | null {
+  const project = random.nextFraction() < 0.25 ? random.pickItem(projects) : null;
+  return project && isWithinProject(project, startedAt) ? project.id : null;
+}
+
+function isWithinProject({ startDate, endDate }: Project, startedAt: string): boolean {
+  const date = toCalendarDate(Date.parse(startedAt));
+  return date >= (startDate ?? date) && date <= (endDate ?? date);
 }
 
 function pickOutcome(fraction: number): Outcome {
