@@ -10,6 +10,7 @@ import { useDatabase } from '@/contexts/DatabaseContext';
 import { adjustSpoolWeight } from '@/database/spools/writeSpools';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { ADJUSTMENT_REASONS } from '@/domain/records/spoolAdjustment';
+import { useBrandTareWeights } from '@/hooks/spools/useSpools';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatNumberInput } from '@/utils/formatNumber';
 import { AdjustmentPreview } from './AdjustmentPreview';
@@ -39,6 +40,8 @@ export function AdjustWeightForm({ title, spool }: AdjustWeightFormProps): React
   const { control } = form;
   const input = useWatch({ control });
   const hasTare = Boolean(input.tareWeightG?.trim());
+  const brandTareWeights = useBrandTareWeights(spool.brand).data ?? [];
+  const tareSuggestions = hasTare ? [] : brandTareWeights.map(formatNumberInput);
 
   async function saveAdjustment(
     { remainingG, reason }: AdjustWeightValues,
@@ -70,7 +73,12 @@ export function AdjustWeightForm({ title, spool }: AdjustWeightFormProps): React
           label="Empty spool"
           unit="g"
           placeholder="Optional"
-          hint="Taken off the scale reading, and remembered for next time."
+          hint={
+            tareSuggestions.length > 0
+              ? `Taken off the scale reading. Your ${spool.brand} spools weigh:`
+              : 'Taken off the scale reading, and remembered for next time.'
+          }
+          suggestions={tareSuggestions}
           deps={['scaleWeightG']}
         />
         <ChoiceField control={control} name="reason" label="Reason" options={REASON_OPTIONS} />

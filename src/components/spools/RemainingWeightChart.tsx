@@ -7,7 +7,7 @@ import type { SpoolWithStock } from '@/domain/records/spool';
 import type { WeightPoint } from '@/domain/spools/spoolHistory';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { SPACING, TYPOGRAPHY, useTheme } from '@/theme';
-import { formatDate } from '@/utils/formatDate';
+import { formatDate, formatDateTime, toCalendarDate } from '@/utils/formatDate';
 import { formatGrams, formatWeight } from '@/utils/formatNumber';
 
 const CHART_HEIGHT = 160;
@@ -48,6 +48,8 @@ export function RemainingWeightChart({ spool, points }: RemainingWeightChartProp
   const [width, setWidth] = useState(0);
   const vertices = buildStepVertices(spool, points, nowMs);
   const maxGrams = Math.max(spool.netWeightG, ...vertices.map(vertex => vertex.grams));
+  const firstAt = points[0]?.at ?? nowMs;
+  const startsToday = toCalendarDate(firstAt) === toCalendarDate(nowMs);
   const summary = `Remaining weight, from ${formatGrams(spool.initialWeightG)} to ${formatGrams(spool.remainingG)}`;
 
   return (
@@ -87,10 +89,10 @@ export function RemainingWeightChart({ spool, points }: RemainingWeightChartProp
       </View>
       <View style={styles.dates}>
         <AppText variant="small" color="textSecondary">
-          {formatDate(points[0]?.at ?? nowMs, nowMs)}
+          {startsToday ? formatDateTime(firstAt, nowMs) : formatDate(firstAt, nowMs)}
         </AppText>
         <AppText variant="small" color="textSecondary">
-          Today
+          {startsToday ? 'Now' : 'Today'}
         </AppText>
       </View>
     </Card>

@@ -19,6 +19,7 @@ import {
   newSpoolFormSchema,
 } from './spoolFormSchema';
 import { useSaveSpool } from './useSaveSpool';
+import { VariantField } from './VariantField';
 
 const MATERIAL_OPTIONS = MATERIALS.map(material => ({ value: material, label: material }));
 
@@ -54,14 +55,7 @@ export function SpoolForm(props: SpoolFormProps): ReactNode {
           label="Material"
           options={MATERIAL_OPTIONS}
         />
-        <TextField
-          control={control}
-          name="materialVariant"
-          label="Variant"
-          placeholder="Optional, such as PETG-CF"
-          autoCorrect={false}
-          suggestions={suggestions.materialVariant}
-        />
+        <VariantField form={form} suggestions={suggestions.materialVariant} />
       </Card>
       <SpoolColorFields form={form} />
       <Section title="Weight and price">

@@ -31,3 +31,19 @@ export async function getSpoolSuggestions(reader: DatabaseReader): Promise<Spool
     location: await listUsedValues(reader, 'location'),
   };
 }
+
+/** Returns the empty-spool weights of `brand`'s spools, commonest first. */
+export async function listBrandTareWeights(
+  reader: DatabaseReader,
+  brand: string,
+): Promise<number[]> {
+  const rows = await reader.sql
+    .selectFrom('spools')
+    .select('tareWeightG')
+    .where('brand', '=', brand)
+    .where('deletedAt', 'is', null)
+    .groupBy('tareWeightG')
+    .orderBy(sql`count(*) desc`)
+    .execute();
+  return rows.flatMap(row => row.tareWeightG ?? []);
+}

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { getSpoolDetail, type SpoolDetail } from '@/database/spools/getSpoolDetail';
+import { listBrandTareWeights } from '@/database/spools/getSpoolSuggestions';
 import {
   getSpoolTabTotals,
   listLowStockSpools,
@@ -43,4 +44,10 @@ export function useSpoolDetail(spoolId: string): UseQueryResult<SpoolDetail | nu
 
 export function useSpoolToAdjust(spoolId: string): UseQueryResult<SpoolWithStock | null> {
   return useEditorQuery(['spoolToAdjust', spoolId], database => getSpool(database, spoolId));
+}
+
+export function useBrandTareWeights(brand: string): UseQueryResult<number[]> {
+  return useDatabaseQuery(['brandTareWeights', brand], database =>
+    listBrandTareWeights(database, brand),
+  );
 }

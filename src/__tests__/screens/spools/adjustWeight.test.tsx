@@ -78,3 +78,25 @@ it('lists the adjustment in the history', async () => {
 
   expect(await screen.findByText('−16 g')).toBeOnTheScreen();
 });
+
+it('offers the empty-spool weight of another spool of the brand', async () => {
+  await renderApp({
+    seed: async database => {
+      await seedSpool(database, { tareWeightG: 140 });
+      return seedSpool(database);
+    },
+    route: spool => ['AdjustWeight', { spoolId: spool.id }],
+  });
+
+  await pressButton('140');
+
+  expect(screen.getByLabelText('Empty spool')).toHaveDisplayValue('140');
+});
+
+it('ends the chart at "Now" when its history began today', async () => {
+  const { user } = await openAdjustWeight();
+
+  await saveWeight(user, 'Filament weight', '140');
+
+  expect(await screen.findByText('Now')).toBeOnTheScreen();
+});

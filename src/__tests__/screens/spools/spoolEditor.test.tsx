@@ -77,6 +77,28 @@ it('suggests a variant that another spool has', async () => {
   expect(screen.getByRole('button', { name: /PETG-CF/ })).toBeOnTheScreen();
 });
 
+it('offers only the variants of the chosen material before any typing', async () => {
+  await renderApp({
+    seed: async database => {
+      await seedSpool(database, { material: 'TPU', materialVariant: 'TPU 95A' });
+      await seedSpool(database, { materialVariant: 'PLA+' });
+    },
+    route: ['SpoolEditor'],
+  });
+
+  await screen.findByRole('button', { name: 'PLA+' });
+
+  expect(screen.queryByRole('button', { name: 'TPU 95A' })).not.toBeOnTheScreen();
+});
+
+it('points out a variant of another material', async () => {
+  await renderApp({ route: ['SpoolEditor'] });
+
+  await enterText('Variant', 'PETG-CF');
+
+  expect(await screen.findByText('This looks like PETG, but PLA is chosen.')).toBeOnTheScreen();
+});
+
 it.each([
   { label: 'Colour hex', text: '#12', message: 'Use the form #RRGGBB' },
   { label: 'Net weight', text: '0', message: 'Enter 0.1 to 25000 g' },
