@@ -29,7 +29,8 @@ export function MaintenanceBanners(): ReactNode {
       />
     );
   }
-  const since = printer.lastMaintenanceHours === null ? 'without any' : 'since the last one';
+  const since =
+    printer.lastMaintenanceHours === null ? 'printed, and none logged yet' : 'since the last one';
 
   return (
     <Banner

@@ -30,7 +30,10 @@ export function PrinterFacts({ printer }: PrinterFactsProps): ReactNode {
         columnCount={2}
         entries={[
           { label: 'Average power', value: `${formatNumber(printer.powerW)} W` },
-          { label: 'Cost an hour', value: formatMoney(hourCost.costTotal, currency) },
+          {
+            label: 'Power and wear',
+            value: `${formatMoney(hourCost.costTotal, currency)} an hour`,
+          },
           {
             label: 'Purchase price',
             value: purchasePrice === null ? null : formatMoney(purchasePrice, currency),

@@ -28,7 +28,7 @@ function describeStatus(props: ImportFooterProps): string | null {
       : 'You have all of these already.';
   }
   if (newCount > availableCount) {
-    return `The free plan holds ${FREE_LIMITS.spool} spools.`;
+    return `The free logbook holds ${FREE_LIMITS.spool} spools.`;
   }
   return problemCount > 0 ? `${formatCount(problemCount, 'row')} will be left out.` : null;
 }

@@ -16,7 +16,7 @@ export function ImportResult({ summary, onImportAnother }: ImportResultProps): R
   const { addedCount, addedWeightG, overLimitCount, problemCount } = summary;
   const sentences = [
     `That’s ${formatWeight(addedWeightG)} of filament.`,
-    overLimitCount > 0 && `${formatCount(overLimitCount, 'spool')} didn’t fit the free plan.`,
+    overLimitCount > 0 && `${formatCount(overLimitCount, 'spool')} didn’t fit the free logbook.`,
     problemCount > 0 && `${formatCount(problemCount, 'row')} couldn’t be read.`,
     overLimitCount + problemCount > 0 && 'Importing the file again adds only what is missing.',
   ];

@@ -98,7 +98,7 @@ describe('over the free cap', () => {
 
     await pressButton('First 5 only');
 
-    await screen.findByText(/2 spools didn’t fit the free plan/);
+    await screen.findByText(/2 spools didn’t fit the free logbook/);
     expect(await listAllSpools(database)).toHaveLength(5);
   });
 
