@@ -12,7 +12,7 @@ export const spoolAdjustmentFieldsSchema = z.object({
   deltaG: z.number(),
   /** The stated weight plus the grams of the prints in `includedPrintJobIds`. */
   baselineWeightG: z.number().min(0),
-  /** The spool's live prints when the weight was stated. */
+  /** The spool's live prints when the weight was stated; see `buildAdjustment` for the limit. */
   includedPrintJobIds: z.array(idSchema),
 });
 

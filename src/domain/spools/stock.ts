@@ -3,6 +3,9 @@ import type { SpoolAdjustmentFields } from '@/domain/records/spoolAdjustment';
 import { sumBy } from '@/utils/collections';
 import { roundGrams } from '@/utils/rounding';
 
+/** Keeps an adjustment below the 64 KB that sync allows a record: an id takes 39 bytes. */
+const MAX_INCLUDED_PRINT_COUNT = 1500;
+
 export interface LedgerUsage {
   printJobId: string;
   grams: number;
@@ -50,17 +53,28 @@ export function getLatestEntryInstant({ usages, latestAdjustment }: StockLedger)
   );
 }
 
+/** The most recently recorded prints. An older one no longer moves the stock if it is edited. */
+function selectIncludedPrintJobIds(usages: readonly LedgerUsage[]): Set<string> {
+  const newestFirst = [...usages].sort(
+    (first, second) => Date.parse(second.recordedAt) - Date.parse(first.recordedAt),
+  );
+  const printJobIds = new Set(newestFirst.map(usage => usage.printJobId));
+  return new Set([...printJobIds].slice(0, MAX_INCLUDED_PRINT_COUNT));
+}
+
 /** Returns the adjustment that sets the ledger's stock to `statedWeightG`. */
 export function buildAdjustment(
   ledger: StockLedger,
   statedWeightG: number,
   now: string,
 ): LedgerAdjustment & { deltaG: number } {
+  const includedIds = selectIncludedPrintJobIds(ledger.usages);
+  const includedUsages = ledger.usages.filter(usage => includedIds.has(usage.printJobId));
   return {
     at: getNextInstant(now, getLatestEntryInstant(ledger)),
     deltaG: roundGrams(statedWeightG - calculateRemainingWeight(ledger)),
-    baselineWeightG: statedWeightG + sumGrams(ledger.usages),
-    includedPrintJobIds: [...new Set(ledger.usages.map(usage => usage.printJobId))],
+    baselineWeightG: statedWeightG + sumGrams(includedUsages),
+    includedPrintJobIds: [...includedIds],
   };
 }
 
