@@ -1,7 +1,8 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip } from 'fflate';
 import { getPhotoEntryName, LOGBOOK_ENTRY_NAME } from '@/domain/backupFormat';
 import { createProgressCounter, scaleProgress } from '@/utils/progress';
 import type { ExportTask } from './ExportTask';
+import { StoredZipEntry } from './StoredZipEntry';
 import { writeLogbookJson } from './writeLogbookJson';
 
 const LOGBOOK_PROGRESS_SHARE = 0.2;
@@ -27,8 +28,8 @@ export async function writeBackupZip(task: ExportTask): Promise<void> {
     }
   }
 
-  function addEntry(name: string): ZipPassThrough {
-    const entry = new ZipPassThrough(name);
+  function addEntry(name: string): StoredZipEntry {
+    const entry = new StoredZipEntry(name);
     zip.add(entry);
     return entry;
   }

@@ -1,3 +1,5 @@
+const YIELD_INTERVAL_MS = 30;
+
 /** Receives the completed fraction of a task, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -25,4 +27,18 @@ export function scaleProgress(
 /** Lets rendering and touch handling run between the batches of a long task. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
+}
+
+/**
+ * Returns a `yieldToEventLoop` that yields only after `YIELD_INTERVAL_MS` of work. A yield costs a
+ * timer's delay and a render of the progress, which is more than a batch takes on a fast device.
+ */
+export function createPeriodicYield(): () => Promise<void> {
+  let resumedAtMs = Date.now();
+  return async () => {
+    if (Date.now() - resumedAtMs >= YIELD_INTERVAL_MS) {
+      await yieldToEventLoop();
+      resumedAtMs = Date.now();
+    }
+  };
 }

@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { strToU8, zipSync, zlibSync } from 'fflate';
-import { calculateCrc32 } from '../../src/importers/zip/binary';
+import { calculateCrc32 } from '../../src/utils/crc32';
 
 /** A PNG of one green pixel. */
 export const PNG_BYTES = toByteArray(

@@ -5,7 +5,7 @@ import { ImportError } from '@/importers/ImportError';
 import { hasZipSignature, readZipDirectory } from '@/importers/zip/readZipDirectory';
 import { readZipEntry } from '@/importers/zip/readZipEntry';
 import type { ReadableFile } from '@/services/FilePicker';
-import { scaleProgress, yieldToEventLoop, type ProgressListener } from '@/utils/progress';
+import { createPeriodicYield, scaleProgress, type ProgressListener } from '@/utils/progress';
 import { BYTES_PER_MEGABYTE } from '@/utils/units';
 import type { Backup } from './Backup';
 import {
@@ -77,6 +77,7 @@ async function parseLogbook(
 
 /** Each chunk ends at a line feed, which is never part of a multi-byte character. */
 async function decodeInChunks(bytes: Uint8Array, onProgress: ProgressListener): Promise<string> {
+  const yieldIfDue = createPeriodicYield();
   const chunks: string[] = [];
   let offset = 0;
   while (offset < bytes.length) {
@@ -88,7 +89,7 @@ async function decodeInChunks(bytes: Uint8Array, onProgress: ProgressListener): 
     chunks.push(chunk);
     offset = endOffset;
     onProgress(offset / bytes.length);
-    await yieldToEventLoop();
+    await yieldIfDue();
   }
   return chunks.join('');
 }

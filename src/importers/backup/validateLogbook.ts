@@ -10,7 +10,11 @@ import {
 } from '@/domain/records/recordTypes';
 import { ImportError } from '@/importers/ImportError';
 import { splitIntoChunks, sumBy } from '@/utils/collections';
-import { createProgressCounter, yieldToEventLoop, type ProgressListener } from '@/utils/progress';
+import {
+  createPeriodicYield,
+  createProgressCounter,
+  type ProgressListener,
+} from '@/utils/progress';
 import type { Backup, BackupRecords } from './Backup';
 import { BACKUP_MESSAGES } from './backupErrors';
 
@@ -61,6 +65,7 @@ async function validateRecords<Type extends RecordType>(
   addProgress: (recordCount: number) => void,
 ): Promise<RecordOf<Type>[]> {
   const schema = compileRecordSchema(type);
+  const yieldIfDue = createPeriodicYield();
   const records: RecordOf<Type>[] = [];
   for (const batch of splitIntoChunks(values, VALIDATION_BATCH_SIZE)) {
     for (const value of batch) {
@@ -73,7 +78,7 @@ async function validateRecords<Type extends RecordType>(
       records.push(result.data);
     }
     addProgress(batch.length);
-    await yieldToEventLoop();
+    await yieldIfDue();
   }
   if (new Set(records.map(record => record.id)).size < records.length) {
     throw createDamageError(`“${BACKUP_KEYS[type]}” lists an entry twice`);

@@ -1,8 +1,9 @@
 import { strFromU8 } from 'fflate';
 import type { SlicedPlate } from '@/domain/slicer/slicedPlate';
-import { calculateCrc32, createDataView, readExactRange } from '@/importers/zip/binary';
+import { createDataView, readExactRange } from '@/importers/zip/binary';
 import { inflatePrefix } from '@/importers/zip/inflatePrefix';
 import type { ReadableFile } from '@/services/FilePicker';
+import { calculateCrc32 } from '@/utils/crc32';
 import { BYTES_PER_MEGABYTE } from '@/utils/units';
 import { parseSlic3rPrint, parseSlotUsages } from './parseSlic3rPrint';
 import { parseKeyValues } from './parseValues';

@@ -1,6 +1,6 @@
-import { ZipPassThrough } from 'fflate';
 import type { ReadableFile } from '@/services/FilePicker';
-import { yieldToEventLoop } from '@/utils/progress';
+import { calculateCrc32 } from '@/utils/crc32';
+import { createPeriodicYield } from '@/utils/progress';
 import { BYTES_PER_MEGABYTE } from '@/utils/units';
 import { ZipError } from './ZipError';
 
@@ -15,29 +15,15 @@ export function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
-/** fflate exposes its CRC-32 only through its ZIP streams. */
-function createCrc32Stream(): ZipPassThrough {
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => {};
-  return stream;
-}
-
-export function calculateCrc32(bytes: Uint8Array): number {
-  const stream = createCrc32Stream();
-  stream.push(bytes, true);
-  return stream.crc >>> 0;
-}
-
 /** Like `calculateCrc32`, for input that is large enough to block the UI on Hermes. */
 export async function calculateCrc32InChunks(bytes: Uint8Array): Promise<number> {
-  const stream = createCrc32Stream();
-  let offset = 0;
-  for (; offset + CRC_CHUNK_BYTES < bytes.length; offset += CRC_CHUNK_BYTES) {
-    stream.push(bytes.subarray(offset, offset + CRC_CHUNK_BYTES));
-    await yieldToEventLoop();
+  const yieldIfDue = createPeriodicYield();
+  let crc = 0;
+  for (let offset = 0; offset < bytes.length; offset += CRC_CHUNK_BYTES) {
+    crc = calculateCrc32(bytes.subarray(offset, offset + CRC_CHUNK_BYTES), crc);
+    await yieldIfDue();
   }
-  stream.push(bytes.subarray(offset), true);
-  return stream.crc >>> 0;
+  return crc;
 }
 
 export async function readExactRange(
