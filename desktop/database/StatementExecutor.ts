@@ -1,6 +1,6 @@
 import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { SqlRow, SqlValue } from '@/services/SqlDriver';
-import { bindValue, readRow } from './statementValues';
+import { bindValue, createRowReader } from './statementValues';
 
 const MAX_CACHED_STATEMENT_COUNT = 100;
 
@@ -44,10 +44,10 @@ export class StatementExecutor {
 
     const rows: SqlRow[] = [];
     // A schema change can alter the columns at the first step, so they are read after it.
-    let columnNames: string[] | undefined;
+    let readRow: (() => SqlRow) | undefined;
     while (statement.step()) {
-      columnNames ??= statement.getColumnNames();
-      rows.push(readRow(sqlite, pointer, columnNames));
+      readRow ??= createRowReader(sqlite, pointer, statement.getColumnNames());
+      rows.push(readRow());
     }
     return rows;
   }

@@ -4,9 +4,9 @@ import type { SqliteWorkerApi } from './sqliteWorker';
 
 /**
  * SQLite copies each page that a statement changes to a statement journal, so a restore is faster
- * in fewer, larger statements. Its own limit is 32,766.
+ * in fewer, larger statements. This is its own limit.
  */
-const MAX_PARAMETER_COUNT = 8000;
+const MAX_PARAMETER_COUNT = 32_766;
 
 async function connectToWorker(namespace: string): Promise<SqlConnection> {
   const worker = new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' });

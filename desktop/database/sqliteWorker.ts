@@ -9,14 +9,13 @@ const POOL_DIRECTORY_NAME = 'database';
 
 // The SAH pool reports every file as locked, so SQLite would never roll back the journal of an
 // interrupted commit. WAL recovery does not make that check, and needs exclusive locking here.
-// An OPFS write costs far more for the call than for its bytes, so the pages are large. The cache
-// holds 32 MiB, and a checkpoint follows 16 MiB of WAL, all of which the next start reads.
+// An OPFS write costs far more for the call than for its bytes, so the pages are large.
+// A checkpoint follows 16 MiB of WAL, all of which the next start reads.
 const CONNECTION_PRAGMAS = `
   pragma locking_mode = exclusive;
   pragma page_size = 32768;
   pragma journal_mode = wal;
   pragma synchronous = full;
-  pragma cache_size = 1024;
   pragma wal_autocheckpoint = 512;
   pragma temp_store = memory;
 `;

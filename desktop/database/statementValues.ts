@@ -1,5 +1,6 @@
 import type { Sqlite3Static, WasmPointer } from '@sqlite.org/sqlite-wasm';
 import type { SqlRow, SqlValue } from '@/services/SqlDriver';
+import { createTemplate } from '@/utils/collections';
 
 /**
  * The C functions in `wasm.exports`. The wrappers in `capi` and `oo1` convert every argument and
@@ -23,6 +24,7 @@ interface SqliteExports {
 }
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+const MAX_ASCII_CODE = 0x7f;
 const MAX_INT32 = 2 ** 31 - 1;
 
 const textEncoder = new TextEncoder();
@@ -45,27 +47,41 @@ export function bindValue(
       : sqliteExports.sqlite3_bind_double(statement, position, value);
   }
   // The extra byte keeps the pointer of an empty string from being null, which would bind NULL.
-  const capacity = value.length * MAX_UTF8_BYTES_PER_CODE_UNIT + 1;
-  const text = wasm.alloc(capacity);
-  const { written } = textEncoder.encodeInto(value, wasm.heap8u().subarray(text, text + capacity));
+  const text = wasm.alloc(value.length * MAX_UTF8_BYTES_PER_CODE_UNIT + 1);
+  const byteCount = writeUtf8(value, wasm.heap8u(), text);
   return sqliteExports.sqlite3_bind_text(
     statement,
     position,
     text,
-    written,
+    byteCount,
     capi.SQLITE_WASM_DEALLOC,
   );
 }
 
-/** Returns the current row of `statement`. */
-export function readRow(
+/** Returns the number of bytes written. For ASCII, the loop costs less than a call of `encodeInto`. */
+function writeUtf8(value: string, heap: Uint8Array, offset: number): number {
+  for (let index = 0; index < value.length; index++) {
+    const code = value.charCodeAt(index);
+    if (code > MAX_ASCII_CODE) {
+      return textEncoder.encodeInto(value, heap.subarray(offset)).written;
+    }
+    heap[offset + index] = code;
+  }
+  return value.length;
+}
+
+/** Returns a function that reads the current row of `statement`. */
+export function createRowReader(
   sqlite: Sqlite3Static,
   statement: WasmPointer,
   columnNames: readonly string[],
-): SqlRow {
-  const row: SqlRow = {};
-  columnNames.forEach((name, index) => (row[name] = readValue(sqlite, statement, index)));
-  return row;
+): () => SqlRow {
+  const template = createTemplate(columnNames);
+  return () => {
+    const row: SqlRow = { ...template };
+    columnNames.forEach((name, index) => (row[name] = readValue(sqlite, statement, index)));
+    return row;
+  };
 }
 
 function readValue({ capi, wasm }: Sqlite3Static, statement: WasmPointer, index: number): SqlValue {

@@ -40,9 +40,20 @@ export async function upsertRows<TableName extends keyof Tables>(
 
   for (const chunk of splitIntoChunks(rows, Math.floor(maxParameterCount / columns.length))) {
     const placeholders = buildValuePlaceholders(chunk.length, columns.length);
-    const parameters = chunk.flatMap(row => columns.map(column => (row as SqlRow)[column]));
+    const parameters = listValues(chunk as SqlRow[], columns);
     await sql.executeQuery(CompiledQuery.raw(`${prefix} ${placeholders} ${suffix}`, parameters));
   }
+}
+
+/** Plain loops, because `flatMap` takes several times as long on a restore's half a million values. */
+function listValues(rows: readonly SqlRow[], columns: readonly string[]): unknown[] {
+  const values: unknown[] = [];
+  for (const row of rows) {
+    for (const column of columns) {
+      values.push(row[column]);
+    }
+  }
+  return values;
 }
 
 /** Runs `query` for each chunk of `ids` and concatenates the rows. No ids, no statement. */

@@ -1,4 +1,4 @@
-import { Kysely } from 'kysely';
+import { CompiledQuery, Kysely } from 'kysely';
 import type { Clock } from '@/services/Clock';
 import type { SqlDriver } from '@/services/SqlDriver';
 import { ListenerList } from '@/utils/ListenerList';
@@ -8,6 +8,9 @@ import { migrateDatabase } from './migrations/migrateDatabase';
 import { createSqlDialect } from './sqlDialect';
 import { refreshStaleStock } from './stock/refreshStaleStock';
 import type { OutboxRow, Tables } from './tables';
+
+/** Up to 32 MiB, which holds 10,000 prints. The default of 2 MiB makes a restore reread its pages. */
+const CACHE_SIZE_PRAGMA = 'pragma cache_size = -32768';
 
 export interface DatabaseOptions {
   sqlDriver: SqlDriver;
@@ -22,6 +25,7 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
   const { maxParameterCount = MAX_PARAMETER_COUNT } = connection;
   const sql = new Kysely<Tables>({ dialect: createSqlDialect(connection) });
   try {
+    await sql.executeQuery(CompiledQuery.raw(CACHE_SIZE_PRAGMA));
     await migrateDatabase(sql);
     const syncState = await sql.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
     return createDatabase(sql, options, syncState.clockOffsetMs, maxParameterCount);

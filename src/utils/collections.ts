@@ -31,3 +31,11 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map(item => [item.id, item]));
 }
+
+/**
+ * Returns an object with null at each of `keys`. Filling a copy of it is several times faster than
+ * adding the keys one by one, after which V8 stores a wide object as a hash table.
+ */
+export function createTemplate(keys: readonly string[]): Record<string, null> {
+  return Object.fromEntries(keys.map(key => [key, null]));
+}

@@ -9,6 +9,7 @@ import {
 import { getColorHexes, getMaterialName } from '@/domain/spools/spoolLabel';
 import { sumGrams } from '@/domain/spools/stock';
 import type { SqlRow, SqlValue } from '@/services/SqlDriver';
+import { createTemplate } from '@/utils/collections';
 import { roundGrams } from '@/utils/rounding';
 import { normalizeSearchText } from '@/utils/searchText';
 
@@ -33,6 +34,10 @@ const FIELD_NAMES = Object.fromEntries(
     Object.keys({ ...recordMetadataSchema.shape, ...FIELDS_SCHEMAS[type].shape }),
   ]),
 ) as Record<RecordType, string[]>;
+
+const RECORD_TEMPLATES = Object.fromEntries(
+  RECORD_TYPES.map(type => [type, createTemplate(FIELD_NAMES[type])]),
+);
 
 function joinSearchText(...parts: (string | null)[]): string {
   return normalizeSearchText(parts.join(' '));
@@ -70,7 +75,7 @@ export function convertRecordToRow<Type extends RecordType>(
   record: RecordOf<Type>,
 ): RowOf<Type> {
   const values: Record<string, unknown> = record;
-  const row: SqlRow = LOCAL_COLUMN_BUILDERS[type]?.(record) ?? {};
+  const row: SqlRow = { ...RECORD_TEMPLATES[type] };
   for (const field of FIELD_NAMES[type]) {
     if (JSON_FIELDS.has(field)) {
       row[field] = JSON.stringify(values[field]);
@@ -78,7 +83,7 @@ export function convertRecordToRow<Type extends RecordType>(
       row[field] = BOOLEAN_FIELDS.has(field) ? Number(values[field]) : (values[field] as SqlValue);
     }
   }
-  return row as RowOf<Type>;
+  return Object.assign(row, LOCAL_COLUMN_BUILDERS[type]?.(record)) as RowOf<Type>;
 }
 
 /** Returns the record in `row`, without the row's local columns. */
@@ -87,7 +92,7 @@ export function convertRowToRecord<Type extends RecordType>(
   row: RowOf<Type>,
 ): RecordOf<Type> {
   const columns: Record<string, unknown> = row;
-  const record: Record<string, unknown> = {};
+  const record: Record<string, unknown> = { ...RECORD_TEMPLATES[type] };
   for (const field of FIELD_NAMES[type]) {
     if (JSON_FIELDS.has(field)) {
       record[field] = JSON.parse(columns[field] as string);

@@ -8,7 +8,7 @@ import { createProgressCounter, scaleProgress, type ProgressListener } from '@/u
 import type { Backup } from './Backup';
 import { countChangedRecords, planRestore, type RestoreChanges } from './planRestore';
 
-const WRITE_BATCH_SIZE = 500;
+const WRITE_BATCH_SIZE = 1000;
 const PHOTO_PROGRESS_SHARE = 0.8;
 
 export interface RestoreTask {
