@@ -10,8 +10,10 @@ import type { RecordType } from '@/domain/records/recordTypes';
 import type { DatabaseReader, WriteTransaction } from './Database';
 import { TABLE_NAMES } from './records/recordTables';
 
-function buildLiveCount(type: LimitedType): RawBuilder<number> {
-  return sql`(select count(*) from ${sql.table(TABLE_NAMES[type])} where deletedAt is null)`;
+/** SQLite counts a whole table by its pages, and the tombstones have their own index. */
+export function buildLiveCount(type: LimitedType): RawBuilder<number> {
+  const count = sql`select count(*) from ${sql.table(TABLE_NAMES[type])}`;
+  return sql`(${count}) - (${count} where deletedAt is not null)`;
 }
 
 /** Returns the number of live records of each capped type. */

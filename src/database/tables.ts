@@ -24,8 +24,9 @@ interface StockColumns {
 
 /** The usages of live prints, copied out of `printJobs.usages` so that SQL can query them. */
 export interface SpoolUsageRow {
-  id: string;
   printJobId: string;
+  /** The index in the print's `usages`. Every index of the table repeats it, and an id is long. */
+  usageIndex: number;
   spoolId: string;
   grams: number;
   recordedAt: string;

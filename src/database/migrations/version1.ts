@@ -51,9 +51,9 @@ const RECORD_TABLES = [
 
 const LOCAL_TABLES = [
   `create table spoolUsages (
-    printJobId text not null, id text not null, spoolId text not null, grams real not null,
-    recordedAt text not null, startedAt text not null, material text not null,
-    primary key (printJobId, id)) without rowid`,
+    printJobId text not null, usageIndex integer not null, spoolId text not null,
+    grams real not null, recordedAt text not null, startedAt text not null, material text not null,
+    primary key (printJobId, usageIndex)) without rowid`,
   `create table printerTotals (
     printerId text not null, outcome text not null, jobCount integer not null,
     durationMin integer not null, primary key (printerId, outcome)) without rowid`,
@@ -82,15 +82,19 @@ const INDEXES = [
     (printerId, startedAt, id, outcome, durationMin, costTotal, deletedAt)
     where deletedAt is null`,
   `create index printJobsByProject on printJobs (projectId, startedAt, id, costTotal, deletedAt)
-    where deletedAt is null`,
-  'create index printJobsByTodo on printJobs (todoId, startedAt, id) where deletedAt is null',
+    where deletedAt is null and projectId is not null`,
+  `create index printJobsByTodo on printJobs (todoId, startedAt, id, costTotal, deletedAt)
+    where deletedAt is null and todoId is not null`,
   'create index spoolUsagesBySpool on spoolUsages (spoolId, startedAt, grams, recordedAt)',
   'create index spoolUsagesByDate on spoolUsages (startedAt, spoolId, material, grams)',
   'create index spoolAdjustmentsBySpool on spoolAdjustments (spoolId, at, id)',
   `create index spoolsByStock on spools
     (archived, remainingG, spoolNumber, id, lowThresholdG, deletedAt) where deletedAt is null`,
+  `create index lowSpools on spools (archived, remainingG, lowThresholdG, deletedAt)
+    where deletedAt is null and remainingG <= lowThresholdG`,
   `create index spoolsByRecentUse on spools
-    (archived, coalesce(lastUsedAt, createdAt) desc, spoolNumber, id) where deletedAt is null`,
+    (archived, coalesce(lastUsedAt, createdAt) desc, spoolNumber, id, remainingG, lowThresholdG)
+    where deletedAt is null`,
   'create index spoolsByColor on spools (archived, searchText, id) where deletedAt is null',
   `create index spoolsByBrand on spools (archived, filamentKey, spoolNumber, id)
     where deletedAt is null`,

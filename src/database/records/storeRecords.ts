@@ -19,7 +19,7 @@ export async function storeRecords<Type extends RecordType>(
   if (type === 'printJob') {
     // The printJobUpdated trigger has removed the previous usages.
     const usageRows = (records as unknown as PrintJob[]).flatMap(buildUsageRows);
-    await upsertRows(transaction, 'spoolUsages', ['printJobId', 'id'], usageRows);
+    await upsertRows(transaction, 'spoolUsages', ['printJobId', 'usageIndex'], usageRows);
   }
 }
 
@@ -39,9 +39,9 @@ function buildUsageRows(printJob: PrintJob): SpoolUsageRow[] {
   if (printJob.deletedAt !== null) {
     return [];
   }
-  return printJob.usages.map(({ id, spoolId, grams, recordedAt, spool }) => ({
+  return printJob.usages.map(({ spoolId, grams, recordedAt, spool }, usageIndex) => ({
     printJobId: printJob.id,
-    id,
+    usageIndex,
     spoolId,
     grams,
     recordedAt,

@@ -1,4 +1,5 @@
 import type { DatabaseReader } from '@/database/Database';
+import { getTodoCounts } from '@/database/todos/listTodos';
 import { selectCommissions } from '@/database/todos/selectCommissions';
 import {
   getPeriodRange,
@@ -77,15 +78,12 @@ async function getIncome(
   range: DateRange | null,
 ): Promise<IncomeStatistics> {
   const paidQuery = selectCommissions(reader).where('paidOn', 'is not', null);
-  const [paid, unpaid] = await Promise.all([
+  const [paid, { unpaidAmount }] = await Promise.all([
     (range === null
       ? paidQuery
       : paidQuery.where('paidOn', '>=', range.fromDate).where('paidOn', '<=', range.toDate)
     ).execute(),
-    selectCommissions(reader).where('paidOn', 'is', null).execute(),
+    getTodoCounts(reader),
   ]);
-  return {
-    paid: calculateCommissionTotals(paid),
-    unpaidAmount: calculateCommissionTotals(unpaid).unpaidAmount,
-  };
+  return { paid: calculateCommissionTotals(paid), unpaidAmount };
 }

@@ -63,7 +63,7 @@ export async function listPrinterTotals(
   reader: DatabaseReader,
   range: DateRange,
 ): Promise<PrinterTotals[]> {
-  // Scanning the index that is ordered by printer is faster than sorting a long period's prints.
+  // The list of printers lets SQLite seek to the period of each in the index, with nothing to sort.
   const { rows } = await sql<PrinterTotals>`
     select printerId, printCount, successRate, hours, cost / hours as costPerHour, coalesce(
       (select name from printers where id = totals.printerId),
@@ -73,7 +73,8 @@ export async function listPrinterTotals(
       select printerId, count(*) as printCount, avg(outcome = 'success') as successRate,
         total(durationMin) / ${sql.lit(MINUTES_PER_HOUR)} as hours, total(costTotal) as cost
       from printJobs indexed by printJobsByPrinter
-      where ${buildRangeCondition(range)} and deletedAt is null
+      where printerId in (select printerId from printerTotals)
+        and ${buildRangeCondition(range)} and deletedAt is null
       group by printerId
     ) as totals
     order by hours desc`.execute(reader.sql);

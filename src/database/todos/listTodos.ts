@@ -1,5 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { DatabaseReader } from '@/database/Database';
+import { buildLiveCount } from '@/database/limits';
 import type { PageRange } from '@/database/PageRange';
 import { convertRowToRecord } from '@/database/records/recordTables';
 import { buildSearchCondition } from '@/database/searchCondition';
@@ -82,14 +83,17 @@ export async function listTodos(
 }
 
 export function getTodoCounts(reader: DatabaseReader): Promise<TodoCounts> {
+  const openCount = sql<number>`(
+    select count(*) from todos where deletedAt is null and ${IS_OPEN_TODO})`;
   return reader.sql
     .selectFrom('todos')
     .select([
-      sql<number>`count(*)`.as('totalCount'),
-      sql<number>`total(${IS_OPEN_TODO})`.as('openCount'),
-      sql<number>`total(${IS_UNPAID})`.as('unpaidCount'),
-      sql<number>`total(case when ${IS_UNPAID} then agreedPrice end)`.as('unpaidAmount'),
+      buildLiveCount('todo').as('totalCount'),
+      openCount.as('openCount'),
+      sql<number>`count(*)`.as('unpaidCount'),
+      sql<number>`total(agreedPrice)`.as('unpaidAmount'),
     ])
     .where('deletedAt', 'is', null)
+    .where(IS_UNPAID)
     .executeTakeFirstOrThrow();
 }
