@@ -1,17 +1,14 @@
 import type { PrinterFields } from '@/domain/records/printer';
 import { normalizeSearchText } from '@/utils/searchText';
 
-/** PrusaSlicer appends `IS` to the model of an input shaper profile, as in `MK4IS`. */
-const INPUT_SHAPER_PATTERN = /^(mk[\d.]+|mini|xl)is$/;
+/** PrusaSlicer omits the manufacturer, and appends `IS` for an input shaper profile. */
+const PRUSA_MODEL_PATTERN = /^(MK[\d.]+S?|MINI|XL)(IS)?$/;
 /** A run of words such as `p1s` or `x1carbon` identifies a model without its manufacturer. */
 const MODEL_CODE_PATTERN = /[a-z]\d|\d[a-z]/;
 
 /** Returns `['prusacoreone', 'coreone', 'one']` for `Prusa Core One`. */
 function listWordSuffixes(text: string): string[] {
-  const words =
-    normalizeSearchText(text)
-      .replace(INPUT_SHAPER_PATTERN, '$1')
-      .match(/[a-z0-9]+/g) ?? [];
+  const words = normalizeSearchText(text).match(/[a-z0-9]+/g) ?? [];
   return words.map((_, index) => words.slice(index).join(''));
 }
 
@@ -33,8 +30,9 @@ export function matchPrinters<Printer extends Pick<PrinterFields, 'name' | 'mode
   printerModel: string,
   printers: readonly Printer[],
 ): Printer[] {
+  const fullModel = printerModel.replace(PRUSA_MODEL_PATTERN, 'Prusa $1');
   const matchLengths = printers.map(({ model, name }) =>
-    calculateMatchLength(printerModel, model ?? name),
+    calculateMatchLength(fullModel, model ?? name),
   );
   const maxLength = Math.max(0, ...matchLengths);
   return maxLength === 0 ? [] : printers.filter((_, index) => matchLengths[index] === maxLength);

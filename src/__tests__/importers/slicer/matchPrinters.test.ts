@@ -16,6 +16,7 @@ it.each([
 it.each([
   ['Bambu Lab A1', 'Bambu Lab A1 mini'],
   ['MK4IS', 'Prusa MK4S'],
+  ['MINIIS', 'Bambu Lab A1 mini'],
   ['Anycubic Kobra 3', 'Ender 3'],
   ['Elegoo Centauri Carbon', 'Bambu Lab X1 Carbon'],
 ])('does not match the file’s %s to the model %s', (printerModel, model) => {
