@@ -52,6 +52,12 @@ describeScreens('todos', [
     readyText: 'Choose a spool to price the filament',
   },
   {
+    name: 'detail-unpriced',
+    path: '/to-dos/edit',
+    prepare: page => addTodo(page, { Title: 'Table numbers', Recipient: 'Corner café' }),
+    readyText: 'Enter a price',
+  },
+  {
     name: 'detail-long-text',
     path: '/to-dos/edit',
     prepare: page =>

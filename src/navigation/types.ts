@@ -19,7 +19,7 @@ export type RouteParams = {
   SpoolImport: undefined;
   TodoList: { status?: TodoStatusFilter } | undefined;
   TodoDetail: { todoId: string };
-  TodoEditor: { todoId?: string; projectId?: string } | undefined;
+  TodoEditor: { todoId?: string; projectId?: string; focus?: 'agreedPrice' } | undefined;
   PrinterList: undefined;
   PrinterDetail: { printerId: string };
   PrinterEditor: { printerId?: string } | undefined;

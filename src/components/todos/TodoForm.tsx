@@ -23,12 +23,15 @@ interface TodoFormProps extends TodoEditorData {
   title: string;
   /** The project of a new to-do. */
   projectId?: string;
+  /** The field that has the focus when the form opens. */
+  focus?: 'agreedPrice';
 }
 
 export function TodoForm({
   title,
   todo,
   projectId,
+  focus,
   printer,
   costSettings,
   recipients,
@@ -89,6 +92,7 @@ export function TodoForm({
               name="agreedPrice"
               label="Agreed price"
               hint="For all pieces."
+              autoFocus={focus === 'agreedPrice'}
               currency={costSettings.currency}
             />
             <DateField

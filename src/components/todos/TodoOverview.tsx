@@ -41,7 +41,6 @@ export function TodoOverview({ detail }: TodoOverviewProps): ReactNode {
   const hasCommission = todo.agreedPrice !== null || isAwaitingPrice;
   // The links fill the space that the short commission leaves beside the estimate.
   const areLinksInColumn = useIsWideDetailPane() && hasCommission && isEstimateRelevant;
-  const editTodo = (): void => navigate('TodoEditor', { todoId: todo.id });
 
   const agreeAction: MenuAction | null =
     todo.agreedPrice === null && quotePrice !== null
@@ -61,7 +60,7 @@ export function TodoOverview({ detail }: TodoOverviewProps): ReactNode {
       title="To-do"
       hero={<TodoSummary todo={todo} />}
       editLabel="Edit to-do"
-      onEdit={editTodo}
+      onEdit={() => navigate('TodoEditor', { todoId: todo.id })}
       menuTitle={todo.title}
       menuActions={actions}
     >
@@ -72,7 +71,12 @@ export function TodoOverview({ detail }: TodoOverviewProps): ReactNode {
           hasCommission && (
             <>
               {todo.agreedPrice === null ? (
-                <PriceAgreementSection agreeAction={agreeAction} onEnterPrice={editTodo} />
+                <PriceAgreementSection
+                  agreeAction={agreeAction}
+                  onEnterPrice={() =>
+                    navigate('TodoEditor', { todoId: todo.id, focus: 'agreedPrice' })
+                  }
+                />
               ) : (
                 <CommissionSection
                   detail={detail}

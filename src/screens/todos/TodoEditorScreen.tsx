@@ -6,13 +6,13 @@ import { useTodoEditorData } from '@/hooks/todos/useTodoEditorData';
 import type { ScreenProps } from '@/navigation/types';
 
 export function TodoEditorScreen({ route }: ScreenProps<'TodoEditor'>): ReactNode {
-  const { todoId, projectId } = route.params ?? {};
+  const { todoId, projectId, focus } = route.params ?? {};
   const title = todoId ? 'Edit to-do' : 'Add to-do';
   const dataQuery = useTodoEditorData(todoId);
 
   return (
     <QueryBoundary query={dataQuery} recordName="to-do" header={<EditorHeader title={title} />}>
-      {data => <TodoForm {...data} title={title} projectId={projectId} />}
+      {data => <TodoForm {...data} title={title} projectId={projectId} focus={focus} />}
     </QueryBoundary>
   );
 }

@@ -123,12 +123,12 @@ describe('commission', () => {
     expect(await screen.findByText('Unpaid')).toBeOnTheScreen();
   });
 
-  it('opens the editor for another price', async () => {
+  it('opens the editor at the price field', async () => {
     await renderTodoDetail({ recipient: 'Chess club' });
 
     await pressButton('Enter a price');
 
-    expect(await screen.findByLabelText('Agreed price')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Agreed price')).toHaveProp('autoFocus', true);
   });
 
   it('estimates the profit before any print', async () => {
