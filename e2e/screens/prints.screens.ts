@@ -75,7 +75,7 @@ describeScreens('prints', [
     name: 'editor-settings',
     path: '/prints/edit',
     prepare: page => page.getByText('Labour is charged').scrollIntoViewIfNeeded(),
-    readyText: 'Layer height',
+    readyText: 'Infill',
   },
   {
     name: 'editor-breakdown',

@@ -120,8 +120,8 @@ interface SampleProject {
 
 // prettier-ignore
 export const PROJECTS: readonly SampleProject[] = [
-  { name: 'Spring market', status: 'active', budget: 120, startDay: -40, endDay: 60, notes: 'Planters and coasters sold best last year.' },
-  { name: 'Workshop storage', status: 'active', budget: 8, startDay: -120, endDay: null, notes: null },
+  { name: 'Spring market', status: 'active', budget: 120, startDay: -90, endDay: 60, notes: 'Planters and coasters sold best last year.' },
+  { name: 'Workshop storage', status: 'active', budget: 8, startDay: -200, endDay: null, notes: null },
   { name: 'Tournament prizes', status: 'done', budget: null, startDay: -150, endDay: -70, notes: null },
 ];
 

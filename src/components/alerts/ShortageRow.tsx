@@ -4,7 +4,7 @@ import { SpoolStockGauge } from '@/components/spools/SpoolStockGauge';
 import type { ShortageAlert } from '@/domain/alerts/stockAlerts';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatCount, formatWeight } from '@/utils/formatNumber';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, preventWrapping } from '@/utils/formatText';
 
 interface ShortageRowProps {
   alert: ShortageAlert;
@@ -20,7 +20,7 @@ export function ShortageRow({ alert: { todo, spool, requiredG } }: ShortageRowPr
       subtitle={joinDetails([
         `Needs ${formatWeight(requiredG)}`,
         `${formatWeight(spool.remainingG)} left`,
-        spool.spareCount > 0 && formatCount(spool.spareCount, 'full spare'),
+        spool.spareCount > 0 && preventWrapping(formatCount(spool.spareCount, 'full spare')),
       ])}
       hasChevron
       onPress={() => navigate('TodoDetail', { todoId: todo.id })}

@@ -50,7 +50,7 @@ export function PhotoImage({
       ) : null}
       {uri === null && <Icon icon={CloudDownload} size={ICON_SIZE.lg} />}
       {uri === null && variant === 'full' && (
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText variant="caption" color="textSecondary" align="center" style={styles.message}>
           This photo isn’t on this device yet
         </AppText>
       )}
@@ -60,6 +60,8 @@ export function PhotoImage({
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, overflow: 'hidden' },
+  // The margin clears the pager's arrow buttons.
+  message: { marginHorizontal: 64 },
   // Without pointer events, a browser does not start dragging the image.
   image: { width: '100%', height: '100%', pointerEvents: 'none' },
 });

@@ -9,7 +9,7 @@ import { calculateSuccessRate, countJobs } from '@/domain/prints/successRate';
 import { usePrinterActions } from '@/hooks/printers/usePrinterActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatCount, formatHours, formatPercent } from '@/utils/formatNumber';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, preventWrapping } from '@/utils/formatText';
 import { describePrinter } from './describePrinter';
 import { PrinterPicture } from './PrinterPicture';
 import { PrinterStatusPill } from './PrinterStatusPill';
@@ -48,7 +48,7 @@ export function PrinterRow({ printer }: PrinterRowProps): ReactNode {
           {joinDetails([
             formatCount(countJobs(printer.outcomeCounts), 'print'),
             formatHours(printer.totalHours),
-            successRate !== null && `${formatPercent(successRate)} success`,
+            successRate !== null && preventWrapping(`${formatPercent(successRate)} success`),
           ])}
         </AppText>
       </ListRow>

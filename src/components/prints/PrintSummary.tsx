@@ -8,7 +8,7 @@ import type { PrintDetail } from '@/database/printJobs/getPrintDetail';
 import { getColorHexes } from '@/domain/spools/spoolLabel';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatDuration } from '@/utils/formatNumber';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, preventWrapping } from '@/utils/formatText';
 import { OUTCOME_APPEARANCES } from './outcomeAppearances';
 
 interface PrintSummaryProps {
@@ -31,7 +31,7 @@ export function PrintSummary({ detail: { printJob, printer } }: PrintSummaryProp
       subtitle={joinDetails([
         formatDateTime(printJob.startedAt, todayMs),
         printer?.name ?? printJob.printerName,
-        formatDuration(printJob.durationMin),
+        preventWrapping(formatDuration(printJob.durationMin)),
       ])}
     >
       <StatusPill {...OUTCOME_APPEARANCES[printJob.outcome]} />

@@ -3,7 +3,7 @@ import type { PrintSettings } from '@/domain/records/printJob';
 import { formatNumber } from '@/utils/formatNumber';
 
 export const SETTING_FIELDS = [
-  { name: 'layerMm', label: 'Layer height', unit: 'mm' },
+  { name: 'layerMm', label: 'Layer', unit: 'mm' },
   { name: 'nozzleC', label: 'Nozzle', unit: '°C' },
   { name: 'bedC', label: 'Bed', unit: '°C' },
   { name: 'speedMms', label: 'Speed', unit: 'mm/s' },

@@ -1,13 +1,17 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactNode } from 'react';
 import { DetailHero } from '@/components/common/DetailHero';
 import { HeroIcon } from '@/components/common/HeroIcon';
 import { StatusPill } from '@/components/common/StatusPill';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import type { Project } from '@/domain/records/project';
-import { formatShortDate } from '@/utils/formatDate';
+import { formatFullDate, formatShortDate, toLocalDate } from '@/utils/formatDate';
 import { PROJECT_STATUS_APPEARANCES } from './projectStatusAppearances';
 
 function describeDates({ startDate, endDate }: Project, nowMs: number): string | null {
+  if (startDate && endDate && !isSameYear(toLocalDate(startDate), toLocalDate(endDate))) {
+    return `${formatFullDate(startDate)} – ${formatFullDate(endDate)}`;
+  }
   const start = startDate && formatShortDate(startDate, nowMs);
   const end = endDate && formatShortDate(endDate, nowMs);
   if (start && end) {

@@ -19,7 +19,7 @@ import {
 import type { InventorySource, InventoryTable } from '@/importers/spools/table/InventoryTable';
 import { SPACING } from '@/theme';
 import { formatCount } from '@/utils/formatNumber';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, preventWrapping } from '@/utils/formatText';
 import { ColumnPicker } from './ColumnPicker';
 
 const EDITABLE_FIELDS = IMPORT_FIELDS.filter(field => field !== 'id');
@@ -45,7 +45,10 @@ export function ImportFileCard(props: ImportFileCardProps): ReactNode {
     <ListCard>
       <ListRow
         title={fileName}
-        subtitle={joinDetails([SOURCE_LABELS[table.source], formatCount(table.rows.length, 'row')])}
+        subtitle={joinDetails([
+          SOURCE_LABELS[table.source],
+          preventWrapping(formatCount(table.rows.length, 'row')),
+        ])}
         leading={<IconBadge icon={FileSpreadsheet} />}
         trailing={
           <Button

@@ -9,7 +9,7 @@ import { SPACING } from '@/theme';
 import { formatFullDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatGrams, formatWeight } from '@/utils/formatNumber';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, preventWrapping } from '@/utils/formatText';
 
 interface ImportSpoolRowProps {
   row: InventoryRow;
@@ -45,7 +45,7 @@ export function ImportSpoolRow({ row, spoolNumber, currency }: ImportSpoolRowPro
         <AppText variant="caption" color="textSecondary">
           {joinDetails([
             `${formatMoney(fields.price, currency)} for ${formatWeight(fields.netWeightG)}`,
-            fields.purchasedOn && formatFullDate(fields.purchasedOn),
+            fields.purchasedOn && preventWrapping(formatFullDate(fields.purchasedOn)),
             fields.archived && 'Archived',
           ])}
         </AppText>

@@ -75,7 +75,7 @@ export function AdjustWeightForm({ title, spool }: AdjustWeightFormProps): React
           placeholder="Optional"
           hint={
             tareSuggestions.length > 0
-              ? `Taken off the scale reading. Your ${spool.brand} spools weigh:`
+              ? `Taken off the reading. Other ${spool.brand} spools:`
               : 'Taken off the scale reading, and remembered for next time.'
           }
           suggestions={tareSuggestions}

@@ -9,7 +9,7 @@ import { getRemainingRatio, getStockState } from '@/domain/spools/stock';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
 import { formatCount, formatGrams } from '@/utils/formatNumber';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, preventWrapping } from '@/utils/formatText';
 import { SpoolStockGauge } from './SpoolStockGauge';
 import { StockPill } from './StockPill';
 
@@ -19,7 +19,8 @@ interface SpoolRowProps {
 
 export function SpoolRow({ spool }: SpoolRowProps): ReactNode {
   const { navigate } = useAppNavigation();
-  const spares = spool.spareCount > 0 && formatCount(spool.spareCount, 'full spare');
+  const spares =
+    spool.spareCount > 0 && preventWrapping(formatCount(spool.spareCount, 'full spare'));
 
   return (
     <RowContainer onPress={() => navigate('SpoolDetail', { spoolId: spool.id })}>

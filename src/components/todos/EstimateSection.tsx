@@ -60,7 +60,7 @@ export function EstimateSection({ detail, estimate }: EstimateSectionProps): Rea
 
   return (
     <Section
-      title={hasSeveralPieces ? `Estimate for all ${todo.quantity}` : 'Estimate'}
+      title={hasSeveralPieces ? `Estimate for ${todo.quantity}` : 'Estimate'}
       detail={describeAmounts(allPieces)}
     >
       {missingInputs.length > 0 && (

@@ -13,7 +13,7 @@ import { isTodoOpen } from '@/domain/todos/todoStatus';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { SPACING } from '@/theme';
 import { formatShortDate, toCalendarDate } from '@/utils/formatDate';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, preventWrapping } from '@/utils/formatText';
 import { TodoPill } from './TodoPill';
 import { TODO_STATUS_APPEARANCES } from './todoStatusAppearances';
 import { TodoStatusSheet } from './TodoStatusSheet';
@@ -29,7 +29,7 @@ export function TodoSummary({ todo }: TodoSummaryProps): ReactNode {
   const { label, icon, tone } = TODO_STATUS_APPEARANCES[todo.status];
   const details = joinDetails([
     formatRecipient(todo),
-    todo.dueDate && `Due ${formatShortDate(todo.dueDate, todayMs)}`,
+    todo.dueDate && preventWrapping(`Due ${formatShortDate(todo.dueDate, todayMs)}`),
   ]);
   // From two days ahead, the pill would only repeat the date in `details`.
   const isPillRedundant =
@@ -40,7 +40,7 @@ export function TodoSummary({ todo }: TodoSummaryProps): ReactNode {
   return (
     <DetailHero
       picture={<HeroIcon icon={ListChecks} tone={tone} />}
-      title={formatTodoTitle(todo)}
+      title={formatTodoTitle(todo).replace(/× \d+$/, preventWrapping)}
       subtitle={details}
     >
       <ChipGroup style={styles.status}>

@@ -134,3 +134,12 @@ it('offers Pro at the free cap of 2 projects, archived ones included', async () 
 
   expect(await screen.findByText('Upgrade to Pro')).toBeOnTheScreen();
 });
+
+it('names both years of a project that spans New Year', async () => {
+  await renderApp({
+    seed: database => seedProject(database, { startDate: '2026-12-01', endDate: '2027-03-11' }),
+    route: project => ['ProjectDetail', { projectId: project.id }],
+  });
+
+  expect(await screen.findByText('1 Dec 2026 – 11 Mar 2027')).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import { Banner } from '@/components/common/Banner';
 import { listSettingEntries, SETTING_FIELDS } from '@/components/prints/printSettings';
 import { useBestSettings } from '@/hooks/prints/usePrints';
 import { formatCount, formatNumberInput } from '@/utils/formatNumber';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, preventWrapping } from '@/utils/formatText';
 import { applySettings, type PrintForm } from './printForm';
 
 interface BestSettingsOfferProps {
@@ -29,7 +29,9 @@ export function BestSettingsOffer({ form, printerId, spoolId }: BestSettingsOffe
   }
 
   const source = joinDetails([best.name, best.rating !== null && formatCount(best.rating, 'star')]);
-  const values = joinDetails(listSettingEntries(best).map(entry => entry.value));
+  const values = joinDetails(
+    listSettingEntries(best).map(({ value }) => value && preventWrapping(value)),
+  );
 
   return (
     <Banner

@@ -28,7 +28,7 @@ export function LinksSection({ form, links }: LinksSectionProps): ReactNode {
   return (
     <Section title="Project and labour">
       <Card>
-        <FormRow>
+        <FormRow minFieldWidth={200}>
           <ProjectField control={control} name="projectId" label="Project" />
           <RecordField
             control={control}

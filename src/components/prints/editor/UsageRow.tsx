@@ -11,13 +11,14 @@ import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
 import { getAvailableGrams } from '@/domain/prints/printStock';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { describeSpool } from '@/domain/spools/spoolLabel';
-import { RADIUS, SPACING, useTheme } from '@/theme';
+import { RADIUS, SPACING, useIsRowStacked, useTheme } from '@/theme';
 import { formatGrams } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 import { parseNumberOrNull } from '@/utils/parseNumber';
 import { roundGrams } from '@/utils/rounding';
 import { isUsageSkipped, type PrintForm, type PrintInput, type PrintValues } from './printForm';
 
+const GAUGE_SIZE = 40;
 const GRAMS_INPUT_WIDTH = 88;
 
 function describeStock(availableG: number, grams: number): string {
@@ -47,6 +48,7 @@ export function UsageRow({
   onPressSpool,
 }: UsageRowProps): ReactNode {
   const { colors } = useTheme();
+  const isStacked = useIsRowStacked();
   const { fontScale } = useWindowDimensions();
   const spoolField = useField<PrintInput, PrintValues, string | null>({
     control,
@@ -62,11 +64,8 @@ export function UsageRow({
     name: `usages.${index}.grams`,
     label: gramsLabel,
   });
-  const isSkipped = useWatch({
-    control,
-    name: 'usages',
-    compute: usages => usages[index] !== undefined && isUsageSkipped(usages[index], usages),
-  });
+  const usages = useWatch({ control, name: 'usages' });
+  const isSkipped = usages[index] !== undefined && isUsageSkipped(usages[index], usages);
   const gramsError = isSkipped ? undefined : gramsField.error;
   const spoolError = isSkipped ? undefined : spoolField.error && 'Choose a spool';
 
@@ -76,6 +75,20 @@ export function UsageRow({
     ? describeSpool(spoolLabel)
     : unavailableSpoolName && `Replaces ${unavailableSpoolName}, which is no longer in use`;
   const stockText = isSkipped ? 'Not used' : spool && describeStock(availableG, grams);
+  const captions = (
+    <>
+      {subtitle !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      )}
+      {stockText !== undefined && (
+        <AppText variant="caption" color={grams > availableG ? 'warning' : 'textSecondary'}>
+          {stockText}
+        </AppText>
+      )}
+    </>
+  );
 
   return (
     <View style={styles.container}>
@@ -90,22 +103,13 @@ export function UsageRow({
           <SpoolGauge
             spool={spoolLabel ?? { colorHex: colors.textSecondary, extraColorHexes: [] }}
             remainingRatio={spool ? (availableG - grams) / spool.netWeightG : 0}
-            size={40}
+            size={GAUGE_SIZE}
           />
           <View style={styles.text}>
             <AppText variant="bodyStrong" color={spoolLabel ? 'text' : 'accent'} numberOfLines={2}>
               {spoolLabel?.colorName ?? 'Choose a spool'}
             </AppText>
-            {subtitle !== undefined && (
-              <AppText variant="caption" color="textSecondary">
-                {subtitle}
-              </AppText>
-            )}
-            {stockText !== undefined && (
-              <AppText variant="caption" color={grams > availableG ? 'warning' : 'textSecondary'}>
-                {stockText}
-              </AppText>
-            )}
+            {!isStacked && captions}
           </View>
         </Touchable>
         <View style={{ width: GRAMS_INPUT_WIDTH * Math.min(fontScale, 1.5) }}>
@@ -125,6 +129,7 @@ export function UsageRow({
           />
         </View>
       </View>
+      {isStacked && <View style={styles.stackedCaptions}>{captions}</View>}
       <View style={styles.message}>
         <FieldMessage error={gramsError ?? spoolError} />
       </View>
@@ -144,6 +149,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   text: { flex: 1 },
+  stackedCaptions: { paddingLeft: SPACING.xs + GAUGE_SIZE + SPACING.md },
   gramsInput: { textAlign: 'right' },
   message: { alignItems: 'flex-end', marginRight: -SPACING.md },
 });
