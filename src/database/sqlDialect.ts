@@ -9,56 +9,84 @@ import {
   type QueryResult,
 } from 'kysely';
 import type { SqlConnection, SqlValue } from '@/services/SqlDriver';
+import { Mutex } from '@/utils/Mutex';
 
-/** Gives Kysely one `SqlConnection`, to one query or transaction at a time. */
-class SingleConnectionDriver implements Driver, DatabaseConnection {
-  private isAcquired = false;
-  private readonly waitingCallers: (() => void)[] = [];
+/** One query's or one transaction's use of the shared `SqlConnection`. */
+class Session implements DatabaseConnection {
+  private hasLock = false;
 
-  constructor(private readonly connection: SqlConnection) {}
+  constructor(
+    private readonly connection: SqlConnection,
+    private readonly mutex: Mutex,
+  ) {}
 
-  async init(): Promise<void> {}
+  async acquireLock(): Promise<void> {
+    await this.mutex.acquire();
+    this.hasLock = true;
+  }
 
-  async acquireConnection(): Promise<DatabaseConnection> {
-    if (this.isAcquired) {
-      await new Promise<void>(resolve => this.waitingCallers.push(resolve));
+  releaseLock(): void {
+    if (this.hasLock) {
+      this.hasLock = false;
+      this.mutex.release();
     }
-    this.isAcquired = true;
-    return this;
   }
 
-  async releaseConnection(): Promise<void> {
-    const resumeNextCaller = this.waitingCallers.shift();
-    this.isAcquired = resumeNextCaller !== undefined;
-    resumeNextCaller?.();
-  }
-
-  async beginTransaction(): Promise<void> {
-    await this.executeQuery(CompiledQuery.raw('begin'));
-  }
-
-  async commitTransaction(): Promise<void> {
-    await this.executeQuery(CompiledQuery.raw('commit'));
-  }
-
-  async rollbackTransaction(): Promise<void> {
-    // SQLite rolls back by itself on a full disk. The explicit rollback then fails, and its error
-    // would replace the one that names the cause.
-    await this.executeQuery(CompiledQuery.raw('rollback')).catch(() => undefined);
-  }
-
-  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    const rows = await this.connection.execute(sql, parameters as readonly SqlValue[]);
-    return { rows: rows as Row[] };
+  /** Outside a transaction, holds the lock only to send, so that concurrent reads share a round trip. */
+  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    if (this.hasLock) {
+      return this.sendQuery(query);
+    }
+    await this.acquireLock();
+    const result = this.sendQuery<Row>(query);
+    this.releaseLock();
+    return result;
   }
 
   streamQuery(): never {
     throw new Error('SqlConnection does not support streaming queries.');
   }
 
+  private async sendQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    const rows = await this.connection.execute(sql, parameters as readonly SqlValue[]);
+    return { rows: rows as Row[] };
+  }
+}
+
+/** Shares one `SqlConnection`. A transaction has it to itself from `begin` to its end. */
+class SingleConnectionDriver implements Driver {
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly connection: SqlConnection) {}
+
+  async init(): Promise<void> {}
+
+  async acquireConnection(): Promise<Session> {
+    return new Session(this.connection, this.mutex);
+  }
+
+  async releaseConnection(session: Session): Promise<void> {
+    session.releaseLock();
+  }
+
+  async beginTransaction(session: Session): Promise<void> {
+    await session.acquireLock();
+    await session.executeQuery(CompiledQuery.raw('begin'));
+  }
+
+  async commitTransaction(session: Session): Promise<void> {
+    await session.executeQuery(CompiledQuery.raw('commit'));
+  }
+
+  async rollbackTransaction(session: Session): Promise<void> {
+    // SQLite rolls back by itself on a full disk. The explicit rollback then fails, and its error
+    // would replace the one that names the cause.
+    await session.executeQuery(CompiledQuery.raw('rollback')).catch(() => undefined);
+  }
+
   async destroy(): Promise<void> {
-    await this.acquireConnection();
-    await this.connection.close().finally(() => this.releaseConnection());
+    await this.mutex.acquire();
+    await this.connection.close().finally(() => this.mutex.release());
   }
 }
 

@@ -39,3 +39,19 @@ it('runs concurrent writes one transaction at a time', async () => {
 
   expect(results.map(result => result.status)).toEqual(['fulfilled', 'rejected']);
 });
+
+it('keeps a concurrent read out of a transaction that fails', async () => {
+  const database = await openTestDatabase();
+  let concurrentRead;
+
+  await database
+    .write(async transaction => {
+      await transaction.sql.updateTable('syncState').set({ clockOffsetMs: 5 }).execute();
+      concurrentRead = database.sql.selectFrom('syncState').select('clockOffsetMs').execute();
+      await new Promise(resolve => setTimeout(resolve));
+      throw new Error('Rolled back.');
+    })
+    .catch(() => {});
+
+  expect(await concurrentRead).toEqual([{ clockOffsetMs: 0 }]);
+});

@@ -70,15 +70,15 @@ async function getStoredPrintData(
   id: string,
 ): Promise<PrintEditorData | null> {
   const printJob = await getLiveRecord(reader, 'printJob', id);
-  return (
-    printJob && {
-      draft: printJob,
-      storedPrint: printJob,
-      photos: await listPrintPhotos(reader, id),
-      stockReturns: await listStockReturns(reader, printJob),
-      links: await getDraftLinks(reader, printJob),
-    }
-  );
+  if (printJob === null) {
+    return null;
+  }
+  const [photos, stockReturns, links] = await Promise.all([
+    listPrintPhotos(reader, id),
+    listStockReturns(reader, printJob),
+    getDraftLinks(reader, printJob),
+  ]);
+  return { draft: printJob, storedPrint: printJob, photos, stockReturns, links };
 }
 
 async function getDuplicateDraft(

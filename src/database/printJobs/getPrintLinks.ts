@@ -25,10 +25,11 @@ export async function getPrintLinks(
   reader: DatabaseReader,
   { printerId, projectId, todoId, spoolIds }: PrintLinkIds,
 ): Promise<PrintLinks> {
-  return {
-    printer: printerId ? await getLiveRecord(reader, 'printer', printerId) : null,
-    project: projectId ? await getLiveRecord(reader, 'project', projectId) : null,
-    todo: todoId ? await getLiveRecord(reader, 'todo', todoId) : null,
-    spools: await getSpools(reader, spoolIds),
-  };
+  const [printer, project, todo, spools] = await Promise.all([
+    printerId ? getLiveRecord(reader, 'printer', printerId) : null,
+    projectId ? getLiveRecord(reader, 'project', projectId) : null,
+    todoId ? getLiveRecord(reader, 'todo', todoId) : null,
+    getSpools(reader, spoolIds),
+  ]);
+  return { printer, project, todo, spools };
 }

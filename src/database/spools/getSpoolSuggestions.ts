@@ -25,11 +25,12 @@ async function listUsedValues(reader: DatabaseReader, field: SuggestedField): Pr
 
 /** Returns the values that recent spools have in the editor's free-text fields, commonest first. */
 export async function getSpoolSuggestions(reader: DatabaseReader): Promise<SpoolSuggestions> {
-  return {
-    brand: await listUsedValues(reader, 'brand'),
-    materialVariant: await listUsedValues(reader, 'materialVariant'),
-    location: await listUsedValues(reader, 'location'),
-  };
+  const [brand, materialVariant, location] = await Promise.all([
+    listUsedValues(reader, 'brand'),
+    listUsedValues(reader, 'materialVariant'),
+    listUsedValues(reader, 'location'),
+  ]);
+  return { brand, materialVariant, location };
 }
 
 /** Returns the empty-spool weights of `brand`'s spools, commonest first. */

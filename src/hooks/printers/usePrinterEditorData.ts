@@ -22,8 +22,10 @@ export interface MaintenanceEditorData {
 /** The data is null if `printerId` names a printer that no longer exists. */
 export function usePrinterEditorData(printerId?: string): UseQueryResult<PrinterEditorData | null> {
   return useEditorQuery(['printerEditor', printerId], async database => {
-    const printer = printerId ? await getLiveRecord(database, 'printer', printerId) : null;
-    const { currency } = await getCostSettings(database);
+    const [printer, { currency }] = await Promise.all([
+      printerId ? getLiveRecord(database, 'printer', printerId) : null,
+      getCostSettings(database),
+    ]);
     return printerId && !printer ? null : { printer, currency };
   });
 }
@@ -34,11 +36,11 @@ export function useMaintenanceEditorData(
   maintenanceId?: string,
 ): UseQueryResult<MaintenanceEditorData | null> {
   return useEditorQuery(['maintenanceEditor', printerId, maintenanceId], async database => {
-    const printer = await getPrinter(database, printerId);
-    const maintenance = maintenanceId
-      ? await getLiveRecord(database, 'maintenance', maintenanceId)
-      : null;
-    const { currency } = await getCostSettings(database);
+    const [printer, maintenance, { currency }] = await Promise.all([
+      getPrinter(database, printerId),
+      maintenanceId ? getLiveRecord(database, 'maintenance', maintenanceId) : null,
+      getCostSettings(database),
+    ]);
     return !printer || (maintenanceId && !maintenance) ? null : { printer, maintenance, currency };
   });
 }

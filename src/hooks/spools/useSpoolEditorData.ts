@@ -16,15 +16,14 @@ export interface SpoolEditorData {
 /** The data is null if `sourceSpoolId` names a spool that no longer exists. */
 export function useSpoolEditorData(sourceSpoolId?: string): UseQueryResult<SpoolEditorData | null> {
   return useEditorQuery(['spoolEditor', sourceSpoolId], async database => {
-    const sourceSpool = sourceSpoolId ? await getSpool(database, sourceSpoolId) : null;
-    if (sourceSpoolId && !sourceSpool) {
-      return null;
-    }
-    return {
-      sourceSpool,
-      nextSpoolNumber: await getNextSpoolNumber(database),
-      currency: (await getCostSettings(database)).currency,
-      suggestions: await getSpoolSuggestions(database),
-    };
+    const [sourceSpool, nextSpoolNumber, { currency }, suggestions] = await Promise.all([
+      sourceSpoolId ? getSpool(database, sourceSpoolId) : null,
+      getNextSpoolNumber(database),
+      getCostSettings(database),
+      getSpoolSuggestions(database),
+    ]);
+    return sourceSpoolId && !sourceSpool
+      ? null
+      : { sourceSpool, nextSpoolNumber, currency, suggestions };
   });
 }

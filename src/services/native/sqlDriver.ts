@@ -62,6 +62,8 @@ export function createNativeSqlDriver(): SqlDriver {
       return {
         execute: (sql, parameters) => executeStatement(database, sql, parameters),
         async close() {
+          // The library refuses to close while a statement is queued, and this is queued last.
+          await rollBackTransaction(database);
           await waitForCall(database.close());
         },
       };

@@ -44,9 +44,10 @@ describe('open', () => {
   });
 
   it('ends a transaction left open before a JavaScript reload', async () => {
-    await (await createNativeSqlDriver().open()).close();
+    const connection = await createNativeSqlDriver().open();
 
     expect(listStatements()).toEqual(['rollback']);
+    await connection.close();
   });
 
   it('rejects when the database cannot be opened', async () => {
@@ -66,6 +67,17 @@ describe('open', () => {
   });
 });
 
+describe('close', () => {
+  it('waits for a statement that is still queued', async () => {
+    const connection = await createNativeSqlDriver().open();
+    const rows = connection.execute('select 1', []);
+
+    await connection.close();
+
+    await expect(rows).resolves.toEqual([]);
+  });
+});
+
 describe('execute', () => {
   let connection: SqlConnection;
 
@@ -75,6 +87,12 @@ describe('execute', () => {
   });
 
   afterEach(() => connection.close());
+
+  it('runs overlapping statements in the order of the calls', async () => {
+    await Promise.all([connection.execute('select 1', []), connection.execute('begin', [])]);
+
+    expect(listStatements()).toEqual(['select 1', 'begin']);
+  });
 
   it('sends one statement with its parameters', async () => {
     await connection.execute('insert into spool values (?, ?, ?)', ['a', 1.5, null]);

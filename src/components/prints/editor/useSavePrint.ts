@@ -30,11 +30,11 @@ export function useSavePrint(
       data.storedPrint && (await getRecordOrThrow(database, 'printJob', data.storedPrint.id));
     const values: PrintValues = { ...formValues, ...storedPrint, ...changedValues };
     const spoolIds = listSpoolIds([...values.usages, ...(storedPrint?.usages ?? [])]);
-    const { printer, spools } = await getPrintLinks(database, {
-      printerId: values.printerId,
-      spoolIds: [...new Set(spoolIds)],
-    });
-    const sources = { printer, spools, storedPrint, costSettings: await getCostSettings(database) };
+    const [{ printer, spools }, costSettings] = await Promise.all([
+      getPrintLinks(database, { printerId: values.printerId, spoolIds: [...new Set(spoolIds)] }),
+      getCostSettings(database),
+    ]);
+    const sources = { printer, spools, storedPrint, costSettings };
 
     const printerName =
       printer?.name ??
