@@ -10,7 +10,8 @@ const POOL_DIRECTORY_NAME = 'database';
 // The SAH pool reports every file as locked, so SQLite would never roll back the journal of an
 // interrupted commit. WAL recovery does not make that check, and needs exclusive locking here.
 // An OPFS write costs far more for the call than for its bytes, so the pages are large.
-// A checkpoint follows 16 MiB of WAL, all of which the next start reads.
+// A checkpoint follows 16 MiB of WAL. SQLite forgets at a restart which frames it has copied, so
+// without the checkpoint here, the first save would copy a long WAL again.
 const CONNECTION_PRAGMAS = `
   pragma locking_mode = exclusive;
   pragma page_size = 32768;
@@ -18,6 +19,7 @@ const CONNECTION_PRAGMAS = `
   pragma synchronous = full;
   pragma wal_autocheckpoint = 512;
   pragma temp_store = memory;
+  pragma wal_checkpoint(truncate);
 `;
 
 // sqlite-wasm warns at each start that its other OPFS VFS, which is not used, is unavailable.
