@@ -1,5 +1,5 @@
 import { useEffect, useMemo, type ComponentProps, type ReactNode } from 'react';
-import { Appearance, StatusBar, useColorScheme } from 'react-native';
+import { Appearance, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DARK_PALETTE, LIGHT_PALETTE } from './colors';
 import { createPaperTheme } from './libraryThemes';
@@ -20,7 +20,12 @@ export function ThemeProvider({ mode, fontFamily, children }: ThemeProviderProps
   const systemScheme = useColorScheme();
   const isDark = mode === 'system' ? systemScheme !== 'light' : mode === 'dark';
   const theme = useMemo<Theme>(
-    () => ({ ...(isDark ? DARK_PALETTE : LIGHT_PALETTE), isDark, fontFamily }),
+    () => ({
+      ...(isDark ? DARK_PALETTE : LIGHT_PALETTE),
+      isDark,
+      fontFamily,
+      fontStyle: StyleSheet.create({ font: { fontFamily } }).font,
+    }),
     [isDark, fontFamily],
   );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);

@@ -1,16 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { useTheme, type Theme } from './ThemeContext';
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './colors';
+import { useTheme } from './ThemeContext';
 
-/** Returns a hook for the style sheet that `defineStyles` describes, created once per theme. */
+/**
+ * Returns a hook for the style sheet that `defineStyles` describes. Both themes' sheets are created
+ * at once, because a rule that is added later makes a browser match its styles again.
+ */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  defineStyles: (theme: Theme) => Styles,
+  defineStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const stylesByTheme = new WeakMap<Theme, Styles>();
+  const darkStyles = StyleSheet.create(defineStyles(DARK_PALETTE));
+  const lightStyles = StyleSheet.create(defineStyles(LIGHT_PALETTE));
 
   return function useStyles(): Styles {
-    const theme = useTheme();
-    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(defineStyles(theme));
-    stylesByTheme.set(theme, styles);
-    return styles;
+    return useTheme().isDark ? darkStyles : lightStyles;
   };
 }

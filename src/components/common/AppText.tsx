@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { createThemedStyles, TYPOGRAPHY, type TextColor, type TextVariant } from '@/theme';
+import {
+  createThemedStyles,
+  TYPOGRAPHY,
+  useTheme,
+  type TextColor,
+  type TextVariant,
+} from '@/theme';
 
 /** Large text scales less, as in the system's own styles, so that an amount stays on one line. */
 const LARGE_VARIANT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
@@ -25,12 +31,14 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
+  const { fontStyle } = useTheme();
   const colorStyles = useColorStyles();
 
   return (
     <Text
       maxFontSizeMultiplier={LARGE_VARIANT_MAX_SCALES[variant] ?? 2}
       style={[
+        fontStyle,
         variantStyles[variant],
         isTabular && styles.tabular,
         colorStyles[color],
@@ -51,6 +59,6 @@ const styles = StyleSheet.create({
 });
 
 // A browser turns a style sheet into classes once, but converts an inline style at every render.
-const useColorStyles = createThemedStyles(({ colors, fontFamily }) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color, fontFamily }])),
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );

@@ -9,7 +9,7 @@ export interface AppTextInputProps extends TextInputProps {
 /** An unframed input in the app's type and colours. Its container shows the focus. */
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, fontStyle } = useTheme();
 
   return (
     <TextInput
@@ -20,20 +20,19 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       selectionColor={Platform.OS === 'android' ? createTint(colors.accent, 0.35) : colors.accent}
       selectionHandleColor={colors.accent}
       cursorColor={colors.accent}
-      style={[styles.input, style]}
+      style={[fontStyle, styles.input, style]}
       {...inputProps}
     />
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontFamily }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     flexGrow: 1,
     flexShrink: 1,
     width: 0,
     padding: 0,
     color: colors.text,
-    fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
     outlineStyle: 'solid',
     outlineWidth: 0,
