@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/common/Card';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Section } from '@/components/common/Section';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
@@ -58,62 +59,66 @@ export function SpoolForm(props: SpoolFormProps): ReactNode {
         <VariantField form={form} suggestions={suggestions.materialVariant} />
       </Card>
       <SpoolColorFields form={form} />
-      <Section title="Weight and price">
-        <Card>
-          <FormRow minFieldWidth={120}>
-            <NumberField control={control} name="netWeightG" label="Net weight" unit="g" />
-            <NumberField
+      <DeferredContent>
+        <Section title="Weight and price">
+          <Card>
+            <FormRow minFieldWidth={120}>
+              <NumberField control={control} name="netWeightG" label="Net weight" unit="g" />
+              <NumberField
+                control={control}
+                name="remainingG"
+                label="Remaining"
+                unit="g"
+                placeholder={isNew ? 'Full' : undefined}
+              />
+            </FormRow>
+            <FormRow minFieldWidth={120}>
+              <MoneyField control={control} name="price" label="Spool price" currency={currency} />
+              {isNew && (
+                <NumberField control={control} name="quantity" label="Quantity" isInteger />
+              )}
+            </FormRow>
+            <FormRow minFieldWidth={120}>
+              <NumberField control={control} name="lowThresholdG" label="Low at" unit="g" />
+              <NumberField
+                control={control}
+                name="tareWeightG"
+                label="Empty spool"
+                unit="g"
+                placeholder="Optional"
+              />
+            </FormRow>
+          </Card>
+        </Section>
+        <Section title="Details">
+          <Card>
+            <FormRow>
+              <NumberField
+                control={control}
+                name="spoolNumber"
+                label="Spool number"
+                prefix="#"
+                isInteger
+              />
+              <DateField control={control} name="purchasedOn" label="Bought on" isClearable />
+            </FormRow>
+            <TextField
               control={control}
-              name="remainingG"
-              label="Remaining"
-              unit="g"
-              placeholder={isNew ? 'Full' : undefined}
-            />
-          </FormRow>
-          <FormRow minFieldWidth={120}>
-            <MoneyField control={control} name="price" label="Spool price" currency={currency} />
-            {isNew && <NumberField control={control} name="quantity" label="Quantity" isInteger />}
-          </FormRow>
-          <FormRow minFieldWidth={120}>
-            <NumberField control={control} name="lowThresholdG" label="Low at" unit="g" />
-            <NumberField
-              control={control}
-              name="tareWeightG"
-              label="Empty spool"
-              unit="g"
+              name="location"
+              label="Location"
               placeholder="Optional"
+              suggestions={suggestions.location}
             />
-          </FormRow>
-        </Card>
-      </Section>
-      <Section title="Details">
-        <Card>
-          <FormRow>
-            <NumberField
+            <TextField
               control={control}
-              name="spoolNumber"
-              label="Spool number"
-              prefix="#"
-              isInteger
+              name="notes"
+              label="Notes"
+              placeholder="Optional"
+              multiline
             />
-            <DateField control={control} name="purchasedOn" label="Bought on" isClearable />
-          </FormRow>
-          <TextField
-            control={control}
-            name="location"
-            label="Location"
-            placeholder="Optional"
-            suggestions={suggestions.location}
-          />
-          <TextField
-            control={control}
-            name="notes"
-            label="Notes"
-            placeholder="Optional"
-            multiline
-          />
-        </Card>
-      </Section>
+          </Card>
+        </Section>
+      </DeferredContent>
     </EditorScreen>
   );
 }

@@ -2,6 +2,7 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Columns } from '@/components/common/Columns';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { Statistics } from '@/database/statistics/getStatistics';
 import { METRICS, sumPrintTotals, type Metric } from '@/domain/statistics/printTotals';
@@ -62,12 +63,18 @@ export function StatisticsReport({ statistics }: StatisticsReportProps): ReactNo
       <TrendSection buckets={buckets} metric={selectedMetric} onOpenPrints={openPrints} />
       <Columns
         first={<MaterialSection materials={materials} onOpenPrints={openPrints} />}
-        second={<PrinterSection printers={printers} onOpenPrints={openPrints} />}
+        second={
+          <DeferredContent>
+            <PrinterSection printers={printers} onOpenPrints={openPrints} />
+          </DeferredContent>
+        }
       />
-      <Columns
-        first={<FailureSection outcomeTotals={outcomeTotals} onOpenPrints={openPrints} />}
-        second={<IncomeSection income={income} />}
-      />
+      <DeferredContent>
+        <Columns
+          first={<FailureSection outcomeTotals={outcomeTotals} onOpenPrints={openPrints} />}
+          second={<IncomeSection income={income} />}
+        />
+      </DeferredContent>
     </>
   );
 }

@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Columns, LIST_MIN_WIDTH } from '@/components/common/Columns';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { DetailHero, HERO_PICTURE_SIZE } from '@/components/common/DetailHero';
 import { DetailScreen } from '@/components/common/DetailScreen';
@@ -66,12 +67,18 @@ export function PrinterDetailScreen({ route }: ScreenProps<'PrinterDetail'>): Re
             first={
               <>
                 <MaintenanceLog printer={printer} />
-                <Section title="Running costs">
-                  <PrinterFacts printer={printer} />
-                </Section>
+                <DeferredContent>
+                  <Section title="Running costs">
+                    <PrinterFacts printer={printer} />
+                  </Section>
+                </DeferredContent>
               </>
             }
-            second={<RecentPrints filter={{ printerId }} title="Job history" />}
+            second={
+              <DeferredContent>
+                <RecentPrints filter={{ printerId }} title="Job history" />
+              </DeferredContent>
+            }
           />
         </DetailScreen>
       )}

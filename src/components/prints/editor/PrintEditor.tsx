@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { DurationField } from '@/components/form/DurationField';
 import { EditorScreen } from '@/components/form/EditorScreen';
@@ -86,8 +87,10 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
       <FilamentSection form={form} data={data} spools={links.spools} usageRows={usageRows} />
       <ResultSection form={form} />
       <PhotosSection form={form} />
-      <SettingsSection form={form} printerId={links.printer?.id} spoolId={firstSpoolId} />
-      <LinksSection form={form} links={links} />
+      <DeferredContent>
+        <SettingsSection form={form} printerId={links.printer?.id} spoolId={firstSpoolId} />
+        <LinksSection form={form} links={links} />
+      </DeferredContent>
     </EditorScreen>
   );
 }
