@@ -6,11 +6,9 @@ import { usePane } from '@/contexts/PaneContext';
 import { SPACING } from '@/theme';
 import { CardListCell } from './CardListCell';
 import { KEYBOARD_DISMISS_MODE } from './keyboardDismissMode';
+import { LIST_DEFAULTS } from './listDefaults';
 import { ScrollScreen } from './ScrollScreen';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
-
-/** The phones' default. The browser's is twice this, which delays a list's first frame. */
-const DRAW_DISTANCE = 250;
 
 export interface CardListSection<Item> extends Partial<SectionHeaderProps> {
   key: string;
@@ -69,6 +67,7 @@ export function CardList<Item extends { id: string }>({
 
   return (
     <FlashList
+      {...LIST_DEFAULTS}
       data={entries}
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.type}
@@ -88,12 +87,7 @@ export function CardList<Item extends { id: string }>({
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      drawDistance={DRAW_DISTANCE}
-      // The default anchors the first visible row, which hides a row added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: SPACING.lg, paddingBottom: SPACING.md + insets.bottom }}
     />
   );

@@ -7,6 +7,7 @@ import { SPACING, useIsWideLayout } from '@/theme';
 import { AppText } from './AppText';
 import { ErrorState } from './ErrorState';
 import { Icon } from './Icon';
+import { LIST_DEFAULTS } from './listDefaults';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { Skeleton } from './Skeleton';
@@ -124,15 +125,13 @@ export function PickerList<Value extends string>({
         />
       </View>
       <FlashList
+        {...LIST_DEFAULTS}
         data={options}
         keyExtractor={option => option.value}
         renderItem={({ item }) => renderOption(item)}
         ListHeaderComponent={fixedRows}
         ListEmptyComponent={emptyMessage}
         onEndReached={onEndReached}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
     </>
   );
