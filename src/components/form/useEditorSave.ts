@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useShortcut } from '@/hooks/useShortcut';
 import { pickChangedFields } from './pickChangedFields';
@@ -57,7 +58,8 @@ export function useEditorSave<Input extends FieldValues, Output extends FieldVal
     }
   }
 
-  const submitForm = (): void => void form.handleSubmit(saveValues)();
+  // Every input reads this from a context, so a new identity would render them all.
+  const submitForm = useLatestCallback((): void => void form.handleSubmit(saveValues)());
   useShortcut('save', submitForm);
   useDiscardGuard(isDirty, isSavingRef);
 

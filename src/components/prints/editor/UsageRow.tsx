@@ -50,7 +50,7 @@ export function UsageRow({
   const { colors } = useTheme();
   const isStacked = useIsRowStacked();
   const { fontScale } = useWindowDimensions();
-  const spoolField = useField<PrintInput, PrintValues, string | null>({
+  const { ref: spoolRef, ...spoolField } = useField<PrintInput, PrintValues, string | null>({
     control,
     name: `usages.${index}.spoolId`,
     label: 'Spool',
@@ -94,7 +94,7 @@ export function UsageRow({
     <View style={styles.container}>
       <View style={styles.row}>
         <Touchable
-          ref={spoolField.ref}
+          ref={spoolRef}
           aria-label={`Spool: ${spoolLabel?.colorName ?? 'Choose'}`}
           accessibilityHint={joinDetails([subtitle, stockText])}
           onPress={onPressSpool}
