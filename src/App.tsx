@@ -5,8 +5,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppTheme } from '@/components/app/AppTheme';
 import { DatabaseLoader } from '@/components/app/DatabaseLoader';
+import { CostSettingsProvider } from '@/contexts/CostSettingsContext';
 import { ExtraScreenContext, type ExtraScreen } from '@/contexts/ExtraScreenContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
+import { StockAlertsProvider } from '@/contexts/StockAlertsContext';
 import { SyncProvider } from '@/contexts/SyncContext';
 import { TodayProvider } from '@/contexts/TodayContext';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -51,7 +53,11 @@ export function App({ services, fontFamily, extraScreen }: AppProps): ReactNode 
                   <DatabaseLoader>
                     <SyncProvider>
                       <TodayProvider>
-                        <AppNavigator />
+                        <CostSettingsProvider>
+                          <StockAlertsProvider>
+                            <AppNavigator />
+                          </StockAlertsProvider>
+                        </CostSettingsProvider>
                       </TodayProvider>
                     </SyncProvider>
                   </DatabaseLoader>

@@ -3,8 +3,6 @@ import { createContext, useContext } from 'react';
 export interface Pane {
   /** `full` fills the content area. `list`, `detail` and `dialog` exist only in the wide layout. */
   kind: 'full' | 'list' | 'detail' | 'dialog';
-  /** False while another screen covers this one. A list beside its detail is active. */
-  isActive: boolean;
   /** Whether the screen's header needs a back or close button. */
   canGoBack: boolean;
   /** In a `list` pane, the id of the record that is open beside it. */
@@ -13,7 +11,6 @@ export interface Pane {
 
 export const PaneContext = createContext<Pane>({
   kind: 'full',
-  isActive: true,
   canGoBack: false,
   selectedRecordId: null,
 });

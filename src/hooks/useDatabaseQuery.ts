@@ -6,8 +6,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useId } from 'react';
-import { DATABASE_QUERY_KEY, PAGED_QUERY_KEY, useDatabase } from '@/contexts/DatabaseContext';
-import { usePane } from '@/contexts/PaneContext';
+import { useDatabase } from '@/contexts/DatabaseContext';
+import { DATABASE_QUERY_KEY, PAGED_QUERY_KEY } from '@/contexts/databaseQueries';
+import { useGetIsScreenActive } from '@/contexts/ScreenActivityContext';
 import type { Database } from '@/database/Database';
 import type { PageRange } from '@/database/PageRange';
 
@@ -41,12 +42,12 @@ export function useDatabaseQuery<Data>(
   { keepsPreviousData = false, isEnabled = true }: DatabaseQueryOptions = {},
 ): UseQueryResult<Data> {
   const database = useDatabase();
-  const { isActive } = usePane();
+  const getIsActive = useGetIsScreenActive();
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: [DATABASE_QUERY_KEY, ...key],
     queryFn: () => read(database),
-    enabled: query => isEnabled && (isActive || query.state.data === undefined),
+    enabled: query => isEnabled && (getIsActive() || query.state.data === undefined),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -75,7 +76,7 @@ export function usePagedDatabaseQuery<Item>(
   readPage: (database: Database, range: PageRange) => Promise<Item[]>,
 ): PagedQuery<Item> {
   const database = useDatabase();
-  const { isActive } = usePane();
+  const getIsActive = useGetIsScreenActive();
   const { data, isError, isPlaceholderData, refetch, fetchNextPage } = useInfiniteQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: [...PAGED_QUERY_KEY, ...key],
@@ -84,7 +85,7 @@ export function usePagedDatabaseQuery<Item>(
     getNextPageParam: (lastPage, _pages, { offset, limit }) =>
       lastPage.length < limit ? undefined : { offset: offset + limit, limit: PAGE_SIZE },
     select: flattenPages,
-    enabled: query => isActive || query.state.data === undefined,
+    enabled: query => getIsActive() || query.state.data === undefined,
     placeholderData: keepPreviousData,
     // A list that was left would otherwise reopen with every page that it had loaded.
     gcTime: 0,

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { usePane } from '@/contexts/PaneContext';
+import { useIsScreenActive } from '@/contexts/ScreenActivityContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PickedFile } from '@/services/FilePicker';
 import { useRunAction } from './useRunAction';
@@ -10,7 +10,7 @@ import { useRunAction } from './useRunAction';
  */
 export function useFileInput(onFile: (file: PickedFile) => void, isEnabled: boolean): () => void {
   const { filePicker, fileDrop } = useServices();
-  const { isActive } = usePane();
+  const isActive = useIsScreenActive();
   const runAction = useRunAction();
   const handleDrop = useEffectEvent(([file]: PickedFile[]) => file && onFile(file));
 

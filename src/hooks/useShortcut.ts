@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { usePane } from '@/contexts/PaneContext';
+import { useIsScreenActive } from '@/contexts/ScreenActivityContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Shortcut } from '@/services/KeyboardShortcuts';
 
 /** Calls `listener` for `shortcut` while `isEnabled` is true and no screen covers the caller. */
 export function useShortcut(shortcut: Shortcut, listener: () => void, isEnabled = true): void {
   const { keyboardShortcuts } = useServices();
-  const { isActive } = usePane();
+  const isActive = useIsScreenActive();
   const handleShortcut = useEffectEvent(listener);
 
   useEffect(() => {

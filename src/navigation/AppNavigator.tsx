@@ -12,7 +12,6 @@ import { UpgradeProvider } from '@/components/pro/UpgradeProvider';
 import { SlicerFileDropTarget } from '@/components/slicer/SlicerFileDropTarget';
 import { DialogProvider } from '@/contexts/DialogContext';
 import { ToastProvider } from '@/contexts/ToastContext';
-import { useCostSettings } from '@/hooks/settings/useCostSettings';
 import { createNavigationTheme, useTheme } from '@/theme';
 import { createAppNavigation } from './createAppNavigation';
 import { LINKING } from './linking';
@@ -25,8 +24,6 @@ const DOCUMENT_TITLE: DocumentTitleOptions = {
 
 /** The screens, inside the providers that may navigate or draw over them. */
 export function AppNavigator(): ReactNode {
-  // Read ahead of every screen's queries, so that no amount shows in the default currency first.
-  useCostSettings();
   const theme = useTheme();
   const root = useNavigationContainerRef<ParamListBase>();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useExtraScreen } from '@/contexts/ExtraScreenContext';
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -35,6 +36,10 @@ import type { RouteParams } from './types';
 
 const Stack = createPaneNavigator<RouteParams & { [TABS_ROUTE_NAME]: undefined }>();
 
+// A browser gives the screen under a card `display: none`. Its list would then measure every row as
+// zero and mount more of them, so `ScreenFrame` hides it instead.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
   return <ScreenFrame isTab={false}>{children}</ScreenFrame>;
 }
@@ -49,6 +54,7 @@ export function RootNavigator(): ReactNode {
       screenOptions={({ route }) => ({
         title: getRouteDefinition(route.name).title,
         headerShown: false,
+        presentation: PRESENTATION,
         animation: isWide ? 'none' : 'default',
         // The sidebar's sections are not a hierarchy to swipe back through.
         gestureEnabled: !isWide || getRouteDefinition(route.name).role !== 'section',

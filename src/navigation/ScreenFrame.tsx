@@ -3,9 +3,10 @@ import { useContext, useMemo, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { PaneContext, type Pane } from '@/contexts/PaneContext';
+import { ScreenActivityProvider } from '@/contexts/ScreenActivityContext';
 import { CloseShortcut } from './CloseShortcut';
 import { createAppNavigation } from './createAppNavigation';
-import { getPane, PaneLayoutContext } from './paneLayout';
+import { getPane, isRouteActive, isRouteCovered, PaneLayoutContext } from './paneLayout';
 import { ScreenErrorState } from './ScreenErrorState';
 import { AppNavigationContext } from './useAppNavigation';
 import { useNavigationRoot } from './useNavigationRoot';
@@ -21,11 +22,13 @@ export function ScreenFrame({ isTab, children }: ScreenFrameProps): ReactNode {
   const { dispatch } = useNavigation();
   const { key, name } = useRoute();
   const layout = useContext(PaneLayoutContext);
-  const { kind, isActive, canGoBack, selectedRecordId } = getPane(layout, { key, name }, isTab);
+  const { kind, canGoBack, selectedRecordId } = getPane(layout, { key, name }, isTab);
+  const isCovered = isRouteCovered(layout, { key, name }, isTab);
+  const isActive = isRouteActive(layout, { key, name }, isTab);
 
   const pane = useMemo<Pane>(
-    () => ({ kind, isActive, canGoBack, selectedRecordId }),
-    [kind, isActive, canGoBack, selectedRecordId],
+    () => ({ kind, canGoBack, selectedRecordId }),
+    [kind, canGoBack, selectedRecordId],
   );
   const appNavigation = useMemo(() => {
     const replaceParams = (params: object): void => dispatch(CommonActions.replaceParams(params));
@@ -34,15 +37,25 @@ export function ScreenFrame({ isTab, children }: ScreenFrameProps): ReactNode {
 
   return (
     <PaneContext value={pane}>
-      <AppNavigationContext value={appNavigation}>
-        <CloseShortcut />
-        {/* Fabric flattens a collapsable view unless it is hidden, which would re-attach the screen. */}
-        <View aria-hidden={!isActive} inert={!isActive} collapsable={false} style={styles.screen}>
-          <ErrorBoundary FallbackComponent={ScreenErrorState}>{children}</ErrorBoundary>
-        </View>
-      </AppNavigationContext>
+      <ScreenActivityProvider isActive={isActive}>
+        <AppNavigationContext value={appNavigation}>
+          <CloseShortcut />
+          {/* Fabric flattens a collapsable view unless it is hidden, which would re-attach the screen. */}
+          <View
+            aria-hidden={!isActive}
+            inert={!isActive}
+            collapsable={false}
+            style={[styles.screen, isCovered && styles.covered]}
+          >
+            <ErrorBoundary FallbackComponent={ScreenErrorState}>{children}</ErrorBoundary>
+          </View>
+        </AppNavigationContext>
+      </ScreenActivityProvider>
     </PaneContext>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  covered: { contentVisibility: 'hidden' },
+});

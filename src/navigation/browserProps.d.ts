@@ -7,4 +7,9 @@ declare module 'react-native' {
     /** Marks the chosen row of a list for a browser's screen reader. Phones ignore it. */
     'aria-current'?: boolean;
   }
+
+  interface ViewStyle {
+    /** A browser skips the content's style, layout and paint, and keeps its sizes. Phones ignore it. */
+    contentVisibility?: 'hidden';
+  }
 }

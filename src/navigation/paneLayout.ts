@@ -2,7 +2,6 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createContext } from 'react';
 import type { Pane } from '@/contexts/PaneContext';
 import { isRecordList, RECORD_ROUTES } from './recordRoutes';
-import { TABS_ROUTE_NAME } from './routeDefinitions';
 import { hasRole, type StackRoute } from './routeStack';
 
 /** One stack of routes, divided among the areas of the window. */
@@ -54,34 +53,35 @@ function getSelectedRecordId({ sectionName, detailRoutes: [route] }: PaneLayout)
   return String(params[recordRoutes.idParam]);
 }
 
+/** True if another screen lies over `route` in its own pane, so that none of it can be seen. */
+export function isRouteCovered(layout: PaneLayout, route: StackRoute, isTab: boolean): boolean {
+  const { mainRoutes, detailRoutes, dialogRoutes, tabName } = layout;
+  if (isTab) {
+    return mainRoutes.length > 1 || route.name !== tabName;
+  }
+  return [mainRoutes, detailRoutes, dialogRoutes].every(routes => routes.at(-1)?.key !== route.key);
+}
+
+/** False while another screen or a dialog is over `route`. A list beside its detail is active. */
+export function isRouteActive(layout: PaneLayout, route: StackRoute, isTab: boolean): boolean {
+  const topDialogRoute = layout.dialogRoutes.at(-1);
+  return topDialogRoute ? topDialogRoute.key === route.key : !isRouteCovered(layout, route, isTab);
+}
+
 /** Describes the pane of `route`, which is a route of the stack or, if `isTab`, of the tab navigator. */
 export function getPane(layout: PaneLayout, route: StackRoute, isTab: boolean): Pane {
-  const { isWide, mainRoutes, detailRoutes, dialogRoutes } = layout;
+  const { isWide, detailRoutes, dialogRoutes } = layout;
   const isRoute = (other?: StackRoute): boolean => other?.key === route.key;
-  const hasDialog = dialogRoutes.length > 0;
 
   if (dialogRoutes.some(isRoute)) {
-    const isActive = isRoute(dialogRoutes[dialogRoutes.length - 1]);
-    return { kind: isWide ? 'dialog' : 'full', isActive, canGoBack: true, selectedRecordId: null };
+    return { kind: isWide ? 'dialog' : 'full', canGoBack: true, selectedRecordId: null };
   }
   if (detailRoutes.some(isRoute)) {
-    const isActive = !hasDialog && isRoute(detailRoutes[detailRoutes.length - 1]);
-    return {
-      kind: 'detail',
-      isActive,
-      canGoBack: !isRoute(detailRoutes[0]),
-      selectedRecordId: null,
-    };
+    return { kind: 'detail', canGoBack: !isRoute(detailRoutes[0]), selectedRecordId: null };
   }
-
-  const topRoute = mainRoutes[mainRoutes.length - 1];
-  const isOnTop = isTab
-    ? topRoute?.name === TABS_ROUTE_NAME && route.name === layout.tabName
-    : isRoute(topRoute);
   return {
     kind: isWide && isRecordList(route.name) ? 'list' : 'full',
-    isActive: isOnTop && !hasDialog,
     canGoBack: !isTab && !(isWide && hasRole(route, 'section')),
-    selectedRecordId: isOnTop ? getSelectedRecordId(layout) : null,
+    selectedRecordId: isRouteCovered(layout, route, isTab) ? null : getSelectedRecordId(layout),
   };
 }

@@ -29,6 +29,7 @@ async function commitAfterTwoPages() {
   readPage.mockClear();
 
   await act(() => seedPrinter(database));
+  await waitFor(() => expect(readPage).toHaveBeenCalled());
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   return { result, readPage };
 }

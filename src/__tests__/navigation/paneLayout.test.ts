@@ -1,4 +1,4 @@
-import { createPaneLayout, getPane } from '@/navigation/paneLayout';
+import { createPaneLayout, getPane, isRouteActive, isRouteCovered } from '@/navigation/paneLayout';
 
 const printList = { key: 'printList', name: 'PrintList' };
 const tabs = { key: 'tabs', name: 'Tabs', state: { routes: [printList] } };
@@ -44,24 +44,37 @@ describe('createPaneLayout', () => {
   });
 });
 
-describe('getPane', () => {
-  it('keeps a list active beside its selected record', () => {
-    expect(getPane(createPaneLayout([tabs, print], true), printList, true)).toEqual({
-      kind: 'list',
-      isActive: true,
-      canGoBack: false,
-      selectedRecordId: '1',
-    });
+describe('isRouteActive', () => {
+  it('keeps a list active beside its detail', () => {
+    expect(isRouteActive(createPaneLayout([tabs, print], true), printList, true)).toBe(true);
   });
 
   it('deactivates a list under its detail on a phone', () => {
-    expect(getPane(createPaneLayout([tabs, print], false), printList, true).isActive).toBe(false);
+    expect(isRouteActive(createPaneLayout([tabs, print], false), printList, true)).toBe(false);
   });
 
   it('deactivates a detail under a dialog', () => {
-    expect(getPane(createPaneLayout([tabs, print, editor], true), print, false).isActive).toBe(
-      false,
-    );
+    expect(isRouteActive(createPaneLayout([tabs, print, editor], true), print, false)).toBe(false);
+  });
+});
+
+describe('isRouteCovered', () => {
+  it('covers a list with its detail on a phone', () => {
+    expect(isRouteCovered(createPaneLayout([tabs, print], false), printList, true)).toBe(true);
+  });
+
+  it('leaves a detail in view behind a dialog', () => {
+    expect(isRouteCovered(createPaneLayout([tabs, print, editor], true), print, false)).toBe(false);
+  });
+});
+
+describe('getPane', () => {
+  it('gives a list the record that is open beside it', () => {
+    expect(getPane(createPaneLayout([tabs, print], true), printList, true)).toEqual({
+      kind: 'list',
+      canGoBack: false,
+      selectedRecordId: '1',
+    });
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { usePane } from '@/contexts/PaneContext';
+import { useIsScreenActive } from '@/contexts/ScreenActivityContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import type { DroppedFile } from '@/services/FileDrop';
@@ -10,7 +10,7 @@ const MAX_IMAGE_SIZE_MB = 50;
 /** Passes the images dropped on the window to `onDrop` while the calling screen is active. */
 export function usePhotoDrop(onDrop: (files: DroppedFile[]) => void): void {
   const { fileDrop } = useServices();
-  const { isActive } = usePane();
+  const isActive = useIsScreenActive();
   const { showToast } = useToast();
 
   const handleDrop = useEffectEvent((files: DroppedFile[]) => {

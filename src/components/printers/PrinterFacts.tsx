@@ -14,7 +14,7 @@ interface PrinterFactsProps {
 }
 
 export function PrinterFacts({ printer }: PrinterFactsProps): ReactNode {
-  const costSettings = useCostSettings().data ?? DEFAULT_COST_SETTINGS;
+  const costSettings = useCostSettings() ?? DEFAULT_COST_SETTINGS;
   const { currency } = costSettings;
   const { purchasePrice, lifeHours } = printer;
   const hourCost = calculatePrintCost({

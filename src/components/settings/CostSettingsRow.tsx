@@ -9,7 +9,7 @@ import { MenuRow } from './MenuRow';
 
 export function CostSettingsRow(): ReactNode {
   const { navigate } = useAppNavigation();
-  const { data: settings } = useCostSettings();
+  const settings = useCostSettings();
   const subtitle = settings
     ? joinDetails([
         `${formatMoneyRate(settings.kwhPrice, settings.currency)} a kWh`,

@@ -1,22 +1,10 @@
-import { useServices } from '@/contexts/ServicesContext';
-import { useStartOfToday } from '@/contexts/TodayContext';
-import { getStockAlerts } from '@/database/alerts/getStockAlerts';
+import { useContext } from 'react';
+import { StockAlertsContext } from '@/contexts/StockAlertsContext';
 import type { RunOutAlert, ShortageAlert, StockAlerts } from '@/domain/alerts/stockAlerts';
-import { useIsPro } from '@/hooks/pro/useEntitlement';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-/** Returns undefined while loading and without Pro. All callers share one query. */
+/** Returns undefined while loading and without Pro. */
 export function useStockAlerts(): StockAlerts | undefined {
-  const { clock } = useServices();
-  const isPro = useIsPro();
-  // The forecast's window moves with the date, even when nothing is saved.
-  const todayMs = useStartOfToday();
-  const { data } = useDatabaseQuery(
-    ['stockAlerts', todayMs],
-    database => getStockAlerts(database, clock.getTime()),
-    { isEnabled: isPro, keepsPreviousData: true },
-  );
-  return isPro ? data : undefined;
+  return useContext(StockAlertsContext);
 }
 
 export function useRunOutAlert(spoolId: string): RunOutAlert | undefined {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDatabase } from '@/contexts/DatabaseContext';
-import { usePane } from '@/contexts/PaneContext';
+import { useIsScreenActive } from '@/contexts/ScreenActivityContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { listAllSpools } from '@/database/spools/readSpools';
 import { buildSlicerFill, type SlicerFill } from '@/domain/slicer/buildSlicerFill';
@@ -42,7 +42,7 @@ export function useSlicerImport({
 }: SlicerImportOptions): SlicerImport {
   const database = useDatabase();
   const { filePicker } = useServices();
-  const { isActive } = usePane();
+  const isActive = useIsScreenActive();
   const droppedFile = useDroppedFileStore(store => store.file);
   const [state, setState] = useState<SlicerImportState>({ status: 'idle' });
   const latestFileRef = useRef<PickedFile | null>(null);

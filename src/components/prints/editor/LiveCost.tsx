@@ -33,7 +33,7 @@ export function LiveCost({ form: { control }, links, storedPrint }: LiveCostProp
     control,
     name: ['durationMin', 'labourDurationMin', 'usages'],
   });
-  const costSettings = useCostSettings().data;
+  const costSettings = useCostSettings();
   if (costSettings === undefined) {
     return null;
   }
