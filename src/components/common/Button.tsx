@@ -13,6 +13,7 @@ import {
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsSlowLoad } from './useIsSlowLoad';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'text' | 'destructive';
 
@@ -45,6 +46,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasSpinner = useIsSlowLoad(isLoading);
   const color = LABEL_COLORS[variant];
 
   return (
@@ -61,8 +63,8 @@ export function Button({
       ]}
       {...touchableProps}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isLoading && icon && <Icon icon={icon} color={color} />}
+      {hasSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!hasSpinner && icon && <Icon icon={icon} color={color} />}
       <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
         {label}
       </AppText>

@@ -1,21 +1,15 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import { ListCard } from './ListCard';
 import { RowContainer } from './RowContainer';
+import { useIsSlowLoad } from './useIsSlowLoad';
 
-/** A load that finishes within this time shows no placeholder, and so no flash. */
-const REVEAL_DELAY_MS = 200;
 const ROW_COUNT = 4;
 
 export function Skeleton(): ReactNode {
   const styles = useStyles();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), REVEAL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useIsSlowLoad(true);
 
   return (
     <View role="progressbar" aria-label="Loading" style={styles.container}>
