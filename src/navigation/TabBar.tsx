@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '@/theme';
+import { PaneLayoutContext } from './paneLayout';
 import { TAB_NAMES, type TabName } from './routeDefinitions';
 import { TabBarItem } from './TabBarItem';
 
@@ -10,6 +11,7 @@ const TAB_BAR_HEIGHT = 58;
 /** Renders two items when the tab changes. The library's bar renders all five, each icon twice. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const isCovered = useContext(PaneLayoutContext).mainRoutes.length > 1;
   const selectedName = state.routes[state.index]?.name;
   const selectTab = useCallback(
     (name: TabName) => navigation.navigate(name, undefined, { merge: true }),
@@ -19,8 +21,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View
       role="tablist"
+      inert={isCovered}
       style={[
         styles.bar,
+        isCovered && styles.covered,
         {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingBottom: insets.bottom,
@@ -47,4 +51,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  covered: { contentVisibility: 'hidden' },
 }));
