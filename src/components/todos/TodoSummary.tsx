@@ -29,7 +29,7 @@ export function TodoSummary({ todo }: TodoSummaryProps): ReactNode {
   const { label, icon, tone } = TODO_STATUS_APPEARANCES[todo.status];
   const details = joinDetails([
     formatRecipient(todo),
-    todo.dueDate && preventWrapping(`Due ${formatShortDate(todo.dueDate, todayMs)}`),
+    todo.dueDate && `Due ${formatShortDate(todo.dueDate, todayMs)}`,
   ]);
   // From two days ahead, the pill would only repeat the date in `details`.
   const isPillRedundant =
