@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { calculatePricePerGram } from '@/domain/cost';
 import type { SpoolWithStock } from '@/domain/records/spool';
+import { getColorHexes } from '@/domain/spools/spoolLabel';
 import { useCurrency } from '@/hooks/settings/useCostSettings';
 import { formatFullDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
@@ -29,7 +30,7 @@ export function SpoolFacts({ spool }: SpoolFactsProps): ReactNode {
           { label: 'Value left', value: formatMoney(pricePerGram * spool.remainingG, currency) },
           { label: 'Low at', value: formatGrams(spool.lowThresholdG) },
           { label: 'Empty spool', value: tareWeightG === null ? null : formatGrams(tareWeightG) },
-          { label: 'Colour', value: spool.colorHex },
+          { label: 'Colour', value: getColorHexes(spool).join(', ') },
           { label: 'Bought on', value: purchasedOn && formatFullDate(purchasedOn) },
           { label: 'Location', value: spool.location },
         ]}

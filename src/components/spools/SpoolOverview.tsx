@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
@@ -16,6 +17,8 @@ import { SpoolFacts } from './SpoolFacts';
 export function SpoolOverview({ spool, weightSeries }: Omit<SpoolDetail, 'history'>): ReactNode {
   const { navigate } = useAppNavigation();
   const { logPrint, toggleArchived } = useSpoolActions();
+  // An empty spool stays on Home until it is archived, so that is its next action.
+  const isUsable = !spool.archived && spool.remainingG > 0;
 
   return (
     <>
@@ -25,12 +28,21 @@ export function SpoolOverview({ spool, weightSeries }: Omit<SpoolDetail, 'histor
           icon={Scale}
           onPress={() => navigate('AdjustWeight', { spoolId: spool.id })}
         />
-        <Button
-          label={spool.archived ? 'Unarchive' : 'Log print'}
-          icon={spool.archived ? undefined : Plus}
-          variant="secondary"
-          onPress={() => (spool.archived ? toggleArchived(spool) : logPrint(spool))}
-        />
+        {isUsable ? (
+          <Button
+            label="Log print"
+            icon={Plus}
+            variant="secondary"
+            onPress={() => logPrint(spool)}
+          />
+        ) : (
+          <Button
+            label={spool.archived ? 'Unarchive' : 'Archive'}
+            icon={Archive}
+            variant="secondary"
+            onPress={() => toggleArchived(spool)}
+          />
+        )}
       </ButtonRow>
       <Columns
         first={
