@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -50,6 +51,16 @@ export function useDatabaseQuery<Data>(
     enabled: query => isEnabled && (getIsActive() || query.state.data === undefined),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
+}
+
+/** Returns a function that gives `useDatabaseQuery` a result to show while it reads `key`. */
+export function useSetStaleResult(): (key: readonly unknown[], data: unknown) => void {
+  const queryClient = useQueryClient();
+  return (key, data) => {
+    const queryKey = [DATABASE_QUERY_KEY, ...key];
+    queryClient.setQueryData(queryKey, data);
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  };
 }
 
 /**

@@ -46,19 +46,15 @@ export async function getPrintEditorData(
   if (request.printJobId !== undefined) {
     return getStoredPrintData(reader, request.printJobId);
   }
-  const draft =
-    request.duplicateOfId === undefined
-      ? await getNewDraft(reader, request, now)
-      : await getDuplicateDraft(reader, request.duplicateOfId, now);
-  return (
-    draft && {
-      draft,
-      storedPrint: null,
-      photos: [],
-      stockReturns: [],
-      links: await getDraftLinks(reader, draft),
-    }
-  );
+  if (request.duplicateOfId !== undefined) {
+    return getDuplicateData(reader, request.duplicateOfId, now);
+  }
+  const draft = await getNewDraft(reader, request, now);
+  return buildNewPrintData(draft, await getDraftLinks(reader, draft));
+}
+
+function buildNewPrintData(draft: PrintDraft, links: PrintLinks): PrintEditorData {
+  return { draft, links, storedPrint: null, photos: [], stockReturns: [] };
 }
 
 function getDraftLinks(reader: DatabaseReader, draft: PrintDraft): Promise<PrintLinks> {
@@ -81,22 +77,25 @@ async function getStoredPrintData(
   return { draft: printJob, storedPrint: printJob, photos, stockReturns, links };
 }
 
-async function getDuplicateDraft(
+async function getDuplicateData(
   reader: DatabaseReader,
   sourceId: string,
   now: string,
-): Promise<PrintDraft | null> {
-  const detail = await getPrintDetail(reader, sourceId);
-  if (detail === null) {
+): Promise<PrintEditorData | null> {
+  const source = await getPrintDetail(reader, sourceId);
+  if (source === null) {
     return null;
   }
-  const { printJob, printer, project, spools } = detail;
-  const usableSpoolIds = spools.filter(spool => !spool.archived).map(spool => spool.id);
-  return {
-    ...buildDuplicateDraft(printJob, usableSpoolIds, now),
-    printerId: printer && !printer.archived ? printer.id : null,
+  const { printJob, project } = source;
+  const printer = source.printer?.archived ? null : source.printer;
+  const spools = source.spools.filter(spool => !spool.archived);
+  const spoolIds = spools.map(spool => spool.id);
+  const draft = {
+    ...buildDuplicateDraft(printJob, spoolIds, now),
+    printerId: printer?.id ?? null,
     projectId: project?.id ?? null,
   };
+  return buildNewPrintData(draft, { printer, project, todo: null, spools });
 }
 
 async function getNewDraft(

@@ -23,8 +23,11 @@ import {
   useDatabaseQuery,
   useEditorQuery,
   usePagedDatabaseQuery,
+  useSetStaleResult,
   type PagedQuery,
 } from '@/hooks/useDatabaseQuery';
+
+const PRINT_DETAIL_KEY = 'printDetail';
 
 export function usePrintList(filter: PrintFilter): PagedQuery<MonthlyPrintListItem> {
   return usePagedDatabaseQuery(['printList', filter], (database, range) =>
@@ -42,9 +45,15 @@ export function useRecentPrints(
 }
 
 export function usePrintDetail(printJobId: string): UseQueryResult<PrintDetail | null> {
-  return useDatabaseQuery(['printDetail', printJobId], database =>
+  return useDatabaseQuery([PRINT_DETAIL_KEY, printJobId], database =>
     getPrintDetail(database, printJobId),
   );
+}
+
+/** Returns a function that lets a saved print's screen show it before reading it. */
+export function useCachePrintDetail(): (detail: PrintDetail) => void {
+  const setStaleResult = useSetStaleResult();
+  return detail => setStaleResult([PRINT_DETAIL_KEY, detail.printJob.id], detail);
 }
 
 export function usePrintEditorData(

@@ -37,7 +37,7 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
   const form = useEditorForm(printFormSchema, buildPrintInput(data));
   const links = useDraftLinks(form, data.links);
   const usageRows = useUsageRows(form);
-  const savePrint = useSavePrint(form, data, usageRows);
+  const savePrint = useSavePrint(form, data, links, usageRows);
   const applyDefaultSpools = useDefaultSpools(form, data.draft, usageRows);
   const isWide = useIsWideLayout();
   useInitialFocus(form);

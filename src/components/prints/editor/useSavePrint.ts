@@ -4,11 +4,12 @@ import { useDatabase } from '@/contexts/DatabaseContext';
 import { useUpgrade } from '@/contexts/UpgradeContext';
 import { getCostSettings } from '@/database/costSettings';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
-import { getPrintLinks } from '@/database/printJobs/getPrintLinks';
+import { getPrintLinks, type PrintLinks } from '@/database/printJobs/getPrintLinks';
 import { createPrintJob, updatePrintJob } from '@/database/printJobs/writePrintJobs';
 import { getRecordOrThrow } from '@/database/records/readRecords';
 import { listSpoolIds } from '@/domain/prints/printDraft';
 import { buildPrintPricing } from '@/domain/prints/printPricing';
+import { useCachePrintDetail } from '@/hooks/prints/usePrints';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { type PrintForm, type PrintValues } from './printForm';
 import { useSaveQuestions } from './useSaveQuestions';
@@ -17,11 +18,13 @@ import type { UsageRows } from './useUsageRows';
 export function useSavePrint(
   form: PrintForm,
   data: PrintEditorData,
+  links: PrintLinks,
   usageRows: UsageRows,
 ): SaveHandler<PrintValues> {
   const database = useDatabase();
   const { runWithinLimit } = useUpgrade();
   const { completeEditor } = useAppNavigation();
+  const cachePrintDetail = useCachePrintDetail();
   const askQuestions = useSaveQuestions(usageRows);
 
   return async (formValues, changedValues) => {
@@ -69,6 +72,7 @@ export function useSavePrint(
         : createPrintJob(database, { ...values, ...derivedValues }, options),
     );
     if (printJob) {
+      cachePrintDetail({ ...links, printJob, printer, spools });
       completeEditor(printJob.id);
     }
     return printJob !== null;
