@@ -44,7 +44,7 @@ export async function listBrandTareWeights(
     .where('brand', '=', brand)
     .where('deletedAt', 'is', null)
     .groupBy('tareWeightG')
-    .orderBy(sql`count(*) desc`)
+    .orderBy(sql`count(*) desc, tareWeightG`)
     .execute();
   return rows.flatMap(row => row.tareWeightG ?? []);
 }
