@@ -10,6 +10,9 @@ export const MAX_PARAMETER_COUNT = 999;
 /** Leaves room for a statement's other parameters beside an `in (…)` list. */
 export const ID_CHUNK_SIZE = 900;
 
+/** Longer statements save little, and their text rarely repeats, so each is prepared anew. */
+const MAX_ROWS_PER_STATEMENT = 1000;
+
 /** Returns `(?,?),(?,?)` for 2 rows of 2 columns. */
 export function buildValuePlaceholders(rowCount: number, columnCount: number): string {
   const rowPlaceholder = `(${Array(columnCount).fill('?').join(',')})`;
@@ -38,7 +41,8 @@ export async function upsertRows<TableName extends keyof Tables>(
   const prefix = `insert into ${tableName} (${columns.join(',')}) values`;
   const suffix = `on conflict (${keyColumns.join(',')}) do update set ${assignments.join(',')}`;
 
-  for (const chunk of splitIntoChunks(rows, Math.floor(maxParameterCount / columns.length))) {
+  const maxRowCount = Math.floor(maxParameterCount / columns.length);
+  for (const chunk of splitIntoChunks(rows, Math.min(maxRowCount, MAX_ROWS_PER_STATEMENT))) {
     const placeholders = buildValuePlaceholders(chunk.length, columns.length);
     const parameters = listValues(chunk as SqlRow[], columns);
     await sql.executeQuery(CompiledQuery.raw(`${prefix} ${placeholders} ${suffix}`, parameters));
