@@ -50,7 +50,7 @@ test('a crash just after a save keeps the print and its deduction', async ({ pag
 
 test('a crash during a restore leaves the logbook as it was', async ({ page }) => {
   await addPrinterAndSpool(page);
-  await withholdCommitAfter(page, 'insert into printJobs');
+  await withholdCommitAfter(page, 'insert or fail into printJobs');
   await startRestore(page);
   await waitForWithheldCommit(page);
 
@@ -60,7 +60,7 @@ test('a crash during a restore leaves the logbook as it was', async ({ page }) =
 });
 
 test('a restore that crashed can be repeated', async ({ page }) => {
-  await withholdCommitAfter(page, 'insert into printJobs');
+  await withholdCommitAfter(page, 'insert or fail into printJobs');
   await startRestore(page);
   await waitForWithheldCommit(page);
   const nextPage = await crashPage(page);

@@ -2,10 +2,7 @@ import { wrap } from 'comlink';
 import type { SqlConnection, SqlDriver } from '@/services/SqlDriver';
 import type { SqliteWorkerApi } from './sqliteWorker';
 
-/**
- * SQLite copies each page that a statement changes to a statement journal, so a restore is faster
- * in fewer, larger statements. This is its own limit.
- */
+/** SQLite's own limit. Each statement is a round trip to the worker, so a restore uses few. */
 const MAX_PARAMETER_COUNT = 32_766;
 
 async function connectToWorker(namespace: string): Promise<SqlConnection> {

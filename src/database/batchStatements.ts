@@ -20,32 +20,53 @@ export function buildValuePlaceholders(rowCount: number, columnCount: number): s
 }
 
 /**
- * Inserts `rows`, which all have the same keys, in as few statements as the parameter limit
- * allows. A row whose `keyColumns` exist already is updated. The SQL is built as text because
- * Kysely's builder allocates a node for every value, which dominates a restore on Hermes.
+ * Inserts `rows`, whose primary keys do not exist yet. With `or fail`, SQLite keeps no journal for
+ * undoing the statement alone, which would copy every page that it changes. An error rolls back the
+ * whole transaction anyway.
  */
-export async function upsertRows<TableName extends keyof Tables>(
-  { sql, maxParameterCount }: WriteTransaction,
+export function insertRows<TableName extends keyof Tables>(
+  transaction: WriteTransaction,
+  tableName: TableName,
+  rows: readonly Partial<Tables[TableName]>[],
+): Promise<void> {
+  return executeInsert(transaction, `insert or fail into ${tableName}`, rows as readonly SqlRow[]);
+}
+
+/** Inserts `rows`, and updates a row whose `keyColumns` exist already. */
+export function upsertRows<TableName extends keyof Tables>(
+  transaction: WriteTransaction,
   tableName: TableName,
   keyColumns: readonly (keyof Tables[TableName] & string)[],
   rows: readonly Partial<Tables[TableName]>[],
+): Promise<void> {
+  const assignments = Object.keys(rows[0] ?? {})
+    .filter(column => !keyColumns.some(keyColumn => keyColumn === column))
+    .map(column => `${column} = excluded.${column}`);
+  const suffix = `on conflict (${keyColumns.join(',')}) do update set ${assignments.join(',')}`;
+  return executeInsert(transaction, `insert into ${tableName}`, rows as readonly SqlRow[], suffix);
+}
+
+/**
+ * Writes `rows`, which all have the same keys, in as few statements as the limits allow. The SQL is
+ * built as text because Kysely's builder allocates a node for every value, which dominates a
+ * restore on Hermes.
+ */
+async function executeInsert(
+  { sql, maxParameterCount }: WriteTransaction,
+  prefix: string,
+  rows: readonly SqlRow[],
+  suffix = '',
 ): Promise<void> {
   const [firstRow] = rows;
   if (!firstRow) {
     return;
   }
   const columns = Object.keys(firstRow);
-  const assignments = columns
-    .filter(column => !keyColumns.some(keyColumn => keyColumn === column))
-    .map(column => `${column} = excluded.${column}`);
-  const prefix = `insert into ${tableName} (${columns.join(',')}) values`;
-  const suffix = `on conflict (${keyColumns.join(',')}) do update set ${assignments.join(',')}`;
-
   const maxRowCount = Math.floor(maxParameterCount / columns.length);
   for (const chunk of splitIntoChunks(rows, Math.min(maxRowCount, MAX_ROWS_PER_STATEMENT))) {
     const placeholders = buildValuePlaceholders(chunk.length, columns.length);
-    const parameters = listValues(chunk as SqlRow[], columns);
-    await sql.executeQuery(CompiledQuery.raw(`${prefix} ${placeholders} ${suffix}`, parameters));
+    const statement = `${prefix} (${columns.join(',')}) values ${placeholders} ${suffix}`;
+    await sql.executeQuery(CompiledQuery.raw(statement, listValues(chunk, columns)));
   }
 }
 

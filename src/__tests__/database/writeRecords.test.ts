@@ -102,7 +102,7 @@ describe('the free caps', () => {
 });
 
 describe('a failed write', () => {
-  it.each(['insert into spoolUsages', 'insert into outbox', 'update spools', 'commit'])(
+  it.each(['insert or fail into spoolUsages', 'insert into outbox', 'update spools', 'commit'])(
     'changes nothing when "%s" fails',
     async statement => {
       const sqlDriver = new InMemorySqlDriver();

@@ -78,7 +78,7 @@ describe('pull', () => {
     const { phone, desktop, printer, spool } = await createSyncedDevices();
     await seedPrintJob(phone.database, { printer, spool });
     await phone.sync();
-    desktop.sqlDriver.shouldFail = sql => sql.startsWith('insert into spoolUsages');
+    desktop.sqlDriver.shouldFail = sql => sql.startsWith('insert or fail into spoolUsages');
 
     await expect(desktop.sync()).rejects.toThrow('disk I/O error');
 

@@ -120,11 +120,13 @@ function buildStaleMark(spoolId: string): string {
   return `update spools set isStockStale = 1 where id = ${spoolId} and isStockStale = 0;`;
 }
 
+// An upsert here would bring back the statement journal that `insertRows` avoids.
 const ADD_TO_TOTALS = `
-  insert into printerTotals select new.printerId, new.outcome, 1, new.durationMin
-  where new.deletedAt is null
-  on conflict (printerId, outcome) do update
-  set jobCount = jobCount + 1, durationMin = durationMin + excluded.durationMin;`;
+  insert into printerTotals select new.printerId, new.outcome, 0, 0
+  where new.deletedAt is null and not exists (
+    select 1 from printerTotals where printerId = new.printerId and outcome = new.outcome);
+  update printerTotals set jobCount = jobCount + 1, durationMin = durationMin + new.durationMin
+  where printerId = new.printerId and outcome = new.outcome and new.deletedAt is null;`;
 
 const REMOVE_FROM_TOTALS = `
   update printerTotals set jobCount = jobCount - 1, durationMin = durationMin - old.durationMin

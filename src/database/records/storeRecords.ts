@@ -1,4 +1,4 @@
-import { upsertRows } from '@/database/batchStatements';
+import { insertRows, upsertRows } from '@/database/batchStatements';
 import type { WriteTransaction } from '@/database/Database';
 import type { SpoolUsageRow, Tables } from '@/database/tables';
 import type { PrintJob } from '@/domain/records/printJob';
@@ -7,19 +7,29 @@ import { convertRecordToRow, TABLE_NAMES } from './recordTables';
 
 type RecordTableName = (typeof TABLE_NAMES)[RecordType];
 
+interface StoreOptions {
+  /** Set this if no record's id is in its table yet, which makes a large batch faster. */
+  areNew?: boolean;
+}
+
 /** Writes `records`, whose ids are distinct, with the versions they have and no outbox rows. */
 export async function storeRecords<Type extends RecordType>(
   transaction: WriteTransaction,
   type: Type,
   records: readonly RecordOf<Type>[],
+  { areNew = false }: StoreOptions = {},
 ): Promise<void> {
   const rows = records.map(record => convertRecordToRow(type, record)) as Tables[RecordTableName][];
-  await upsertRows<RecordTableName>(transaction, TABLE_NAMES[type], ['id'], rows);
+  if (areNew) {
+    await insertRows<RecordTableName>(transaction, TABLE_NAMES[type], rows);
+  } else {
+    await upsertRows<RecordTableName>(transaction, TABLE_NAMES[type], ['id'], rows);
+  }
 
   if (type === 'printJob') {
     // The printJobUpdated trigger has removed the previous usages.
     const usageRows = (records as unknown as PrintJob[]).flatMap(buildUsageRows);
-    await upsertRows(transaction, 'spoolUsages', ['printJobId', 'usageIndex'], usageRows);
+    await insertRows(transaction, 'spoolUsages', usageRows);
   }
 }
 
@@ -28,8 +38,9 @@ export async function storeLocalRecords<Type extends RecordType>(
   transaction: WriteTransaction,
   type: Type,
   records: readonly RecordOf<Type>[],
+  options?: StoreOptions,
 ): Promise<void> {
-  await storeRecords(transaction, type, records);
+  await storeRecords(transaction, type, records, options);
   for (const { id, writeId } of records) {
     transaction.outboxRows.push({ type, id, writeId, errorCode: null });
   }

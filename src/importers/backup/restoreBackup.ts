@@ -67,9 +67,15 @@ async function writeChanges(
   const addProgress = createProgressCounter(sumBy(changes, countChangedRecords), onProgress);
   for (const { type, missing, deleted, newer } of changes) {
     const undeleted = deleted.map(record => buildRevisedRecord(transaction, type, record, {}));
-    for (const batch of splitIntoChunks([...missing, ...newer, ...undeleted], WRITE_BATCH_SIZE)) {
-      await storeLocalRecords(transaction, type, batch);
-      addProgress(batch.length);
+    const groups = [
+      { records: missing, areNew: true },
+      { records: [...newer, ...undeleted], areNew: false },
+    ];
+    for (const { records, areNew } of groups) {
+      for (const batch of splitIntoChunks(records, WRITE_BATCH_SIZE)) {
+        await storeLocalRecords(transaction, type, batch, { areNew });
+        addProgress(batch.length);
+      }
     }
   }
 }

@@ -131,7 +131,7 @@ describe('the merge', () => {
 
 describe('a restore that fails midway', () => {
   it.each([
-    ['a record', 'insert into printJobs'],
+    ['a record', 'insert or fail into printJobs'],
     ['the commit', 'commit'],
   ])('changes nothing when %s cannot be written', async (_, statement) => {
     const { zipBytes } = await openBackedUpLogbook();
