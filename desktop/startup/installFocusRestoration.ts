@@ -1,10 +1,12 @@
+const HIDDEN_SELECTOR = '[aria-hidden="true"]';
+
 function isFocusLost(): boolean {
   const { activeElement, body } = document;
-  return activeElement === body || Boolean(activeElement?.closest('[inert], [aria-hidden="true"]'));
+  return activeElement === body || Boolean(activeElement?.closest(HIDDEN_SELECTOR));
 }
 
 /**
- * A covered screen is `inert`, which drops its keyboard focus. This gives the focus back when the
+ * A covered screen is hidden, and loses its keyboard focus. This gives the focus back when the
  * screen is uncovered, so that Tab continues from the control that opened an editor.
  */
 export function installFocusRestoration(): void {
@@ -19,9 +21,9 @@ export function installFocusRestoration(): void {
         : [];
   });
 
-  function handleInertChange(screen: HTMLElement): void {
-    if (screen.inert) {
-      const element = recentlyFocusedElements.find(candidate => candidate.closest('[inert]'));
+  function handleHiddenChange(screen: HTMLElement): void {
+    if (screen.matches(HIDDEN_SELECTOR)) {
+      const element = recentlyFocusedElements.find(candidate => candidate.closest(HIDDEN_SELECTOR));
       if (element && screen.contains(element)) {
         focusByScreen.set(screen, element);
       }
@@ -36,8 +38,8 @@ export function installFocusRestoration(): void {
   new MutationObserver(mutations => {
     for (const { target } of mutations) {
       if (target instanceof HTMLElement) {
-        handleInertChange(target);
+        handleHiddenChange(target);
       }
     }
-  }).observe(document.body, { attributeFilter: ['inert'], subtree: true });
+  }).observe(document.body, { attributeFilter: ['aria-hidden'], subtree: true });
 }

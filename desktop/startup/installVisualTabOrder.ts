@@ -6,8 +6,8 @@ function listTabStops(): HTMLElement[] {
   return [...document.querySelectorAll<HTMLElement>(FOCUSABLE_SELECTOR)].filter(
     element =>
       element.tabIndex >= 0 &&
-      element.getClientRects().length > 0 &&
-      !element.matches(':disabled, [inert], [inert] *'),
+      element.checkVisibility() &&
+      !element.matches(':disabled, [inert] *'),
   );
 }
 

@@ -19,8 +19,7 @@ export function StockAlertsProvider({ children }: StockAlertsProviderProps): Rea
   // The forecast's window moves with the date, even when nothing is saved.
   const todayMs = useStartOfToday();
   const { data } = useDatabaseQuery(
-    ['stockAlerts', todayMs],
-    database => getStockAlerts(database, clock.getTime()),
+    { key: ['stockAlerts', todayMs], read: database => getStockAlerts(database, clock.getTime()) },
     { isEnabled: isPro, keepsPreviousData: true },
   );
   return <StockAlertsContext value={isPro ? data : undefined}>{children}</StockAlertsContext>;

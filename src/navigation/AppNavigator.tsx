@@ -17,6 +17,7 @@ import { createAppNavigation } from './createAppNavigation';
 import { LINKING } from './linking';
 import { RootNavigator } from './RootNavigator';
 import { AppNavigationContext } from './useAppNavigation';
+import { usePreloadRoute } from './usePreloadRoute';
 
 const DOCUMENT_TITLE: DocumentTitleOptions = {
   formatter: options => (options?.title ? `${options.title} · Nozzlebook` : 'Nozzlebook'),
@@ -27,7 +28,11 @@ export function AppNavigator(): ReactNode {
   const theme = useTheme();
   const root = useNavigationContainerRef<ParamListBase>();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const appNavigation = useMemo(() => createAppNavigation(root), [root]);
+  const preloadRoute = usePreloadRoute();
+  const appNavigation = useMemo(
+    () => createAppNavigation(root, preloadRoute),
+    [root, preloadRoute],
+  );
 
   return (
     <NavigationContainer

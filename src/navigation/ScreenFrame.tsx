@@ -10,6 +10,7 @@ import { getPane, isRouteActive, isRouteCovered, PaneLayoutContext } from './pan
 import { ScreenErrorState } from './ScreenErrorState';
 import { AppNavigationContext } from './useAppNavigation';
 import { useNavigationRoot } from './useNavigationRoot';
+import { usePreloadRoute } from './usePreloadRoute';
 
 interface ScreenFrameProps {
   isTab: boolean;
@@ -19,6 +20,7 @@ interface ScreenFrameProps {
 /** Gives a screen its pane and navigation, and hides it from focus while it is covered. */
 export function ScreenFrame({ isTab, children }: ScreenFrameProps): ReactNode {
   const root = useNavigationRoot();
+  const preloadRoute = usePreloadRoute();
   const { dispatch } = useNavigation();
   const { key, name } = useRoute();
   const layout = useContext(PaneLayoutContext);
@@ -32,8 +34,8 @@ export function ScreenFrame({ isTab, children }: ScreenFrameProps): ReactNode {
   );
   const appNavigation = useMemo(() => {
     const replaceParams = (params: object): void => dispatch(CommonActions.replaceParams(params));
-    return createAppNavigation(root, { key, name, isTab, replaceParams });
-  }, [root, key, name, isTab, dispatch]);
+    return createAppNavigation(root, preloadRoute, { key, name, isTab, replaceParams });
+  }, [root, preloadRoute, key, name, isTab, dispatch]);
 
   return (
     <PaneContext value={pane}>
@@ -43,7 +45,6 @@ export function ScreenFrame({ isTab, children }: ScreenFrameProps): ReactNode {
           {/* Fabric flattens a collapsable view unless it is hidden, which would re-attach the screen. */}
           <View
             aria-hidden={!isActive}
-            inert={!isActive}
             collapsable={false}
             style={[styles.screen, isCovered && styles.covered]}
           >

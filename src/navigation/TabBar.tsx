@@ -1,10 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useCallback, useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { createThemedStyles } from '@/theme';
 import { PaneLayoutContext } from './paneLayout';
 import { TAB_NAMES, type TabName } from './routeDefinitions';
 import { TabBarItem } from './TabBarItem';
+import { usePreloadRoute } from './usePreloadRoute';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -13,15 +15,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   const isCovered = useContext(PaneLayoutContext).mainRoutes.length > 1;
   const selectedName = state.routes[state.index]?.name;
-  const selectTab = useCallback(
-    (name: TabName) => navigation.navigate(name, undefined, { merge: true }),
-    [navigation],
-  );
+  const preloadRoute = usePreloadRoute();
+  const selectTab = useLatestCallback(async (name: TabName) => {
+    const route = state.routes.find(tabRoute => tabRoute.name === name);
+    if (route) {
+      await preloadRoute(route);
+      navigation.navigate(name, route.params);
+    }
+  });
 
   return (
     <View
       role="tablist"
-      inert={isCovered}
       style={[
         styles.bar,
         isCovered && styles.covered,

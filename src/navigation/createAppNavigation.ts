@@ -10,6 +10,7 @@ import { RECORD_ROUTES } from './recordRoutes';
 import { getRouteDefinition, isTabName } from './routeDefinitions';
 import { openRoute, replaceRoute, type StackRoute } from './routeStack';
 import type { AppNavigation } from './types';
+import type { PreloadRoute } from './usePreloadRoute';
 
 export type NavigationRoot = NavigationContainerRef<ParamListBase>;
 
@@ -31,7 +32,11 @@ function createRoute(name: string, params?: object): StackRoute {
 }
 
 /** Without `caller`, as for the sidebar or a notification, the top screen counts as the caller. */
-export function createAppNavigation(root: NavigationRoot, caller?: CallerScreen): AppNavigation {
+export function createAppNavigation(
+  root: NavigationRoot,
+  preloadRoute: PreloadRoute,
+  caller?: CallerScreen,
+): AppNavigation {
   function getRoutes(): StackRoute[] {
     return root.getRootState()?.routes ?? [];
   }
@@ -70,13 +75,20 @@ export function createAppNavigation(root: NavigationRoot, caller?: CallerScreen)
     return routes[routes.length - 1] ?? route;
   }
 
+  function showRoute(route: StackRoute): void {
+    if (isTabName(route.name) && getRoutes().length === 1) {
+      root.dispatch(TabActions.jumpTo(route.name, route.params));
+    } else {
+      pushRoute(route);
+    }
+  }
+
   function navigate(name: string, params?: object): void {
     if (name === caller?.name && getRouteDefinition(name).role === 'section') {
       caller.replaceParams(params ?? {});
-    } else if (isTabName(name) && getRoutes().length === 1) {
-      root.dispatch(TabActions.jumpTo(name, params));
     } else {
-      pushRoute(createRoute(name, params));
+      const route = createRoute(name, params);
+      void preloadRoute(route).then(() => showRoute(route));
     }
   }
 
@@ -90,7 +102,7 @@ export function createAppNavigation(root: NavigationRoot, caller?: CallerScreen)
     const callerIndex = getCallerIndex();
     if (callerIndex === 1 && isTabName(name)) {
       goBack();
-      navigate(name, params);
+      showRoute(createRoute(name, params));
     } else if (callerIndex > 0) {
       setRoutes(replaceRoute(getRoutes(), callerIndex, createRoute(name, params)));
     }

@@ -8,7 +8,7 @@ import { openTestDatabase } from '../../../test/database/openTestDatabase';
 import { seedPrinter } from '../../../test/factories';
 
 function QueryResult({ name, read }) {
-  return <Text>{useDatabaseQuery([name], read).data}</Text>;
+  return <Text>{useDatabaseQuery({ key: [name], read }).data}</Text>;
 }
 
 /** Renders two screens. The first is always active, and the second uses `read`. */

@@ -17,7 +17,7 @@ async function commitAfterTwoPages() {
   const database = await openTestDatabase();
   const queryClient = new QueryClient();
   const readPage = jest.fn(async (_, { offset, limit }) => ITEMS.slice(offset, offset + limit));
-  const { result } = renderHook(() => usePagedDatabaseQuery(['items'], readPage), {
+  const { result } = renderHook(() => usePagedDatabaseQuery({ key: ['items'], readPage }), {
     wrapper: ({ children }) => (
       <QueryClientProvider client={queryClient}>
         <DatabaseProvider database={database}>{children}</DatabaseProvider>

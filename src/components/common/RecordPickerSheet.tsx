@@ -33,9 +33,10 @@ function OpenRecordPickerSheet<Item extends { id: string }>({
   onClose,
 }: RecordPickerSheetProps<Item>): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const query = usePagedDatabaseQuery(['picker', useId(), searchText], (database, range) =>
-    readPage(database, searchText, range),
-  );
+  const query = usePagedDatabaseQuery({
+    key: ['picker', useId(), searchText],
+    readPage: (database, range) => readPage(database, searchText, range),
+  });
   const items = query.data?.filter(item => !excludedIds.includes(item.id));
 
   function selectItem(id: string): void {

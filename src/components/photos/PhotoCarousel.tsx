@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ColumnSection } from '@/components/common/ColumnSection';
 import { Touchable } from '@/components/common/Touchable';
-import { usePrintPhotos } from '@/hooks/photos/usePhotos';
+import { definePrintPhotosQuery } from '@/hooks/photos/usePhotos';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 import { PhotoImage } from './PhotoImage';
@@ -19,7 +20,8 @@ interface PhotoCarouselProps {
 export function PhotoCarousel({ printJobId }: PhotoCarouselProps): ReactNode {
   const styles = useStyles();
   const { navigate } = useAppNavigation();
-  const photoIds = usePrintPhotos(printJobId).data?.map(photo => photo.id) ?? [];
+  const photoIds =
+    useDatabaseQuery(definePrintPhotosQuery(printJobId)).data?.map(photo => photo.id) ?? [];
   const [selectedId, setSelectedId] = useState<string>();
   const index = Math.max(
     0,

@@ -2,14 +2,15 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { getMaintenanceSchedule } from '@/domain/maintenanceSchedule';
-import { usePrinters } from '@/hooks/printers/usePrinters';
+import { definePrinterListQuery } from '@/hooks/printers/usePrinters';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatHours } from '@/utils/formatNumber';
 
 /** One banner for the unarchived printers that are due for maintenance, or nothing. */
 export function MaintenanceBanners(): ReactNode {
   const { navigate } = useAppNavigation();
-  const duePrinters = (usePrinters().data ?? []).flatMap(printer => {
+  const duePrinters = (useDatabaseQuery(definePrinterListQuery()).data ?? []).flatMap(printer => {
     const schedule = getMaintenanceSchedule(printer);
     return !printer.archived && schedule?.isDue ? [{ ...printer, ...schedule }] : [];
   });

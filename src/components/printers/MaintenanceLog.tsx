@@ -11,9 +11,10 @@ import { useUpgrade } from '@/contexts/UpgradeContext';
 import type { PrinterSummary } from '@/database/printers/readPrinters';
 import { FREE_MAINTENANCE_ENTRY_COUNT } from '@/domain/limits';
 import { getMaintenanceSchedule } from '@/domain/maintenanceSchedule';
-import { useMaintenances } from '@/hooks/printers/usePrinters';
+import { defineMaintenanceListQuery } from '@/hooks/printers/usePrinters';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { sumBy } from '@/utils/collections';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/formatNumber';
@@ -30,7 +31,7 @@ export function MaintenanceLog({ printer }: MaintenanceLogProps): ReactNode {
   const isPro = useIsPro();
   const currency = useCurrency();
   const { showUpgrade } = useUpgrade();
-  const entriesQuery = useMaintenances(printer.id);
+  const entriesQuery = useDatabaseQuery(defineMaintenanceListQuery(printer.id));
   const [pageCount, setPageCount] = useState(1);
 
   const schedule = getMaintenanceSchedule(printer);

@@ -16,13 +16,16 @@ export function usePrinterHoursAutofill(
 ): void {
   const date = useWatch({ control: form.control, name: 'date' });
   const autofilledText = useRef(form.getValues('atPrinterHours'));
-  const { data: hoursText } = useEditorQuery(['printerHours', date], async database => {
-    if (!isEnabled || date === null) {
-      return null;
-    }
+  const { data: hoursText } = useEditorQuery({
+    key: ['printerHours', date],
+    read: async database => {
+      if (!isEnabled || date === null) {
+        return null;
+      }
 
-    const laterHours = await getPrintedHoursSince(database, printer.id, getDayEnd(date));
-    return formatNumberInput(roundPrinterHours(Math.max(0, printer.totalHours - laterHours)));
+      const laterHours = await getPrintedHoursSince(database, printer.id, getDayEnd(date));
+      return formatNumberInput(roundPrinterHours(Math.max(0, printer.totalHours - laterHours)));
+    },
   });
 
   useEffect(() => {

@@ -42,8 +42,10 @@ export function FailedRecordsSection(): ReactNode {
   const runAction = useRunAction();
   // A push marks failures without a commit event, so the key changes with each run instead.
   const { data: records = [] } = useDatabaseQuery(
-    ['failedRecords', failedCount, lastPulledAt],
-    database => listFailedRecords(database, MAX_LISTED_COUNT),
+    {
+      key: ['failedRecords', failedCount, lastPulledAt],
+      read: database => listFailedRecords(database, MAX_LISTED_COUNT),
+    },
     { keepsPreviousData: true },
   );
 

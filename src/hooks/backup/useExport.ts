@@ -18,7 +18,7 @@ function getLocaleDecimalSeparator(): string {
 }
 
 export function useExportedRecordCounts(): UseQueryResult<RecordCounts> {
-  return useDatabaseQuery(['visibleRecordCounts'], countVisibleRecords);
+  return useDatabaseQuery({ key: ['visibleRecordCounts'], read: countVisibleRecords });
 }
 
 /** Writes one export at a time and hands it to the share sheet. */

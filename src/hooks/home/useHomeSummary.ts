@@ -28,13 +28,16 @@ export function useHomeSummary(): UseQueryResult<HomeSummary> {
   const fromDate = toCalendarDate(monthStart);
   const toDate = toCalendarDate(endOfMonth(monthStart));
 
-  return useDatabaseQuery(['homeSummary', fromDate], async database => {
-    const [recordCounts, outcomeCounts, totals] = await Promise.all([
-      getLimitUsage(database),
-      getOutcomeCounts(database),
-      getPrintTotals(database, getDayStart(fromDate), getDayEnd(toDate)),
-    ]);
+  return useDatabaseQuery({
+    key: ['homeSummary', fromDate],
+    read: async database => {
+      const [recordCounts, outcomeCounts, totals] = await Promise.all([
+        getLimitUsage(database),
+        getOutcomeCounts(database),
+        getPrintTotals(database, getDayStart(fromDate), getDayEnd(toDate)),
+      ]);
 
-    return { recordCounts, outcomeCounts, month: { ...totals, fromDate, toDate } };
+      return { recordCounts, outcomeCounts, month: { ...totals, fromDate, toDate } };
+    },
   });
 }

@@ -1,10 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { getCostSettings } from '@/database/costSettings';
 import { getPrinter, type PrinterSummary } from '@/database/printers/readPrinters';
 import { getLiveRecord } from '@/database/records/readRecords';
 import type { Maintenance } from '@/domain/records/maintenance';
 import type { Printer } from '@/domain/records/printer';
-import { useEditorQuery } from '@/hooks/useDatabaseQuery';
+import type { QueryDefinition } from '@/hooks/queryOptions';
 
 export interface PrinterEditorData {
   /** Null for a new printer. */
@@ -20,27 +19,37 @@ export interface MaintenanceEditorData {
 }
 
 /** The data is null if `printerId` names a printer that no longer exists. */
-export function usePrinterEditorData(printerId?: string): UseQueryResult<PrinterEditorData | null> {
-  return useEditorQuery(['printerEditor', printerId], async database => {
-    const [printer, { currency }] = await Promise.all([
-      printerId ? getLiveRecord(database, 'printer', printerId) : null,
-      getCostSettings(database),
-    ]);
-    return printerId && !printer ? null : { printer, currency };
-  });
+export function definePrinterEditorQuery(
+  printerId?: string,
+): QueryDefinition<PrinterEditorData | null> {
+  return {
+    key: ['printerEditor', printerId],
+    read: async database => {
+      const [printer, { currency }] = await Promise.all([
+        printerId ? getLiveRecord(database, 'printer', printerId) : null,
+        getCostSettings(database),
+      ]);
+      return printerId && !printer ? null : { printer, currency };
+    },
+  };
 }
 
 /** The data is null if either id names a record that no longer exists. */
-export function useMaintenanceEditorData(
+export function defineMaintenanceEditorQuery(
   printerId: string,
   maintenanceId?: string,
-): UseQueryResult<MaintenanceEditorData | null> {
-  return useEditorQuery(['maintenanceEditor', printerId, maintenanceId], async database => {
-    const [printer, maintenance, { currency }] = await Promise.all([
-      getPrinter(database, printerId),
-      maintenanceId ? getLiveRecord(database, 'maintenance', maintenanceId) : null,
-      getCostSettings(database),
-    ]);
-    return !printer || (maintenanceId && !maintenance) ? null : { printer, maintenance, currency };
-  });
+): QueryDefinition<MaintenanceEditorData | null> {
+  return {
+    key: ['maintenanceEditor', printerId, maintenanceId],
+    read: async database => {
+      const [printer, maintenance, { currency }] = await Promise.all([
+        getPrinter(database, printerId),
+        maintenanceId ? getLiveRecord(database, 'maintenance', maintenanceId) : null,
+        getCostSettings(database),
+      ]);
+      return !printer || (maintenanceId && !maintenance)
+        ? null
+        : { printer, maintenance, currency };
+    },
+  };
 }

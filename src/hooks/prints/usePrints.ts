@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useServices } from '@/contexts/ServicesContext';
 import { getPrintDetail, type PrintDetail } from '@/database/printJobs/getPrintDetail';
 import {
   getPrintEditorData,
@@ -19,60 +18,59 @@ import {
   type PrintFilter,
   type PrintListItem,
 } from '@/database/printJobs/listPrintJobs';
-import {
-  useDatabaseQuery,
-  useEditorQuery,
-  usePagedDatabaseQuery,
-  useSetStaleResult,
-  type PagedQuery,
-} from '@/hooks/useDatabaseQuery';
+import type { PagedQueryDefinition, QueryDefinition } from '@/hooks/queryOptions';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { Clock } from '@/services/Clock';
 
-const PRINT_DETAIL_KEY = 'printDetail';
-
-export function usePrintList(filter: PrintFilter): PagedQuery<MonthlyPrintListItem> {
-  return usePagedDatabaseQuery(['printList', filter], (database, range) =>
-    listPrintJobsByMonth(database, filter, range),
-  );
+export function definePrintListQuery(
+  filter: PrintFilter,
+): PagedQueryDefinition<MonthlyPrintListItem> {
+  return {
+    key: ['printList', filter],
+    readPage: (database, range) => listPrintJobsByMonth(database, filter, range),
+  };
 }
 
 export function useRecentPrints(
   filter: PrintFilter,
   limit: number,
 ): UseQueryResult<PrintListItem[]> {
-  return useDatabaseQuery(['recentPrints', filter, limit], database =>
-    listPrintJobs(database, filter, { offset: 0, limit }),
-  );
-}
-
-export function usePrintDetail(printJobId: string): UseQueryResult<PrintDetail | null> {
-  return useDatabaseQuery([PRINT_DETAIL_KEY, printJobId], database =>
-    getPrintDetail(database, printJobId),
-  );
-}
-
-/** Returns a function that lets a saved print's screen show it before reading it. */
-export function useCachePrintDetail(): (detail: PrintDetail) => void {
-  const setStaleResult = useSetStaleResult();
-  return detail => setStaleResult([PRINT_DETAIL_KEY, detail.printJob.id], detail);
-}
-
-export function usePrintEditorData(
-  request: PrintEditorRequest,
-): UseQueryResult<PrintEditorData | null> {
-  const { clock } = useServices();
-  return useEditorQuery(['printEditorData', request], database =>
-    getPrintEditorData(database, request, new Date(clock.getTime()).toISOString()),
-  );
-}
-
-export function usePrintLinks(ids: PrintLinkIds): UseQueryResult<PrintLinks> {
-  return useDatabaseQuery(['printLinks', ids], database => getPrintLinks(database, ids), {
-    keepsPreviousData: true,
+  return useDatabaseQuery({
+    key: ['recentPrints', filter, limit],
+    read: database => listPrintJobs(database, filter, { offset: 0, limit }),
   });
 }
 
-export function useBestSettings(spoolId: string): UseQueryResult<BestSettings[]> {
-  return useDatabaseQuery(['bestSettings', spoolId], database =>
-    listBestSettings(database, spoolId),
+export function definePrintDetailQuery(printJobId: string): QueryDefinition<PrintDetail | null> {
+  return {
+    key: ['printDetail', printJobId],
+    read: database => getPrintDetail(database, printJobId),
+  };
+}
+
+export function definePrintEditorQuery(
+  request: PrintEditorRequest,
+  clock: Clock,
+): QueryDefinition<PrintEditorData | null> {
+  return {
+    key: ['printEditorData', request],
+    read: database =>
+      getPrintEditorData(database, request, new Date(clock.getTime()).toISOString()),
+  };
+}
+
+export function usePrintLinks(ids: PrintLinkIds): UseQueryResult<PrintLinks> {
+  return useDatabaseQuery(
+    { key: ['printLinks', ids], read: database => getPrintLinks(database, ids) },
+    {
+      keepsPreviousData: true,
+    },
   );
+}
+
+export function useBestSettings(spoolId: string): UseQueryResult<BestSettings[]> {
+  return useDatabaseQuery({
+    key: ['bestSettings', spoolId],
+    read: database => listBestSettings(database, spoolId),
+  });
 }

@@ -4,5 +4,5 @@ import type { LimitUsage } from '@/domain/limits';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 export function useLimitUsage(): UseQueryResult<LimitUsage> {
-  return useDatabaseQuery(['limitUsage'], getLimitUsage);
+  return useDatabaseQuery({ key: ['limitUsage'], read: getLimitUsage });
 }

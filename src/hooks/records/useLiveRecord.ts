@@ -7,8 +7,9 @@ export function useLiveRecord<Type extends RecordType>(
   type: Type,
   id: string | null,
 ): RecordOf<Type> | null {
-  const { data } = useDatabaseQuery(['liveRecord', type, id], async database =>
-    id === null ? null : getLiveRecord(database, type, id),
-  );
+  const { data } = useDatabaseQuery({
+    key: ['liveRecord', type, id],
+    read: async database => (id === null ? null : getLiveRecord(database, type, id)),
+  });
   return data ?? null;
 }

@@ -24,7 +24,7 @@ interface SpoolImportAction {
 }
 
 export function useExistingSpools(isEnabled: boolean): UseQueryResult<ExistingSpools> {
-  return useDatabaseQuery(['existingSpools'], readExistingSpools, { isEnabled });
+  return useDatabaseQuery({ key: ['existingSpools'], read: readExistingSpools }, { isEnabled });
 }
 
 export function useImportSpools(

@@ -1,9 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { getCostSettings } from '@/database/costSettings';
 import { getSpoolSuggestions, type SpoolSuggestions } from '@/database/spools/getSpoolSuggestions';
 import { getNextSpoolNumber, getSpool } from '@/database/spools/readSpools';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import { useEditorQuery } from '@/hooks/useDatabaseQuery';
+import type { QueryDefinition } from '@/hooks/queryOptions';
 
 export interface SpoolEditorData {
   /** The spool that is edited or duplicated. */
@@ -14,16 +13,21 @@ export interface SpoolEditorData {
 }
 
 /** The data is null if `sourceSpoolId` names a spool that no longer exists. */
-export function useSpoolEditorData(sourceSpoolId?: string): UseQueryResult<SpoolEditorData | null> {
-  return useEditorQuery(['spoolEditor', sourceSpoolId], async database => {
-    const [sourceSpool, nextSpoolNumber, { currency }, suggestions] = await Promise.all([
-      sourceSpoolId ? getSpool(database, sourceSpoolId) : null,
-      getNextSpoolNumber(database),
-      getCostSettings(database),
-      getSpoolSuggestions(database),
-    ]);
-    return sourceSpoolId && !sourceSpool
-      ? null
-      : { sourceSpool, nextSpoolNumber, currency, suggestions };
-  });
+export function defineSpoolEditorQuery(
+  sourceSpoolId?: string,
+): QueryDefinition<SpoolEditorData | null> {
+  return {
+    key: ['spoolEditor', sourceSpoolId],
+    read: async database => {
+      const [sourceSpool, nextSpoolNumber, { currency }, suggestions] = await Promise.all([
+        sourceSpoolId ? getSpool(database, sourceSpoolId) : null,
+        getNextSpoolNumber(database),
+        getCostSettings(database),
+        getSpoolSuggestions(database),
+      ]);
+      return sourceSpoolId && !sourceSpool
+        ? null
+        : { sourceSpool, nextSpoolNumber, currency, suggestions };
+    },
+  };
 }

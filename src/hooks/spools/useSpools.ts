@@ -11,43 +11,41 @@ import {
 } from '@/database/spools/listSpools';
 import { getSpool } from '@/database/spools/readSpools';
 import type { SpoolWithStock } from '@/domain/records/spool';
-import {
-  useDatabaseQuery,
-  useEditorQuery,
-  usePagedDatabaseQuery,
-  type PagedQuery,
-} from '@/hooks/useDatabaseQuery';
+import type { PagedQueryDefinition, QueryDefinition } from '@/hooks/queryOptions';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-export function useSpoolList(filter: SpoolFilter): PagedQuery<SpoolListItem> {
-  return usePagedDatabaseQuery(['spoolList', filter], (database, range) =>
-    listSpools(database, filter, range),
-  );
+export function defineSpoolListQuery(filter: SpoolFilter): PagedQueryDefinition<SpoolListItem> {
+  return {
+    key: ['spoolList', filter],
+    readPage: (database, range) => listSpools(database, filter, range),
+  };
 }
 
-export function useSpoolTabTotals(searchText: string): UseQueryResult<SpoolTabTotals> {
-  return useDatabaseQuery(
-    ['spoolTabTotals', searchText],
-    database => getSpoolTabTotals(database, searchText),
-    { keepsPreviousData: true },
-  );
+export function defineSpoolTabTotalsQuery(searchText: string): QueryDefinition<SpoolTabTotals> {
+  return {
+    key: ['spoolTabTotals', searchText],
+    read: database => getSpoolTabTotals(database, searchText),
+  };
 }
 
 export function useLowStockSpools(limit: number): UseQueryResult<SpoolListItem[]> {
-  return useDatabaseQuery(['lowStockSpools', limit], database =>
-    listLowStockSpools(database, limit),
-  );
+  return useDatabaseQuery({
+    key: ['lowStockSpools', limit],
+    read: database => listLowStockSpools(database, limit),
+  });
 }
 
-export function useSpoolDetail(spoolId: string): UseQueryResult<SpoolDetail | null> {
-  return useDatabaseQuery(['spoolDetail', spoolId], database => getSpoolDetail(database, spoolId));
+export function defineSpoolDetailQuery(spoolId: string): QueryDefinition<SpoolDetail | null> {
+  return { key: ['spoolDetail', spoolId], read: database => getSpoolDetail(database, spoolId) };
 }
 
-export function useSpoolToAdjust(spoolId: string): UseQueryResult<SpoolWithStock | null> {
-  return useEditorQuery(['spoolToAdjust', spoolId], database => getSpool(database, spoolId));
+export function defineAdjustWeightQuery(spoolId: string): QueryDefinition<SpoolWithStock | null> {
+  return { key: ['spoolToAdjust', spoolId], read: database => getSpool(database, spoolId) };
 }
 
 export function useBrandTareWeights(brand: string): UseQueryResult<number[]> {
-  return useDatabaseQuery(['brandTareWeights', brand], database =>
-    listBrandTareWeights(database, brand),
-  );
+  return useDatabaseQuery({
+    key: ['brandTareWeights', brand],
+    read: database => listBrandTareWeights(database, brand),
+  });
 }

@@ -1,15 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useStartOfToday } from '@/contexts/TodayContext';
 import { getStatistics, type Statistics } from '@/database/statistics/getStatistics';
 import type { Period } from '@/domain/statistics/periods';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { QueryDefinition } from '@/hooks/queryOptions';
 import { toCalendarDate } from '@/utils/formatDate';
 
-export function useStatistics(period: Period): UseQueryResult<Statistics> {
-  const today = toCalendarDate(useStartOfToday());
-  return useDatabaseQuery(
-    ['statistics', period, today],
-    database => getStatistics(database, period, today),
-    { keepsPreviousData: true },
-  );
+export function defineStatisticsQuery(period: Period, nowMs: number): QueryDefinition<Statistics> {
+  const today = toCalendarDate(nowMs);
+  return {
+    key: ['statistics', period, today],
+    read: database => getStatistics(database, period, today),
+  };
 }

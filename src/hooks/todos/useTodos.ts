@@ -7,33 +7,38 @@ import {
   type TodoFilter,
   type TodoListItem,
 } from '@/database/todos/listTodos';
-import { useDatabaseQuery, usePagedDatabaseQuery, type PagedQuery } from '@/hooks/useDatabaseQuery';
+import type { PagedQueryDefinition, QueryDefinition } from '@/hooks/queryOptions';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-export function useTodoList(filter: TodoFilter): PagedQuery<TodoListItem> {
-  return usePagedDatabaseQuery(['todoList', filter], (database, range) =>
-    listTodos(database, filter, range),
-  );
+export function defineTodoListQuery(filter: TodoFilter): PagedQueryDefinition<TodoListItem> {
+  return {
+    key: ['todoList', filter],
+    readPage: (database, range) => listTodos(database, filter, range),
+  };
 }
 
-export function useTodoCounts(): UseQueryResult<TodoCounts> {
-  return useDatabaseQuery(['todoCounts'], getTodoCounts);
+export function defineTodoCountsQuery(): QueryDefinition<TodoCounts> {
+  return { key: ['todoCounts'], read: getTodoCounts };
 }
 
 /** Returns the first `limit` open to-dos by due date. */
 export function useNextTodos(limit: number): UseQueryResult<TodoListItem[]> {
-  return useDatabaseQuery(['nextTodos', limit], database =>
-    listTodos(database, { status: 'open' }, { offset: 0, limit }),
-  );
+  return useDatabaseQuery({
+    key: ['nextTodos', limit],
+    read: database => listTodos(database, { status: 'open' }, { offset: 0, limit }),
+  });
 }
 
-export function useTodoDetail(todoId: string): UseQueryResult<TodoDetail | null> {
-  return useDatabaseQuery(['todoDetail', todoId], database => getTodoDetail(database, todoId));
+export function defineTodoDetailQuery(todoId: string): QueryDefinition<TodoDetail | null> {
+  return { key: ['todoDetail', todoId], read: database => getTodoDetail(database, todoId) };
 }
 
 export function useProjectTodos(projectId: string, limit: number): UseQueryResult<TodoListItem[]> {
   return useDatabaseQuery(
-    ['projectTodos', projectId, limit],
-    database => listTodos(database, { status: 'all', projectId }, { offset: 0, limit }),
+    {
+      key: ['projectTodos', projectId, limit],
+      read: database => listTodos(database, { status: 'all', projectId }, { offset: 0, limit }),
+    },
     { keepsPreviousData: true },
   );
 }

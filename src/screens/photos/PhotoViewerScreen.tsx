@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
-import { usePrintPhotos } from '@/hooks/photos/usePhotos';
+import { definePrintPhotosQuery } from '@/hooks/photos/usePhotos';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactNode {
-  const { data: photos, isError, refetch } = usePrintPhotos(route.params.printJobId);
+  const {
+    data: photos,
+    isError,
+    refetch,
+  } = useDatabaseQuery(definePrintPhotosQuery(route.params.printJobId));
   const photoIds = photos?.length === 0 ? null : photos?.map(photo => photo.id);
 
   return (

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { MaintenanceForm } from '@/components/printers/MaintenanceForm';
-import { useMaintenanceEditorData } from '@/hooks/printers/usePrinterEditorData';
+import { defineMaintenanceEditorQuery } from '@/hooks/printers/usePrinterEditorData';
+import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 export function MaintenanceEditorScreen({ route }: ScreenProps<'MaintenanceEditor'>): ReactNode {
   const { printerId, maintenanceId } = route.params;
   const title = maintenanceId ? 'Edit maintenance' : 'Log maintenance';
-  const dataQuery = useMaintenanceEditorData(printerId, maintenanceId);
+  const dataQuery = useEditorQuery(defineMaintenanceEditorQuery(printerId, maintenanceId));
 
   return (
     <QueryBoundary query={dataQuery} recordName="entry" header={<EditorHeader title={title} />}>

@@ -16,7 +16,8 @@ import { PrinterPicture } from '@/components/printers/PrinterPicture';
 import { PrinterStatusPill } from '@/components/printers/PrinterStatusPill';
 import { RecentPrints } from '@/components/prints/RecentPrints';
 import { usePrinterActions } from '@/hooks/printers/usePrinterActions';
-import { usePrinter } from '@/hooks/printers/usePrinters';
+import { definePrinterDetailQuery } from '@/hooks/printers/usePrinters';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -24,7 +25,7 @@ export function PrinterDetailScreen({ route }: ScreenProps<'PrinterDetail'>): Re
   const { printerId } = route.params;
   const { navigate, goBack } = useAppNavigation();
   const { toggleArchived, deletePrinter } = usePrinterActions();
-  const printerQuery = usePrinter(printerId);
+  const printerQuery = useDatabaseQuery(definePrinterDetailQuery(printerId));
 
   return (
     <QueryBoundary

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { PrinterForm } from '@/components/printers/PrinterForm';
-import { usePrinterEditorData } from '@/hooks/printers/usePrinterEditorData';
+import { definePrinterEditorQuery } from '@/hooks/printers/usePrinterEditorData';
+import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PrinterEditorScreen({ route }: ScreenProps<'PrinterEditor'>): ReactNode {
   const printerId = route.params?.printerId;
   const title = printerId ? 'Edit printer' : 'Add printer';
-  const dataQuery = usePrinterEditorData(printerId);
+  const dataQuery = useEditorQuery(definePrinterEditorQuery(printerId));
 
   return (
     <QueryBoundary query={dataQuery} recordName="printer" header={<EditorHeader title={title} />}>

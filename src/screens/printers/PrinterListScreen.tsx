@@ -9,10 +9,11 @@ import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { PrinterRow } from '@/components/printers/PrinterRow';
 import { usePrinterActions } from '@/hooks/printers/usePrinterActions';
-import { usePrinters } from '@/hooks/printers/usePrinters';
+import { definePrinterListQuery } from '@/hooks/printers/usePrinters';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 export function PrinterListScreen(): ReactNode {
-  const printersQuery = usePrinters();
+  const printersQuery = useDatabaseQuery(definePrinterListQuery());
   const printers = printersQuery.data ?? [];
   const { addPrinter } = usePrinterActions();
 

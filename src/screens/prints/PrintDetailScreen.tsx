@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { PrintDetailView } from '@/components/prints/PrintDetailView';
-import { usePrintDetail } from '@/hooks/prints/usePrints';
+import { definePrintDetailQuery } from '@/hooks/prints/usePrints';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PrintDetailScreen({ route }: ScreenProps<'PrintDetail'>): ReactNode {
-  const detailQuery = usePrintDetail(route.params.printJobId);
+  const detailQuery = useDatabaseQuery(definePrintDetailQuery(route.params.printJobId));
 
   return (
     <QueryBoundary query={detailQuery} recordName="print" header={<DetailHeader title="Print" />}>

@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { PrintEditor } from '@/components/prints/editor/PrintEditor';
-import { usePrintEditorData } from '@/hooks/prints/usePrints';
+import { useServices } from '@/contexts/ServicesContext';
+import { definePrintEditorQuery } from '@/hooks/prints/usePrints';
+import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PrintEditorScreen({
   route: { params = {} },
 }: ScreenProps<'PrintEditor'>): ReactNode {
-  const dataQuery = usePrintEditorData(params);
+  const { clock } = useServices();
+  const dataQuery = useEditorQuery(definePrintEditorQuery(params, clock));
   const title = params.printJobId === undefined ? 'Log print' : 'Edit print';
 
   return (

@@ -14,7 +14,8 @@ import { buildMonthSections } from '@/components/prints/printListText';
 import { SwipeablePrintRow } from '@/components/prints/SwipeablePrintRow';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import { usePrintActions } from '@/hooks/prints/usePrintActions';
-import { usePrintList } from '@/hooks/prints/usePrints';
+import { definePrintListQuery } from '@/hooks/prints/usePrints';
+import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -25,7 +26,7 @@ export function PrintListScreen({
   const todayMs = useStartOfToday();
   const { logPrint } = usePrintActions();
   const [searchText, setSearchText] = useState('');
-  const printsQuery = usePrintList({ ...filter, searchText });
+  const printsQuery = usePagedDatabaseQuery(definePrintListQuery({ ...filter, searchText }));
   const prints = printsQuery.data;
   const sections = useMemo(() => buildMonthSections(prints ?? [], todayMs), [prints, todayMs]);
   const isFiltered = searchText !== '' || Object.values(filter).some(Boolean);

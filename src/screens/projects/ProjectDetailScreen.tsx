@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ProjectOverview } from '@/components/projects/ProjectOverview';
-import { useProjectDetail } from '@/hooks/projects/useProjects';
+import { defineProjectDetailQuery } from '@/hooks/projects/useProjects';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): ReactNode {
-  const detailQuery = useProjectDetail(route.params.projectId);
+  const detailQuery = useDatabaseQuery(defineProjectDetailQuery(route.params.projectId));
 
   return (
     <QueryBoundary

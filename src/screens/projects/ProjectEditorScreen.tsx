@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { ProjectForm } from '@/components/projects/ProjectForm';
-import { useProjectEditorData } from '@/hooks/projects/useProjects';
+import { defineProjectEditorQuery } from '@/hooks/projects/useProjects';
+import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>): ReactNode {
   const projectId = route.params?.projectId;
   const title = projectId ? 'Edit project' : 'Add project';
-  const fieldsQuery = useProjectEditorData(projectId);
+  const fieldsQuery = useEditorQuery(defineProjectEditorQuery(projectId));
 
   return (
     <QueryBoundary query={fieldsQuery} recordName="project" header={<EditorHeader title={title} />}>

@@ -7,13 +7,14 @@ import { SearchField } from '@/components/common/SearchField';
 import { ProjectListEmptyState } from '@/components/projects/ProjectListEmptyState';
 import { ProjectRow } from '@/components/projects/ProjectRow';
 import { PROJECT_STATUS_OPTIONS } from '@/components/projects/projectStatusAppearances';
-import { useProjectList } from '@/hooks/projects/useProjects';
+import { defineProjectListQuery } from '@/hooks/projects/useProjects';
 import { useOpenEditor } from '@/hooks/records/useOpenEditor';
+import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 export function ProjectListScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const openEditor = useOpenEditor();
-  const projectsQuery = useProjectList(searchText);
+  const projectsQuery = usePagedDatabaseQuery(defineProjectListQuery(searchText));
   const { data: projects, isPlaceholderData } = projectsQuery;
   const hasNoProjects = projects?.length === 0 && searchText === '' && !isPlaceholderData;
   const sections = useMemo(

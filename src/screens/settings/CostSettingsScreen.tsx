@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { CostSettingsForm } from '@/components/settings/CostSettingsForm';
-import { useCostSettingsEditorData } from '@/hooks/settings/useCostSettings';
+import { defineCostSettingsEditorQuery } from '@/hooks/settings/useCostSettings';
+import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 
 export function CostSettingsScreen(): ReactNode {
-  const settingsQuery = useCostSettingsEditorData();
+  const settingsQuery = useEditorQuery(defineCostSettingsEditorQuery());
 
   return (
     <QueryBoundary query={settingsQuery} header={<EditorHeader title="Cost settings" />}>

@@ -15,7 +15,8 @@ import { SpoolHistoryRow } from '@/components/spools/SpoolHistoryRow';
 import { SpoolOverview } from '@/components/spools/SpoolOverview';
 import { StockPill } from '@/components/spools/StockPill';
 import { useSpoolActions } from '@/hooks/spools/useSpoolActions';
-import { useSpoolDetail } from '@/hooks/spools/useSpools';
+import { defineSpoolDetailQuery } from '@/hooks/spools/useSpools';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatCount, formatWeight } from '@/utils/formatNumber';
@@ -24,7 +25,7 @@ export function SpoolDetailScreen({ route }: ScreenProps<'SpoolDetail'>): ReactN
   const { spoolId } = route.params;
   const { navigate, goBack } = useAppNavigation();
   const { duplicateSpool, toggleArchived, deleteSpool } = useSpoolActions();
-  const detailQuery = useSpoolDetail(spoolId);
+  const detailQuery = useDatabaseQuery(defineSpoolDetailQuery(spoolId));
 
   return (
     <QueryBoundary query={detailQuery} recordName="spool" header={<DetailHeader title="Spool" />}>

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { SpoolForm } from '@/components/spools/SpoolForm';
-import { useSpoolEditorData } from '@/hooks/spools/useSpoolEditorData';
+import { defineSpoolEditorQuery } from '@/hooks/spools/useSpoolEditorData';
+import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SpoolEditorScreen({ route }: ScreenProps<'SpoolEditor'>): ReactNode {
   const { spoolId, duplicateOfId } = route.params ?? {};
   const title = spoolId ? 'Edit spool' : 'Add spool';
-  const dataQuery = useSpoolEditorData(spoolId ?? duplicateOfId);
+  const dataQuery = useEditorQuery(defineSpoolEditorQuery(spoolId ?? duplicateOfId));
 
   return (
     <QueryBoundary query={dataQuery} recordName="spool" header={<EditorHeader title={title} />}>

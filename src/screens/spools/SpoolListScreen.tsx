@@ -13,7 +13,8 @@ import { SpoolTabBar } from '@/components/spools/SpoolTabBar';
 import { SwipeableSpoolRow } from '@/components/spools/SwipeableSpoolRow';
 import { type SpoolSort } from '@/domain/spools/spoolList';
 import { useSpoolActions } from '@/hooks/spools/useSpoolActions';
-import { useSpoolList, useSpoolTabTotals } from '@/hooks/spools/useSpools';
+import { defineSpoolListQuery, defineSpoolTabTotalsQuery } from '@/hooks/spools/useSpools';
+import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatWeight } from '@/utils/formatNumber';
@@ -24,8 +25,10 @@ export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode 
   const [sort, setSort] = useState<SpoolSort>('recent');
   const { navigate } = useAppNavigation();
   const { addSpool } = useSpoolActions();
-  const spoolsQuery = useSpoolList({ tab, searchText, sort });
-  const totalsQuery = useSpoolTabTotals(searchText);
+  const spoolsQuery = usePagedDatabaseQuery(defineSpoolListQuery({ tab, searchText, sort }));
+  const totalsQuery = useDatabaseQuery(defineSpoolTabTotalsQuery(searchText), {
+    keepsPreviousData: true,
+  });
   const totals = totalsQuery.data;
   const hasNoSpools =
     searchText === '' &&

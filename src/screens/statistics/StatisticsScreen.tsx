@@ -10,14 +10,19 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { StatisticsReport } from '@/components/statistics/StatisticsReport';
 import { PERIOD_LABELS } from '@/components/statistics/statisticsText';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { PERIODS, type Period } from '@/domain/statistics/periods';
-import { useStatistics } from '@/hooks/statistics/useStatistics';
+import { defineStatisticsQuery } from '@/hooks/statistics/useStatistics';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function StatisticsScreen(): ReactNode {
   const { navigate } = useAppNavigation();
   const [selectedPeriod, setSelectedPeriod] = useState<Period>('sixMonths');
-  const statisticsQuery = useStatistics(selectedPeriod);
+  const statisticsQuery = useDatabaseQuery(
+    defineStatisticsQuery(selectedPeriod, useStartOfToday()),
+    { keepsPreviousData: true },
+  );
 
   return (
     <ScrollScreen header={<ScreenHeader title="Statistics" variant="large" />}>

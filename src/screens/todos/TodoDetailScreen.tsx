@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { TodoOverview } from '@/components/todos/TodoOverview';
-import { useTodoDetail } from '@/hooks/todos/useTodos';
+import { defineTodoDetailQuery } from '@/hooks/todos/useTodos';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 export function TodoDetailScreen({ route }: ScreenProps<'TodoDetail'>): ReactNode {
-  const detailQuery = useTodoDetail(route.params.todoId);
+  const detailQuery = useDatabaseQuery(defineTodoDetailQuery(route.params.todoId));
 
   return (
     <QueryBoundary query={detailQuery} recordName="to-do" header={<DetailHeader title="To-do" />}>

@@ -11,7 +11,8 @@ import { buildTodoSections } from '@/components/todos/todoSections';
 import { UnpaidBanner } from '@/components/todos/UnpaidBanner';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import { useOpenEditor } from '@/hooks/records/useOpenEditor';
-import { useTodoCounts, useTodoList } from '@/hooks/todos/useTodos';
+import { defineTodoCountsQuery, defineTodoListQuery } from '@/hooks/todos/useTodos';
+import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { toCalendarDate } from '@/utils/formatDate';
@@ -22,8 +23,8 @@ export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
   const { navigate } = useAppNavigation();
   const openEditor = useOpenEditor();
   const today = toCalendarDate(useStartOfToday());
-  const todosQuery = useTodoList({ status: filter, searchText });
-  const counts = useTodoCounts().data;
+  const todosQuery = usePagedDatabaseQuery(defineTodoListQuery({ status: filter, searchText }));
+  const counts = useDatabaseQuery(defineTodoCountsQuery()).data;
   const sections = useMemo(
     () => buildTodoSections(todosQuery.data ?? [], today),
     [todosQuery.data, today],

@@ -9,7 +9,8 @@ import { createPrintJob, updatePrintJob } from '@/database/printJobs/writePrintJ
 import { getRecordOrThrow } from '@/database/records/readRecords';
 import { listSpoolIds } from '@/domain/prints/printDraft';
 import { buildPrintPricing } from '@/domain/prints/printPricing';
-import { useCachePrintDetail } from '@/hooks/prints/usePrints';
+import { definePrintDetailQuery } from '@/hooks/prints/usePrints';
+import { useSetStaleResult } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { type PrintForm, type PrintValues } from './printForm';
 import { useSaveQuestions } from './useSaveQuestions';
@@ -24,7 +25,7 @@ export function useSavePrint(
   const database = useDatabase();
   const { runWithinLimit } = useUpgrade();
   const { completeEditor } = useAppNavigation();
-  const cachePrintDetail = useCachePrintDetail();
+  const setStaleResult = useSetStaleResult();
   const askQuestions = useSaveQuestions(usageRows);
 
   return async (formValues, changedValues) => {
@@ -72,7 +73,7 @@ export function useSavePrint(
         : createPrintJob(database, { ...values, ...derivedValues }, options),
     );
     if (printJob) {
-      cachePrintDetail({ ...links, printJob, printer, spools });
+      setStaleResult(definePrintDetailQuery(printJob.id), { ...links, printJob, printer, spools });
       completeEditor(printJob.id);
     }
     return printJob !== null;

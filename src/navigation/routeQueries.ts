@@ -1,0 +1,90 @@
+import { definePrintPhotosQuery } from '@/hooks/photos/usePhotos';
+import {
+  defineMaintenanceEditorQuery,
+  definePrinterEditorQuery,
+} from '@/hooks/printers/usePrinterEditorData';
+import {
+  defineMaintenanceListQuery,
+  definePrinterDetailQuery,
+  definePrinterListQuery,
+} from '@/hooks/printers/usePrinters';
+import {
+  definePrintDetailQuery,
+  definePrintEditorQuery,
+  definePrintListQuery,
+} from '@/hooks/prints/usePrints';
+import {
+  defineProjectDetailQuery,
+  defineProjectEditorQuery,
+  defineProjectListQuery,
+} from '@/hooks/projects/useProjects';
+import type { PagedQueryDefinition, QueryDefinition } from '@/hooks/queryOptions';
+import { defineCostSettingsEditorQuery } from '@/hooks/settings/useCostSettings';
+import { defineSpoolEditorQuery } from '@/hooks/spools/useSpoolEditorData';
+import {
+  defineAdjustWeightQuery,
+  defineSpoolDetailQuery,
+  defineSpoolListQuery,
+  defineSpoolTabTotalsQuery,
+} from '@/hooks/spools/useSpools';
+import { defineStatisticsQuery } from '@/hooks/statistics/useStatistics';
+import { defineTodoEditorQuery } from '@/hooks/todos/useTodoEditorData';
+import {
+  defineTodoCountsQuery,
+  defineTodoDetailQuery,
+  defineTodoListQuery,
+} from '@/hooks/todos/useTodos';
+import type { Clock } from '@/services/Clock';
+import type { StackRoute } from './routeStack';
+import type { RouteName, RouteParams } from './types';
+
+export interface RouteQueries {
+  queries?: QueryDefinition<unknown>[];
+  pagedQuery?: PagedQueryDefinition<unknown>;
+  editorQuery?: QueryDefinition<unknown>;
+}
+
+type RouteQueryTable = {
+  [Name in RouteName]?: (params: RouteParams[Name], clock: Clock) => RouteQueries;
+};
+
+/** What each screen reads for its first frame, with the arguments that the screen itself uses. */
+const ROUTE_QUERIES: RouteQueryTable = {
+  PrintList: filter => ({ pagedQuery: definePrintListQuery({ ...filter, searchText: '' }) }),
+  PrintDetail: ({ printJobId }) => ({
+    queries: [definePrintDetailQuery(printJobId), definePrintPhotosQuery(printJobId)],
+  }),
+  PrintEditor: (request = {}, clock) => ({ editorQuery: definePrintEditorQuery(request, clock) }),
+  SpoolList: ({ tab = 'active' } = {}) => ({
+    queries: [defineSpoolTabTotalsQuery('')],
+    pagedQuery: defineSpoolListQuery({ tab, searchText: '', sort: 'recent' }),
+  }),
+  SpoolDetail: ({ spoolId }) => ({ queries: [defineSpoolDetailQuery(spoolId)] }),
+  SpoolEditor: ({ spoolId, duplicateOfId } = {}) => ({
+    editorQuery: defineSpoolEditorQuery(spoolId ?? duplicateOfId),
+  }),
+  AdjustWeight: ({ spoolId }) => ({ editorQuery: defineAdjustWeightQuery(spoolId) }),
+  TodoList: ({ status = 'open' } = {}) => ({
+    queries: [defineTodoCountsQuery()],
+    pagedQuery: defineTodoListQuery({ status, searchText: '' }),
+  }),
+  TodoDetail: ({ todoId }) => ({ queries: [defineTodoDetailQuery(todoId)] }),
+  TodoEditor: ({ todoId } = {}) => ({ editorQuery: defineTodoEditorQuery(todoId) }),
+  PrinterList: () => ({ queries: [definePrinterListQuery()] }),
+  PrinterDetail: ({ printerId }) => ({
+    queries: [definePrinterDetailQuery(printerId), defineMaintenanceListQuery(printerId)],
+  }),
+  PrinterEditor: ({ printerId } = {}) => ({ editorQuery: definePrinterEditorQuery(printerId) }),
+  MaintenanceEditor: ({ printerId, maintenanceId }) => ({
+    editorQuery: defineMaintenanceEditorQuery(printerId, maintenanceId),
+  }),
+  ProjectList: () => ({ pagedQuery: defineProjectListQuery('') }),
+  ProjectDetail: ({ projectId }) => ({ queries: [defineProjectDetailQuery(projectId)] }),
+  ProjectEditor: ({ projectId } = {}) => ({ editorQuery: defineProjectEditorQuery(projectId) }),
+  Statistics: (_, clock) => ({ queries: [defineStatisticsQuery('sixMonths', clock.getTime())] }),
+  CostSettings: () => ({ editorQuery: defineCostSettingsEditorQuery() }),
+};
+
+export function getRouteQueries({ name, params }: StackRoute, clock: Clock): RouteQueries {
+  return ROUTE_QUERIES[name as RouteName]?.(params as never, clock) ?? {};
+}
