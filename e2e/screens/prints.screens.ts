@@ -95,6 +95,8 @@ describeScreens('prints', [
   {
     name: 'editor-time',
     path: '/prints/edit',
+    // Before noon the thin hand crosses a number, and axe takes it for that number's background.
+    time: '2027-01-10T15:30:00',
     prepare: async page => {
       await pressButton(page, /^Started/);
       await page.getByRole('radio', { name: /^\d\d:\d\d$/ }).click();

@@ -14,6 +14,8 @@ export interface ScreenState {
   path: string;
   /** The preview's options. The scenario is `sample` unless this names another. */
   query?: PreviewQuery;
+  /** The page's local time, for a state whose layout depends on it. */
+  time?: string;
   /** The steps from `path` to the state. */
   prepare?: (page: Page) => Promise<unknown>;
   /** Text that is visible once the state has rendered. */
@@ -23,7 +25,10 @@ export interface ScreenState {
 
 const test = baseTest.extend<ScreenOptions>({ screenAction: ['audit', { option: true }] });
 
-async function showState(page: Page, { path, query, prepare, readyText }: ScreenState) {
+async function showState(page: Page, { path, query, time, prepare, readyText }: ScreenState) {
+  if (time !== undefined) {
+    await page.clock.install({ time });
+  }
   await openPreview(page, path, { scenario: 'sample', theme: 'system', ...query });
   await prepare?.(page);
   await expect(page.getByText(readyText).filter({ visible: true }).first()).toBeVisible();
