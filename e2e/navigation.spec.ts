@@ -61,6 +61,30 @@ test.describe('on a phone', () => {
     await expect(page).toHaveURL(PRINTER_PATH);
   });
 
+  test('Tab does not reach the screens and the tab bar under a detail', async ({ page }) => {
+    await openPreview(page, '/spools', { scenario: 'sample' });
+    await page.getByRole('button', { name: /#1(?!\d)/ }).click();
+    await page.getByRole('button', { name: 'Back' }).focus();
+
+    await page.keyboard.press('Shift+Tab');
+
+    await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+  });
+
+  test('Back returns to the scroll position of a list', async ({ page }) => {
+    await openPreview(page, '/prints', { scenario: 'usual' });
+    const rows = page.getByRole('button', { name: /Success/ });
+    await rows.first().hover();
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByPlaceholder('Search prints')).not.toBeInViewport();
+    await page.mouse.click(200, 400);
+
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(getHeading(page, 'Prints')).toBeVisible();
+    await expect(page.getByPlaceholder('Search prints')).not.toBeInViewport();
+  });
+
   test('Back asks before it discards a draft', async ({ page }) => {
     await startDraft(page);
 
