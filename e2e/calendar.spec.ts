@@ -41,6 +41,18 @@ test.describe('in Los Angeles, on the evening of 28 February, when it is March i
     await aucklandPage.close();
   });
 
+  test('the calendar picks a day of another year', async ({ page }) => {
+    await openPreview(page, '/to-dos/edit');
+    await clickButton(page, /^Due/);
+
+    await clickButton(page, /^February 2027/);
+    await clickButton(page, '2029');
+    await clickButton(page, 'Next');
+    await page.getByText('15', { exact: true }).click();
+
+    await expect(page.getByRole('button', { name: 'Due date: 15 Mar 2029' })).toBeVisible();
+  });
+
   test('a to-do due today becomes overdue at local midnight, without a reload', async ({
     page,
   }) => {

@@ -2,11 +2,15 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+import { useStartOfToday } from '@/contexts/TodayContext';
 import { SPACING } from '@/theme';
 
 export const PICKER_LOCALE = 'en-GB';
 /** Fits a month of six weeks. */
 export const CALENDAR_HEIGHT = 436;
+/** The library mounts a button for each year even while its year list is closed, from 1800 on. */
+const PAST_YEAR_COUNT = 10;
+const FUTURE_YEAR_COUNT = 4;
 
 registerTranslation(PICKER_LOCALE, enGB);
 
@@ -16,6 +20,8 @@ interface DayCalendarProps {
 }
 
 export function DayCalendar({ date, onSelect }: DayCalendarProps): ReactNode {
+  const currentYear = new Date(useStartOfToday()).getFullYear();
+  const shownYear = date?.getFullYear() ?? currentYear;
   const paperTheme = useTheme();
   // The calendar draws its days in `bodySmall`, and fades its month label below 4.5:1 contrast.
   const calendarTheme = useMemo(() => {
@@ -34,6 +40,8 @@ export function DayCalendar({ date, onSelect }: DayCalendarProps): ReactNode {
           mode="single"
           locale={PICKER_LOCALE}
           startWeekOnMonday
+          startYear={Math.min(shownYear, currentYear) - PAST_YEAR_COUNT}
+          endYear={Math.max(shownYear, currentYear) + FUTURE_YEAR_COUNT}
           date={date}
           onChange={change => change.date && onSelect(change.date)}
         />
