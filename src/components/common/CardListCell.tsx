@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, createTint, RADIUS, SPACING } from '@/theme';
 import { RowDivider } from './RowDivider';
 
@@ -21,8 +21,9 @@ export function CardListCell({
 
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+      {isSelected && <View style={[StyleSheet.absoluteFill, styles.selected]} />}
       {!isFirst && <RowDivider />}
-      <View style={isSelected && styles.selected}>{children}</View>
+      {children}
     </View>
   );
 }

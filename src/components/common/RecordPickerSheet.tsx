@@ -4,6 +4,7 @@ import type { PageRange } from '@/database/PageRange';
 import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { PickerSheet, type PickerOption } from './PickerSheet';
 import type { RecordPickerProps } from './RecordPickerProps';
+import { useIsSlowLoad } from './useIsSlowLoad';
 
 interface RecordPickerSheetProps<Item> extends RecordPickerProps<Item> {
   /** Lower case, for example `spool`. */
@@ -29,7 +30,6 @@ function OpenRecordPickerSheet<Item extends { id: string }>({
   onAdd,
   onClear,
   clearLabel,
-  isOpen,
   onClose,
 }: RecordPickerSheetProps<Item>): ReactNode {
   const [searchText, setSearchText] = useState('');
@@ -38,6 +38,7 @@ function OpenRecordPickerSheet<Item extends { id: string }>({
     readPage: (database, range) => readPage(database, searchText, range),
   });
   const items = query.data?.filter(item => !excludedIds.includes(item.id));
+  const isSlowLoad = useIsSlowLoad(items === undefined);
 
   function selectItem(id: string): void {
     const item = items?.find(candidate => candidate.id === id);
@@ -48,7 +49,8 @@ function OpenRecordPickerSheet<Item extends { id: string }>({
 
   return (
     <PickerSheet
-      isOpen={isOpen}
+      // The options decide the sheet's height, so it waits for them.
+      isOpen={items !== undefined || query.isError || isSlowLoad}
       title={`Choose a ${recordName}`}
       options={items?.map(buildOption)}
       onSearch={setSearchText}

@@ -85,12 +85,9 @@ export function SwipeableRow({ recordId, title, actions, children }: SwipeableRo
           style={[styles.menuButton, !isHovered && !isButtonFocused && styles.hidden]}
         />
       )}
-      <ActionSheet
-        isOpen={isMenuOpen}
-        title={title}
-        actions={actions}
-        onClose={() => setIsMenuOpen(false)}
-      />
+      {isMenuOpen && (
+        <ActionSheet isOpen title={title} actions={actions} onClose={() => setIsMenuOpen(false)} />
+      )}
     </View>
   );
 }

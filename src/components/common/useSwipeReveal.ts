@@ -25,10 +25,12 @@ export function useSwipeReveal(recordId: string, revealWidth: number): SwipeReve
   const restingOffset = useRef(0);
 
   useEffect(() => {
-    restingOffset.current = 0;
-    translateX.setValue(0);
-    setRevealedRecordId(null);
-  }, [recordId, translateX]);
+    if (revealedRecordId !== null && revealedRecordId !== recordId) {
+      restingOffset.current = 0;
+      translateX.setValue(0);
+      setRevealedRecordId(null);
+    }
+  }, [recordId, revealedRecordId, translateX]);
 
   function settleRow(isOpen: boolean): void {
     restingOffset.current = isOpen ? -revealWidth : 0;

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { ColumnSection } from '@/components/common/ColumnSection';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { DetailScreen } from '@/components/common/DetailScreen';
 import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { NotesSection } from '@/components/common/NotesSection';
@@ -80,13 +81,15 @@ export function PrintDetailView({ detail }: PrintDetailViewProps): ReactNode {
               </Section>
             )}
             <NotesSection notes={printJob.notes} />
-            <PrintLinkSection links={detail} />
-            <Button
-              variant="secondary"
-              icon={Copy}
-              label="Duplicate as new print"
-              onPress={duplicatePrint}
-            />
+            <DeferredContent>
+              <PrintLinkSection links={detail} />
+              <Button
+                variant="secondary"
+                icon={Copy}
+                label="Duplicate as new print"
+                onPress={duplicatePrint}
+              />
+            </DeferredContent>
           </>
         }
       />
