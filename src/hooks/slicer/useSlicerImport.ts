@@ -24,8 +24,8 @@ type SlicerImportState =
 
 export interface SlicerImportOptions {
   onFill: (fill: SlicerFill) => void | Promise<void>;
-  /** Returns the editor's current spools, which are kept where the file names no better one. */
-  getSelectedSpoolIds?: () => readonly string[];
+  /** Returns the editor's spools for `printerModel`. They stay where the file names no better one. */
+  getSelectedSpoolIds: (printerModel: string | null) => string[] | Promise<string[]>;
 }
 
 interface SlicerImport {
@@ -67,11 +67,11 @@ export function useSlicerImport({
       readSlicerFile(file).finally(() => file.release()),
       listAllSpools(database),
     ]);
+    const selectedSpoolIds = await getSelectedSpoolIds(plates[0]?.printerModel ?? null);
     if (latestFileRef.current !== file) {
       return;
     }
 
-    const selectedSpoolIds = getSelectedSpoolIds?.() ?? [];
     const choices = plates.map(plate => {
       const name = suggestPrintName(file.name, plates.length > 1 ? plate.plateNumber : null);
       return { plate, fill: buildSlicerFill({ name, plate, spools, selectedSpoolIds }) };

@@ -115,6 +115,28 @@ describe('with several printers', () => {
     expect(await screen.findByRole('button', { name: 'Printer: Garage' })).toBeOnTheScreen();
   });
 
+  it('takes the spool on the file’s printer when two spools match equally', async () => {
+    const { services } = await renderApp({
+      seed: async database => {
+        await seedPrintJob(database, {
+          printer: await seedPrinter(database, { name: 'Garage', model: 'Bambu Lab P1S' }),
+          spool: await seedSpool(database, { colorName: 'Garage green' }),
+          startedAt: '2026-01-01T12:00:00.000Z',
+        });
+        await seedPrintJob(database, await seedPrinterAndSpools(database));
+      },
+      route: ['PrintEditor'],
+      isPro: true,
+    });
+    const gcode = buildPrusaGcode({ printer_model: 'Bambu Lab P1S' });
+    services.filePicker.file = createInMemoryFile('Box.gcode', gcode);
+
+    await pressButton('Fill from slicer file');
+    await screen.findByDisplayValue('12.5');
+
+    expect(await screen.findByLabelText('Grams of Garage green')).toBeOnTheScreen();
+  });
+
   it('asks to check the printer when none has the file’s model', async () => {
     await fillForModel('Creality Hi');
 

@@ -13,6 +13,7 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { PrinterPickerSheet } from '@/components/printers/PrinterPickerSheet';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
+import { useRunAction } from '@/hooks/useRunAction';
 import { useIsWideLayout } from '@/theme';
 import { FilamentSection } from './FilamentSection';
 import { LinksSection } from './LinksSection';
@@ -38,7 +39,8 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
   const links = useDraftLinks(form, data.links);
   const usageRows = useUsageRows(form);
   const savePrint = useSavePrint(form, data, links, usageRows);
-  const applyDefaultSpools = useDefaultSpools(form, data.draft, usageRows);
+  const defaultSpools = useDefaultSpools(form, data.draft, usageRows);
+  const runAction = useRunAction();
   const isWide = useIsWideLayout();
   useInitialFocus(form);
 
@@ -61,7 +63,7 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
           message="They come from a print that may have stopped early."
         />
       )}
-      <SlicerSection form={form} usageRows={usageRows} />
+      <SlicerSection form={form} usageRows={usageRows} defaultSpools={defaultSpools} />
       <Card>
         <TextField
           control={control}
@@ -78,7 +80,7 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
             picker={PrinterPickerSheet}
             valueText={links.printer?.name ?? storedPrint?.printerName}
             editorName="PrinterEditor"
-            onSelect={printer => applyDefaultSpools(printer.id)}
+            onSelect={printer => runAction(() => defaultSpools.applyToRows(printer.id))}
           />
           <DateTimeField control={control} name="startedAt" label="Started" />
         </FormRow>

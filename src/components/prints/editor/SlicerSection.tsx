@@ -10,14 +10,22 @@ import type { SlicerFill } from '@/domain/slicer/buildSlicerFill';
 import { usePhotoImport } from '@/hooks/photos/usePhotoImport';
 import { matchPrinters } from '@/importers/slicer/matchPrinters';
 import { applySettings, type PrintForm } from './printForm';
+import type { DefaultSpools } from './useDefaultSpools';
 import type { UsageRows } from './useUsageRows';
+
+interface PrinterChange {
+  /** Undefined if the current printer stays. */
+  newPrinterId: string | undefined;
+  caution: string | null;
+}
 
 interface SlicerSectionProps {
   form: PrintForm;
   usageRows: UsageRows;
+  defaultSpools: DefaultSpools;
 }
 
-export function SlicerSection({ form, usageRows }: SlicerSectionProps): ReactNode {
+export function SlicerSection({ form, usageRows, defaultSpools }: SlicerSectionProps): ReactNode {
   const database = useDatabase();
   const [printerCaution, setPrinterCaution] = useState<string | null>(null);
   const { importPhoto } = usePhotoImport();
@@ -34,15 +42,31 @@ export function SlicerSection({ form, usageRows }: SlicerSectionProps): ReactNod
   }
 
   /** The current printer stays if it is one of several with the file's model. */
-  async function selectPrinter(printerModel: string | null): Promise<void> {
+  async function findPrinterChange(printerModel: string | null): Promise<PrinterChange> {
     const printers = (await listPrinters(database)).filter(printer => !printer.archived);
     const matches = printerModel === null ? [] : matchPrinters(printerModel, printers);
-    const printer = matches.find(({ id }) => id === form.getValues('printerId')) ?? matches[0];
-    if (printer) {
-      form.setValue('printerId', printer.id, AS_USER_EDIT);
-    }
+    const isCurrentMatch = matches.some(({ id }) => id === form.getValues('printerId'));
     const isUncertain = printerModel !== null && printers.length > 1 && matches.length !== 1;
-    setPrinterCaution(isUncertain ? `Sliced for ${printerModel}. Check the printer.` : null);
+    return {
+      newPrinterId: isCurrentMatch ? undefined : matches[0]?.id,
+      caution: isUncertain ? `Sliced for ${printerModel}. Check the printer.` : null,
+    };
+  }
+
+  async function listSelectedSpoolIds(printerModel: string | null): Promise<string[]> {
+    const { newPrinterId } = await findPrinterChange(printerModel);
+    return newPrinterId === undefined
+      ? listSpoolIds(form.getValues('usages'))
+      : defaultSpools.listSpoolIdsFor(newPrinterId);
+  }
+
+  async function selectPrinter(printerModel: string | null): Promise<void> {
+    const { newPrinterId, caution } = await findPrinterChange(printerModel);
+    if (newPrinterId !== undefined) {
+      form.setValue('printerId', newPrinterId, AS_USER_EDIT);
+      await defaultSpools.applyToRows(newPrinterId);
+    }
+    setPrinterCaution(caution);
   }
 
   async function applyFill(fill: SlicerFill): Promise<void> {
@@ -71,7 +95,7 @@ export function SlicerSection({ form, usageRows }: SlicerSectionProps): ReactNod
     <SlicerFileImport
       printerCaution={printerCaution}
       onFill={applyFill}
-      getSelectedSpoolIds={() => listSpoolIds(form.getValues('usages'))}
+      getSelectedSpoolIds={listSelectedSpoolIds}
     />
   );
 }

@@ -2,21 +2,23 @@ import { useRef } from 'react';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { listDefaultSpoolIds } from '@/database/printJobs/getPrintEditorData';
 import { BLANK_USAGE, listSpoolIds, type PrintDraft } from '@/domain/prints/printDraft';
-import { useRunAction } from '@/hooks/useRunAction';
 import type { PrintForm } from './printForm';
 import type { UsageRows } from './useUsageRows';
 
-/**
- * Returns a function that replaces the spool rows with the default spools of `printerId`.
- * It does nothing once the user has chosen a spool or entered grams.
- */
+/** Both methods keep the spool rows once the user has chosen a spool or entered grams. */
+export interface DefaultSpools {
+  /** Returns the spools that the rows would have after `applyToRows`. */
+  listSpoolIdsFor: (printerId: string) => Promise<string[]>;
+  /** Replaces the spool rows with the default spools of `printerId`. */
+  applyToRows: (printerId: string) => Promise<void>;
+}
+
 export function useDefaultSpools(
   form: PrintForm,
   draft: PrintDraft,
   usageRows: UsageRows,
-): (printerId: string) => void {
+): DefaultSpools {
   const database = useDatabase();
-  const runAction = useRunAction();
   const defaultSpoolIds = useRef(draft.hasDefaultSpools ? listSpoolIds(draft.usages) : null);
 
   function areRowsUnedited(): boolean {
@@ -27,13 +29,19 @@ export function useDefaultSpools(
     );
   }
 
-  return printerId =>
-    runAction(async () => {
-      const spoolIds = await listDefaultSpoolIds(database, printerId);
-      if (areRowsUnedited()) {
-        defaultSpoolIds.current = spoolIds;
-        const usages = spoolIds.map(spoolId => ({ spoolId, grams: null }));
-        usageRows.replaceUsages(usages.length > 0 ? usages : [BLANK_USAGE]);
-      }
-    });
+  async function listSpoolIdsFor(printerId: string): Promise<string[]> {
+    const spoolIds = await listDefaultSpoolIds(database, printerId);
+    return areRowsUnedited() ? spoolIds : listSpoolIds(form.getValues('usages'));
+  }
+
+  async function applyToRows(printerId: string): Promise<void> {
+    const spoolIds = await listDefaultSpoolIds(database, printerId);
+    if (areRowsUnedited()) {
+      defaultSpoolIds.current = spoolIds;
+      const usages = spoolIds.map(spoolId => ({ spoolId, grams: null }));
+      usageRows.replaceUsages(usages.length > 0 ? usages : [BLANK_USAGE]);
+    }
+  }
+
+  return { listSpoolIdsFor, applyToRows };
 }
