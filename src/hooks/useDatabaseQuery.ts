@@ -72,15 +72,24 @@ export function usePagedDatabaseQuery<Item>(
   definition: PagedQueryDefinition<Item>,
 ): PagedQuery<Item> {
   const getIsActive = useGetIsScreenActive();
+  const queryClient = useQueryClient();
+  const options = buildPagedQueryOptions(useDatabase(), definition);
   const { data, isError, isPlaceholderData, refetch, fetchNextPage } = useInfiniteQuery({
-    ...buildPagedQueryOptions(useDatabase(), definition),
+    ...options,
     select: flattenPages,
     enabled: query => getIsActive() || query.state.data === undefined,
     placeholderData: keepPreviousData,
   });
-  // By default this would cancel a read that follows a commit, and keep the stale pages.
-  const loadNextPage = (): void => void fetchNextPage({ cancelRefetch: false });
-  return { data, isError, isPlaceholderData, refetch, loadNextPage };
+
+  /** Reading a further page marks the earlier ones as fresh, so stale ones are read first. */
+  async function appendPage(): Promise<void> {
+    if (queryClient.getQueryState(options.queryKey)?.isInvalidated) {
+      await refetch({ cancelRefetch: false });
+    }
+    await fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data, isError, isPlaceholderData, refetch, loadNextPage: () => void appendPage() };
 }
 
 function flattenPages<Item>(data: InfiniteData<Item[]>): Item[] {

@@ -12,8 +12,7 @@ async function loadNextPage(result, expectedLength) {
   await waitFor(() => expect(result.current.data).toHaveLength(expectedLength));
 }
 
-/** Loads two pages, commits a write, and waits until the list is read again. */
-async function commitAfterTwoPages() {
+async function renderList() {
   const database = await openTestDatabase();
   const queryClient = new QueryClient();
   const readPage = jest.fn(async (_, { offset, limit }) => ITEMS.slice(offset, offset + limit));
@@ -25,6 +24,12 @@ async function commitAfterTwoPages() {
     ),
   });
   await waitFor(() => expect(result.current.data).toHaveLength(30));
+  return { database, queryClient, readPage, result };
+}
+
+/** Loads two pages, commits a write, and waits until the list is read again. */
+async function commitAfterTwoPages() {
+  const { database, queryClient, readPage, result } = await renderList();
   await loadNextPage(result, 60);
   readPage.mockClear();
 
@@ -46,4 +51,14 @@ it('continues with the next page after a commit', async () => {
   await loadNextPage(result, 90);
 
   expect(result.current.data).toEqual(ITEMS.slice(0, 90));
+});
+
+it('reads the first page again when the next is requested right after a commit', async () => {
+  const { database, readPage, result } = await renderList();
+  readPage.mockClear();
+
+  await seedPrinter(database);
+  await loadNextPage(result, 60);
+
+  expect(readPage.mock.calls.map(([, range]) => range.offset)).toEqual([0, 30]);
 });
