@@ -13,7 +13,7 @@ import { TABLE_NAMES } from './records/recordTables';
 /** SQLite counts a whole table by its pages, and the tombstones have their own index. */
 export function buildLiveCount(type: LimitedType): RawBuilder<number> {
   const count = sql`select count(*) from ${sql.table(TABLE_NAMES[type])}`;
-  return sql`(${count}) - (${count} where deletedAt is not null)`;
+  return sql`((${count}) - (${count} where deletedAt is not null))`;
 }
 
 /** Returns the number of live records of each capped type. */

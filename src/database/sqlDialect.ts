@@ -32,7 +32,7 @@ class Session implements DatabaseConnection {
     }
   }
 
-  /** Outside a transaction, holds the lock only to send, so that concurrent reads share a round trip. */
+  /** Outside a transaction, holds the lock only to send, so that the next read need not wait for the result. */
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     if (this.hasLock) {
       return this.sendQuery(query);

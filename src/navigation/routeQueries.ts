@@ -1,39 +1,42 @@
-import { definePrintPhotosQuery } from '@/hooks/photos/usePhotos';
+import { DEFAULT_TODO_STATUS_FILTER } from '@/database/todos/listTodos';
+import { DEFAULT_SPOOL_SORT, DEFAULT_SPOOL_TAB } from '@/domain/spools/spoolList';
+import { DEFAULT_PERIOD } from '@/domain/statistics/periods';
+import { definePrintPhotosQuery } from '@/hooks/photos/photoQueries';
 import {
   defineMaintenanceEditorQuery,
   definePrinterEditorQuery,
-} from '@/hooks/printers/usePrinterEditorData';
+} from '@/hooks/printers/printerEditorQueries';
 import {
   defineMaintenanceListQuery,
   definePrinterDetailQuery,
   definePrinterListQuery,
-} from '@/hooks/printers/usePrinters';
+} from '@/hooks/printers/printerQueries';
 import {
   definePrintDetailQuery,
   definePrintEditorQuery,
   definePrintListQuery,
-} from '@/hooks/prints/usePrints';
+} from '@/hooks/prints/printQueries';
 import {
   defineProjectDetailQuery,
   defineProjectEditorQuery,
   defineProjectListQuery,
-} from '@/hooks/projects/useProjects';
+} from '@/hooks/projects/projectQueries';
 import type { PagedQueryDefinition, QueryDefinition } from '@/hooks/queryOptions';
-import { defineCostSettingsEditorQuery } from '@/hooks/settings/useCostSettings';
-import { defineSpoolEditorQuery } from '@/hooks/spools/useSpoolEditorData';
+import { defineCostSettingsEditorQuery } from '@/hooks/settings/costSettingsQueries';
+import { defineSpoolEditorQuery } from '@/hooks/spools/spoolEditorQuery';
 import {
   defineAdjustWeightQuery,
   defineSpoolDetailQuery,
   defineSpoolListQuery,
   defineSpoolTabTotalsQuery,
-} from '@/hooks/spools/useSpools';
-import { defineStatisticsQuery } from '@/hooks/statistics/useStatistics';
-import { defineTodoEditorQuery } from '@/hooks/todos/useTodoEditorData';
+} from '@/hooks/spools/spoolQueries';
+import { defineStatisticsQuery } from '@/hooks/statistics/statisticsQuery';
+import { defineTodoEditorQuery } from '@/hooks/todos/todoEditorQuery';
 import {
   defineTodoCountsQuery,
   defineTodoDetailQuery,
   defineTodoListQuery,
-} from '@/hooks/todos/useTodos';
+} from '@/hooks/todos/todoQueries';
 import type { Clock } from '@/services/Clock';
 import type { StackRoute } from './routeStack';
 import type { RouteName, RouteParams } from './types';
@@ -55,16 +58,16 @@ const ROUTE_QUERIES: RouteQueryTable = {
     queries: [definePrintDetailQuery(printJobId), definePrintPhotosQuery(printJobId)],
   }),
   PrintEditor: (request = {}, clock) => ({ editorQuery: definePrintEditorQuery(request, clock) }),
-  SpoolList: ({ tab = 'active' } = {}) => ({
+  SpoolList: ({ tab = DEFAULT_SPOOL_TAB } = {}) => ({
     queries: [defineSpoolTabTotalsQuery('')],
-    pagedQuery: defineSpoolListQuery({ tab, searchText: '', sort: 'recent' }),
+    pagedQuery: defineSpoolListQuery({ tab, searchText: '', sort: DEFAULT_SPOOL_SORT }),
   }),
   SpoolDetail: ({ spoolId }) => ({ queries: [defineSpoolDetailQuery(spoolId)] }),
   SpoolEditor: ({ spoolId, duplicateOfId } = {}) => ({
     editorQuery: defineSpoolEditorQuery(spoolId ?? duplicateOfId),
   }),
   AdjustWeight: ({ spoolId }) => ({ editorQuery: defineAdjustWeightQuery(spoolId) }),
-  TodoList: ({ status = 'open' } = {}) => ({
+  TodoList: ({ status = DEFAULT_TODO_STATUS_FILTER } = {}) => ({
     queries: [defineTodoCountsQuery()],
     pagedQuery: defineTodoListQuery({ status, searchText: '' }),
   }),
@@ -81,7 +84,7 @@ const ROUTE_QUERIES: RouteQueryTable = {
   ProjectList: () => ({ pagedQuery: defineProjectListQuery('') }),
   ProjectDetail: ({ projectId }) => ({ queries: [defineProjectDetailQuery(projectId)] }),
   ProjectEditor: ({ projectId } = {}) => ({ editorQuery: defineProjectEditorQuery(projectId) }),
-  Statistics: (_, clock) => ({ queries: [defineStatisticsQuery('sixMonths', clock.getTime())] }),
+  Statistics: (_, clock) => ({ queries: [defineStatisticsQuery(DEFAULT_PERIOD, clock.getTime())] }),
   CostSettings: () => ({ editorQuery: defineCostSettingsEditorQuery() }),
 };
 

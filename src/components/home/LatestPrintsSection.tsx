@@ -3,7 +3,7 @@ import { ListCard } from '@/components/common/ListCard';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Section } from '@/components/common/Section';
 import { PrintRow } from '@/components/prints/PrintRow';
-import { useRecentPrints } from '@/hooks/prints/usePrints';
+import { useRecentPrints } from '@/hooks/prints/printQueries';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const MAX_PRINT_COUNT = 4;

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Section } from '@/components/common/Section';
 import { SpoolRow } from '@/components/spools/SpoolRow';
-import { useLowStockSpools } from '@/hooks/spools/useSpools';
+import { useLowStockSpools } from '@/hooks/spools/spoolQueries';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const MAX_SPOOL_COUNT = 4;

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Section } from '@/components/common/Section';
 import { TodoRow } from '@/components/todos/TodoRow';
-import { useNextTodos } from '@/hooks/todos/useTodos';
+import { useNextTodos } from '@/hooks/todos/todoQueries';
 import { SECTION_ICONS } from '@/navigation/sectionIcons';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ColumnSection } from '@/components/common/ColumnSection';
 import { Touchable } from '@/components/common/Touchable';
-import { definePrintPhotosQuery } from '@/hooks/photos/usePhotos';
+import { definePrintPhotosQuery } from '@/hooks/photos/photoQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';

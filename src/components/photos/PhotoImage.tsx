@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { usePhotoUri } from '@/hooks/photos/usePhotos';
+import { usePhotoUri } from '@/hooks/photos/photoQueries';
 import type { PhotoVariant } from '@/services/PhotoStorage';
 import { ICON_SIZE, SPACING } from '@/theme';
 

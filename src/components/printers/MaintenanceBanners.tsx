@@ -2,7 +2,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { getMaintenanceSchedule } from '@/domain/maintenanceSchedule';
-import { definePrinterListQuery } from '@/hooks/printers/usePrinters';
+import { definePrinterListQuery } from '@/hooks/printers/printerQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatHours } from '@/utils/formatNumber';

@@ -16,7 +16,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { createRecord, updateRecord } from '@/database/records/writeRecords';
 import { roundPrinterHours } from '@/domain/maintenanceSchedule';
 import { MAINTENANCE_TYPES } from '@/domain/records/maintenance';
-import type { MaintenanceEditorData } from '@/hooks/printers/usePrinterEditorData';
+import type { MaintenanceEditorData } from '@/hooks/printers/printerEditorQueries';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { toCalendarDate } from '@/utils/formatDate';
 import { formatNumberInput } from '@/utils/formatNumber';

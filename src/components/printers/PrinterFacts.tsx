@@ -4,7 +4,7 @@ import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { buildPrintRates, calculatePrintCost } from '@/domain/cost';
 import { DEFAULT_COST_SETTINGS } from '@/domain/records/costSettings';
 import type { Printer } from '@/domain/records/printer';
-import { useCostSettings } from '@/hooks/settings/useCostSettings';
+import { useCostSettings } from '@/hooks/settings/costSettingsQueries';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatHours, formatNumber } from '@/utils/formatNumber';
 import { MINUTES_PER_HOUR } from '@/utils/units';

@@ -8,7 +8,7 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
-import type { PrinterEditorData } from '@/hooks/printers/usePrinterEditorData';
+import type { PrinterEditorData } from '@/hooks/printers/printerEditorQueries';
 import { useSaveRecord } from '@/hooks/records/useSaveRecord';
 import { buildPrinterInput, printerFormSchema } from './printerFormSchema';
 

@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { Section } from '@/components/common/Section';
 import { StarRating } from '@/components/common/StarRating';
-import { useBestSettings } from '@/hooks/prints/usePrints';
+import { useBestSettings } from '@/hooks/prints/printQueries';
 import { useIsWideDetailPane } from '@/hooks/useIsWideDetailPane';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';

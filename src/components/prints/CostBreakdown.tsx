@@ -5,7 +5,7 @@ import { FigurePair } from '@/components/common/FigurePair';
 import { LegendRow } from '@/components/common/LegendRow';
 import { calculatePriceBreakdown, type PrintCostInput } from '@/domain/cost';
 import type { PrintCost } from '@/domain/records/printJob';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '@/theme';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatDuration, formatNumber } from '@/utils/formatNumber';

@@ -8,7 +8,7 @@ import { PrinterPickerSheet } from '@/components/printers/PrinterPickerSheet';
 import { ProjectPickerSheet } from '@/components/projects/ProjectPickerSheet';
 import { SpoolPickerSheet } from '@/components/spools/SpoolPickerSheet';
 import { useStartOfToday } from '@/contexts/TodayContext';
-import { usePrintLinks } from '@/hooks/prints/usePrints';
+import { usePrintLinks } from '@/hooks/prints/printQueries';
 import type { PrintListParams } from '@/navigation/types';
 import { OUTCOME_APPEARANCES, OUTCOME_OPTIONS } from './outcomeAppearances';
 import { describeDateRange } from './printListText';

@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { ListCard } from '@/components/common/ListCard';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Section } from '@/components/common/Section';
-import { useRecentPrints } from '@/hooks/prints/usePrints';
+import { useRecentPrints } from '@/hooks/prints/printQueries';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { PrintRow } from './PrintRow';
 

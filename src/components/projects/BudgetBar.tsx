@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { StatusPill } from '@/components/common/StatusPill';
 import { calculateBudgetUsage } from '@/domain/budget';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { SPACING, type TextVariant } from '@/theme';
 import { formatMoney } from '@/utils/formatMoney';
 

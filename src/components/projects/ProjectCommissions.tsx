@@ -5,7 +5,7 @@ import { LegendRow } from '@/components/common/LegendRow';
 import { Section } from '@/components/common/Section';
 import { buildProfitFigure } from '@/components/todos/buildProfitFigure';
 import type { CommissionTotals } from '@/domain/todos/commission';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/formatNumber';
 

@@ -6,7 +6,7 @@ import { FigurePair } from '@/components/common/FigurePair';
 import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import type { LinkedPrintTotals } from '@/database/printJobs/getLinkedPrintTotals';
 import { calculateBudgetUsage } from '@/domain/budget';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { SPACING } from '@/theme';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatHours, formatNumber, formatWeight } from '@/utils/formatNumber';

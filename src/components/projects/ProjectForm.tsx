@@ -9,7 +9,7 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import type { ProjectFields } from '@/domain/records/project';
 import { useSaveRecord } from '@/hooks/records/useSaveRecord';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { buildProjectInput, projectFormSchema } from './projectFormSchema';
 import { PROJECT_STATUS_OPTIONS } from './projectStatusAppearances';
 

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SwipeableRow } from '@/components/common/SwipeableRow';
 import type { ProjectListItem } from '@/database/projects/listProjects';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';
 import { formatMoney } from '@/utils/formatMoney';

@@ -6,7 +6,7 @@ import { ListCard } from '@/components/common/ListCard';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Section } from '@/components/common/Section';
 import { TodoRow } from '@/components/todos/TodoRow';
-import { useProjectTodos } from '@/hooks/todos/useTodos';
+import { useProjectTodos } from '@/hooks/todos/todoQueries';
 
 const INITIAL_TODO_COUNT = 5;
 const TODO_COUNT_STEP = 20;

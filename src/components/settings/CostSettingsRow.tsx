@@ -1,6 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
-import { useCostSettings } from '@/hooks/settings/useCostSettings';
+import { useCostSettings } from '@/hooks/settings/costSettingsQueries';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoneyRate } from '@/utils/formatMoney';
 import { formatNumber } from '@/utils/formatNumber';

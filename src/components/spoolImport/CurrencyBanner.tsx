@@ -1,7 +1,7 @@
 import Coins from 'lucide-react-native/icons/coins';
 import { useMemo, type ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import type { ColumnMapping } from '@/importers/spools/importFields';
 import { listForeignCurrencies } from '@/importers/spools/listForeignCurrencies';
 import type { Table } from '@/importers/spools/table/InventoryTable';

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { CardList } from '@/components/common/CardList';
 import { FREE_LIMITS } from '@/domain/limits';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { useImportPreview } from '@/hooks/spoolImport/useImportPreview';
 import { useImportSpools, type ImportSummary } from '@/hooks/spoolImport/useImportSpools';
 import type { ExistingSpools } from '@/importers/spools/planSpoolImport';

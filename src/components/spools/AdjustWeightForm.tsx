@@ -10,7 +10,7 @@ import { useDatabase } from '@/contexts/DatabaseContext';
 import { adjustSpoolWeight } from '@/database/spools/writeSpools';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { ADJUSTMENT_REASONS } from '@/domain/records/spoolAdjustment';
-import { useBrandTareWeights } from '@/hooks/spools/useSpools';
+import { useBrandTareWeights } from '@/hooks/spools/spoolQueries';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatNumberInput } from '@/utils/formatNumber';
 import { AdjustmentPreview } from './AdjustmentPreview';

@@ -5,7 +5,7 @@ import { KeyValueGrid } from '@/components/common/KeyValueGrid';
 import { calculatePricePerGram } from '@/domain/cost';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import { getColorHexes } from '@/domain/spools/spoolLabel';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { formatFullDate } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatGrams } from '@/utils/formatNumber';

@@ -11,7 +11,7 @@ import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { MATERIALS } from '@/domain/records/spool';
-import type { SpoolEditorData } from '@/hooks/spools/useSpoolEditorData';
+import type { SpoolEditorData } from '@/hooks/spools/spoolEditorQuery';
 import { SpoolColorFields } from './SpoolColorFields';
 import {
   buildNewSpoolInput,

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { OUTCOME_APPEARANCES } from '@/components/prints/outcomeAppearances';
 import { sumPrintTotals, type OutcomeTotals } from '@/domain/statistics/printTotals';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import type { PrintListParams } from '@/navigation/types';
 import { ICON_SIZE } from '@/theme';
 import { sumBy } from '@/utils/collections';

@@ -4,7 +4,7 @@ import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import type { IncomeStatistics } from '@/database/statistics/getStatistics';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatMoney, roundMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/formatNumber';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ListCard } from '@/components/common/ListCard';
 import { Section } from '@/components/common/Section';
 import type { PrinterTotals } from '@/database/statistics/queryPrintTotals';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import type { PrintListParams } from '@/navigation/types';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatCount, formatHours, formatPercent } from '@/utils/formatNumber';

@@ -6,7 +6,7 @@ import { DeferredContent } from '@/components/common/DeferredContent';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { Statistics } from '@/database/statistics/getStatistics';
 import { METRICS, sumPrintTotals, type Metric } from '@/domain/statistics/printTotals';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import type { PrintListParams } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SPACING } from '@/theme';

@@ -6,7 +6,7 @@ import { Section } from '@/components/common/Section';
 import { OUTCOME_OPTIONS } from '@/components/prints/outcomeAppearances';
 import type { BucketStatistics } from '@/database/statistics/getStatistics';
 import { METRICS, sumPrintTotals, type Metric } from '@/domain/statistics/printTotals';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import type { PrintListParams } from '@/navigation/types';
 import { SPACING, useTheme } from '@/theme';
 import { joinDetails } from '@/utils/formatText';

@@ -13,7 +13,7 @@ import { useEditorForm } from '@/components/form/useEditorForm';
 import { ProjectField } from '@/components/projects/ProjectField';
 import { SpoolField } from '@/components/spools/SpoolField';
 import { useSaveRecord } from '@/hooks/records/useSaveRecord';
-import type { TodoEditorData } from '@/hooks/todos/useTodoEditorData';
+import type { TodoEditorData } from '@/hooks/todos/todoEditorQuery';
 import { LiveEstimate } from './LiveEstimate';
 import { buildTodoInput, todoFormSchema } from './todoFormSchema';
 import { TodoSlicerImport } from './TodoSlicerImport';

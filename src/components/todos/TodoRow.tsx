@@ -12,7 +12,7 @@ import type { TodoListItem } from '@/database/todos/listTodos';
 import { getPaymentState } from '@/domain/todos/commission';
 import { formatRecipient, formatTodoTitle } from '@/domain/todos/todoLabel';
 import { getNextStatus, isTodoOpen } from '@/domain/todos/todoStatus';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useIsRowStacked } from '@/theme';

@@ -2,7 +2,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
 import type { TodoCounts } from '@/database/todos/listTodos';
-import { useCurrency } from '@/hooks/settings/useCostSettings';
+import { useCurrency } from '@/hooks/settings/costSettingsQueries';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatCount } from '@/utils/formatNumber';
 

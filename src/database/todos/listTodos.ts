@@ -10,6 +10,8 @@ import { OPEN_TODO_STATUSES } from '@/domain/todos/todoStatus';
 /** `open` is planned or printing. */
 export type TodoStatusFilter = 'all' | 'open' | 'unpaid' | TodoStatus;
 
+export const DEFAULT_TODO_STATUS_FILTER: TodoStatusFilter = 'open';
+
 export interface TodoFilter {
   status: TodoStatusFilter;
   searchText?: string;

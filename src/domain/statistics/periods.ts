@@ -22,6 +22,7 @@ export const PERIODS = [
 ] as const;
 
 export type Period = (typeof PERIODS)[number];
+export const DEFAULT_PERIOD: Period = 'sixMonths';
 export type BucketUnit = 'week' | 'month' | 'year';
 
 /** Inclusive local calendar dates, `YYYY-MM-DD`. */

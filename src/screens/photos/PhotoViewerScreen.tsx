@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
-import { definePrintPhotosQuery } from '@/hooks/photos/usePhotos';
+import { definePrintPhotosQuery } from '@/hooks/photos/photoQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { MaintenanceForm } from '@/components/printers/MaintenanceForm';
-import { defineMaintenanceEditorQuery } from '@/hooks/printers/usePrinterEditorData';
+import { defineMaintenanceEditorQuery } from '@/hooks/printers/printerEditorQueries';
 import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

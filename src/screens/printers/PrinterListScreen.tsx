@@ -8,8 +8,8 @@ import { ListScreenHeader } from '@/components/common/ListScreenHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { PrinterRow } from '@/components/printers/PrinterRow';
+import { definePrinterListQuery } from '@/hooks/printers/printerQueries';
 import { usePrinterActions } from '@/hooks/printers/usePrinterActions';
-import { definePrinterListQuery } from '@/hooks/printers/usePrinters';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 export function PrinterListScreen(): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { PrintDetailView } from '@/components/prints/PrintDetailView';
-import { definePrintDetailQuery } from '@/hooks/prints/usePrints';
+import { definePrintDetailQuery } from '@/hooks/prints/printQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -3,7 +3,7 @@ import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { PrintEditor } from '@/components/prints/editor/PrintEditor';
 import { useServices } from '@/contexts/ServicesContext';
-import { definePrintEditorQuery } from '@/hooks/prints/usePrints';
+import { definePrintEditorQuery } from '@/hooks/prints/printQueries';
 import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

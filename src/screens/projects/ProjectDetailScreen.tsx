@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { ProjectOverview } from '@/components/projects/ProjectOverview';
-import { defineProjectDetailQuery } from '@/hooks/projects/useProjects';
+import { defineProjectDetailQuery } from '@/hooks/projects/projectQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

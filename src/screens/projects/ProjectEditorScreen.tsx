@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { ProjectForm } from '@/components/projects/ProjectForm';
-import { defineProjectEditorQuery } from '@/hooks/projects/useProjects';
+import { defineProjectEditorQuery } from '@/hooks/projects/projectQueries';
 import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -7,7 +7,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { ProjectListEmptyState } from '@/components/projects/ProjectListEmptyState';
 import { ProjectRow } from '@/components/projects/ProjectRow';
 import { PROJECT_STATUS_OPTIONS } from '@/components/projects/projectStatusAppearances';
-import { defineProjectListQuery } from '@/hooks/projects/useProjects';
+import { defineProjectListQuery } from '@/hooks/projects/projectQueries';
 import { useOpenEditor } from '@/hooks/records/useOpenEditor';
 import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { AdjustWeightForm } from '@/components/spools/AdjustWeightForm';
-import { defineAdjustWeightQuery } from '@/hooks/spools/useSpools';
+import { defineAdjustWeightQuery } from '@/hooks/spools/spoolQueries';
 import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

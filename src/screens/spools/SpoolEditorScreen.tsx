@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { SpoolForm } from '@/components/spools/SpoolForm';
-import { defineSpoolEditorQuery } from '@/hooks/spools/useSpoolEditorData';
+import { defineSpoolEditorQuery } from '@/hooks/spools/spoolEditorQuery';
 import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -11,18 +11,18 @@ import { SpoolListEmptyState } from '@/components/spools/SpoolListEmptyState';
 import { SpoolSortButton } from '@/components/spools/SpoolSortButton';
 import { SpoolTabBar } from '@/components/spools/SpoolTabBar';
 import { SwipeableSpoolRow } from '@/components/spools/SwipeableSpoolRow';
-import { type SpoolSort } from '@/domain/spools/spoolList';
+import { DEFAULT_SPOOL_SORT, DEFAULT_SPOOL_TAB, type SpoolSort } from '@/domain/spools/spoolList';
+import { defineSpoolListQuery, defineSpoolTabTotalsQuery } from '@/hooks/spools/spoolQueries';
 import { useSpoolActions } from '@/hooks/spools/useSpoolActions';
-import { defineSpoolListQuery, defineSpoolTabTotalsQuery } from '@/hooks/spools/useSpools';
 import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatWeight } from '@/utils/formatNumber';
 
 export function SpoolListScreen({ route }: ScreenProps<'SpoolList'>): ReactNode {
-  const tab = route.params?.tab ?? 'active';
+  const tab = route.params?.tab ?? DEFAULT_SPOOL_TAB;
   const [searchText, setSearchText] = useState('');
-  const [sort, setSort] = useState<SpoolSort>('recent');
+  const [sort, setSort] = useState<SpoolSort>(DEFAULT_SPOOL_SORT);
   const { navigate } = useAppNavigation();
   const { addSpool } = useSpoolActions();
   const spoolsQuery = usePagedDatabaseQuery(defineSpoolListQuery({ tab, searchText, sort }));

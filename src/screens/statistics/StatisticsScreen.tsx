@@ -11,14 +11,14 @@ import { ScrollScreen } from '@/components/common/ScrollScreen';
 import { StatisticsReport } from '@/components/statistics/StatisticsReport';
 import { PERIOD_LABELS } from '@/components/statistics/statisticsText';
 import { useStartOfToday } from '@/contexts/TodayContext';
-import { PERIODS, type Period } from '@/domain/statistics/periods';
-import { defineStatisticsQuery } from '@/hooks/statistics/useStatistics';
+import { DEFAULT_PERIOD, PERIODS, type Period } from '@/domain/statistics/periods';
+import { defineStatisticsQuery } from '@/hooks/statistics/statisticsQuery';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function StatisticsScreen(): ReactNode {
   const { navigate } = useAppNavigation();
-  const [selectedPeriod, setSelectedPeriod] = useState<Period>('sixMonths');
+  const [selectedPeriod, setSelectedPeriod] = useState<Period>(DEFAULT_PERIOD);
   const statisticsQuery = useDatabaseQuery(
     defineStatisticsQuery(selectedPeriod, useStartOfToday()),
     { keepsPreviousData: true },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { TodoOverview } from '@/components/todos/TodoOverview';
-import { defineTodoDetailQuery } from '@/hooks/todos/useTodos';
+import { defineTodoDetailQuery } from '@/hooks/todos/todoQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

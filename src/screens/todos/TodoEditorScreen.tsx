@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EditorHeader } from '@/components/form/EditorHeader';
 import { TodoForm } from '@/components/todos/TodoForm';
-import { defineTodoEditorQuery } from '@/hooks/todos/useTodoEditorData';
+import { defineTodoEditorQuery } from '@/hooks/todos/todoEditorQuery';
 import { useEditorQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -10,15 +10,16 @@ import { TodoRow } from '@/components/todos/TodoRow';
 import { buildTodoSections } from '@/components/todos/todoSections';
 import { UnpaidBanner } from '@/components/todos/UnpaidBanner';
 import { useStartOfToday } from '@/contexts/TodayContext';
+import { DEFAULT_TODO_STATUS_FILTER } from '@/database/todos/listTodos';
 import { useOpenEditor } from '@/hooks/records/useOpenEditor';
-import { defineTodoCountsQuery, defineTodoListQuery } from '@/hooks/todos/useTodos';
+import { defineTodoCountsQuery, defineTodoListQuery } from '@/hooks/todos/todoQueries';
 import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { toCalendarDate } from '@/utils/formatDate';
 
 export function TodoListScreen({ route }: ScreenProps<'TodoList'>): ReactNode {
-  const filter = route.params?.status ?? 'open';
+  const filter = route.params?.status ?? DEFAULT_TODO_STATUS_FILTER;
   const [searchText, setSearchText] = useState('');
   const { navigate } = useAppNavigation();
   const openEditor = useOpenEditor();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '@/components/common/Banner';
 import { listSettingEntries, SETTING_FIELDS } from '@/components/prints/printSettings';
-import { useBestSettings } from '@/hooks/prints/usePrints';
+import { useBestSettings } from '@/hooks/prints/printQueries';
 import { formatCount, formatNumberInput } from '@/utils/formatNumber';
 import { joinDetails, preventWrapping } from '@/utils/formatText';
 import { applySettings, type PrintForm } from './printForm';

@@ -12,7 +12,7 @@ import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
 import { calculatePrintCost } from '@/domain/cost';
 import { buildPrintPricing, describeCost } from '@/domain/prints/printPricing';
 import type { PrintJob } from '@/domain/records/printJob';
-import { useCostSettings } from '@/hooks/settings/useCostSettings';
+import { useCostSettings } from '@/hooks/settings/costSettingsQueries';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme';
 import { parseNumberOrNull } from '@/utils/parseNumber';

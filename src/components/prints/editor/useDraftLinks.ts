@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
 import { listSpoolIds } from '@/domain/prints/printDraft';
-import { usePrintLinks } from '@/hooks/prints/usePrints';
+import { usePrintLinks } from '@/hooks/prints/printQueries';
 import { type PrintForm } from './printForm';
 
 /** Returns the records that the form refers to. It renders again when an id changes, not on typing. */

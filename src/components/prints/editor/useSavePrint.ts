@@ -9,7 +9,7 @@ import { createPrintJob, updatePrintJob } from '@/database/printJobs/writePrintJ
 import { getRecordOrThrow } from '@/database/records/readRecords';
 import { listSpoolIds } from '@/domain/prints/printDraft';
 import { buildPrintPricing } from '@/domain/prints/printPricing';
-import { definePrintDetailQuery } from '@/hooks/prints/usePrints';
+import { definePrintDetailQuery } from '@/hooks/prints/printQueries';
 import { useSetStaleResult } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { type PrintForm, type PrintValues } from './printForm';
