@@ -12,5 +12,6 @@ interface CostSettingsProviderProps {
 /** Reads ahead of every screen's queries, so that no amount shows in the default currency first. */
 export function CostSettingsProvider({ children }: CostSettingsProviderProps): ReactNode {
   const { data } = useDatabaseQuery({ key: ['costSettings'], read: getCostSettings });
+
   return <CostSettingsContext value={data}>{children}</CostSettingsContext>;
 }

@@ -22,5 +22,6 @@ export function StockAlertsProvider({ children }: StockAlertsProviderProps): Rea
     { key: ['stockAlerts', todayMs], read: database => getStockAlerts(database, clock.getTime()) },
     { isEnabled: isPro, keepsPreviousData: true },
   );
+
   return <StockAlertsContext value={isPro ? data : undefined}>{children}</StockAlertsContext>;
 }
