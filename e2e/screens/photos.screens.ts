@@ -1,18 +1,20 @@
 import { describeScreens } from '../support/describeScreens';
+import { openPreview } from '../support/openPreview';
 import { addPhotoFile, openSamplePrintWithPhotos } from '../support/photos';
 
 describeScreens('photos', [
   { name: 'carousel', path: '/prints', prepare: openSamplePrintWithPhotos, readyText: '1 / 3' },
   {
     name: 'placeholder',
-    path: '/prints',
+    // A screen that loads no photo while the files are removed.
+    path: '/settings',
     async prepare(page) {
       await page.evaluate(async () => {
         const root = await navigator.storage.getDirectory();
         const logbook = await root.getDirectoryHandle('preview-sample-1');
         await logbook.removeEntry('photos', { recursive: true });
       });
-      await page.reload();
+      await openPreview(page, '/prints');
       await openSamplePrintWithPhotos(page);
     },
     readyText: 'This photo isn’t on this device yet',
