@@ -6,6 +6,8 @@ export const LIST_DEFAULTS = {
   drawDistance: 250,
   // Each batch of the first rows costs a layout pass, and the default batch is two rows.
   overrideProps: { initialDrawBatchSize: 12 },
+  // By default, every row that a fast scroll has mounted stays mounted for reuse.
+  maxItemsInRecyclePool: 20,
   onEndReachedThreshold: 2,
   // The default anchors the first visible row, which hides a row added above it.
   maintainVisibleContentPosition: { disabled: true },
