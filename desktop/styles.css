@@ -36,6 +36,16 @@ textarea:focus-visible {
   outline: none;
 }
 
+/* A click would leave a caret in the label. Once its screen is covered, the browser searches the whole page for another position. */
+button,
+[role='tab'],
+[role='radio'],
+[role='checkbox'],
+[role='switch'] {
+  -webkit-user-select: none;
+  user-select: none;
+}
+
 ::selection {
   background: rgb(13 148 136 / 40%);
 }
