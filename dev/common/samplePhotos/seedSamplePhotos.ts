@@ -1,5 +1,5 @@
 import type { Database } from '@/database/Database';
-import { writePrintPhotos, type DraftPhoto } from '@/database/printJobs/writePrintPhotos';
+import { insertPrintPhotos, type DraftPhoto } from '@/database/printJobs/writePrintPhotos';
 import type { PrintJob } from '@/domain/records/printJob';
 import { getColorHexes } from '@/domain/spools/spoolLabel';
 import type { PhotoStorage } from '@/services/PhotoStorage';
@@ -42,8 +42,6 @@ export async function seedSamplePhotos(
         return { id, ...(await photoStorage.importImage(id, { bytes })) };
       }),
     );
-    await database.write(transaction =>
-      writePrintPhotos(transaction, printJob.id, { photos, removedPhotoIds: [] }),
-    );
+    await database.write(transaction => insertPrintPhotos(transaction, printJob.id, photos));
   }
 }

@@ -8,12 +8,13 @@ import {
   insertRecords,
   writeTombstone,
 } from '@/database/records/writeRecords';
-import { preserveStock } from '@/database/stock/adjustStock';
+import { insertAdjustments } from '@/database/stock/adjustStock';
+import type { Tables } from '@/database/tables';
 import { calculatePrintCost } from '@/domain/cost';
 import { getNextInstant } from '@/domain/records/metadata';
 import type { PrintCost, PrintJob, PrintJobFields, SpoolUsage } from '@/domain/records/printJob';
 import { createId } from '@/utils/ids';
-import { writePrintPhotos, type PhotoChanges } from './writePrintPhotos';
+import { insertPrintPhotos, updatePrintPhotos, type PhotoChanges } from './writePrintPhotos';
 
 export type UsageInput = Omit<SpoolUsage, 'id' | 'recordedAt'>;
 
@@ -31,19 +32,21 @@ export interface SaveOptions extends StockOptions {
   photoChanges?: PhotoChanges;
 }
 
+type StockRow = Pick<Tables['spools'], 'id' | 'remainingG' | 'lastEntryAt'>;
+
 export function createPrintJob(
   database: Database,
   input: PrintJobInput,
   { preservedSpoolIds = [], photoChanges }: SaveOptions = {},
 ): Promise<PrintJob> {
   return database.write(async transaction => {
-    const usages = await stampUsages(transaction, input.usages, []);
+    const stockRows = await listStockRows(transaction, input.usages, preservedSpoolIds);
+    const usages = stampUsages(transaction.now, input.usages, [], stockRows);
     const fields = { ...input, usages, ...calculatePrintCost(input) };
     const printJob = buildNewRecord(transaction, 'printJob', fields);
-    await preserveStock(transaction, preservedSpoolIds, () =>
-      insertRecords(transaction, 'printJob', [printJob]),
-    );
-    await writePrintPhotos(transaction, printJob.id, photoChanges);
+    await insertRecords(transaction, 'printJob', [printJob]);
+    await restoreStock(transaction, stockRows, preservedSpoolIds);
+    await insertPrintPhotos(transaction, printJob.id, photoChanges?.photos ?? []);
     await startPlannedTodo(transaction, printJob.todoId);
     return printJob;
   });
@@ -58,14 +61,17 @@ export function updatePrintJob(
 ): Promise<PrintJob> {
   return database.write(async transaction => {
     const current = await getRecordOrThrow(transaction, 'printJob', id);
-    const usages = await stampUsages(transaction, changes.usages ?? current.usages, current.usages);
+    const stockRows = await listStockRows(transaction, changes.usages ?? [], preservedSpoolIds);
+    const inputs = changes.usages ?? current.usages;
+    const usages = stampUsages(transaction.now, inputs, current.usages, stockRows);
     const cost = calculatePrintCost({ ...current, ...changes });
     const fieldChanges = { ...changes, usages, ...cost };
     const printJob = buildRevisedRecord(transaction, 'printJob', current, fieldChanges);
-    await preserveStock(transaction, preservedSpoolIds, () =>
-      storeLocalRecords(transaction, 'printJob', [printJob]),
-    );
-    await writePrintPhotos(transaction, id, photoChanges);
+    await storeLocalRecords(transaction, 'printJob', [printJob]);
+    await restoreStock(transaction, stockRows, preservedSpoolIds);
+    if (photoChanges) {
+      await updatePrintPhotos(transaction, id, photoChanges);
+    }
     await startPlannedTodo(transaction, changes.todoId ?? null);
     return printJob;
   });
@@ -76,36 +82,54 @@ export function deletePrintJob(
   id: string,
   { preservedSpoolIds = [] }: StockOptions = {},
 ): Promise<void> {
-  return database.write(transaction =>
-    preserveStock(transaction, preservedSpoolIds, () =>
-      writeTombstone(transaction, 'printJob', id),
-    ),
-  );
+  return database.write(async transaction => {
+    const stockRows = await listStockRows(transaction, [], preservedSpoolIds);
+    await writeTombstone(transaction, 'printJob', id);
+    await restoreStock(transaction, stockRows, preservedSpoolIds);
+  });
 }
 
-/** A usage on a spool that the print already used keeps its `recordedAt`; others get a new one. */
-async function stampUsages(
-  transaction: WriteTransaction,
-  inputs: readonly UsageInput[],
-  previousUsages: readonly SpoolUsage[],
-): Promise<SpoolUsage[]> {
-  const previousInstants = new Map(previousUsages.map(usage => [usage.spoolId, usage.recordedAt]));
-  const newSpoolIds = inputs.map(usage => usage.spoolId).filter(id => !previousInstants.has(id));
-  const spoolRows = await queryInChunks(newSpoolIds, chunk =>
-    transaction.sql
+function listStockRows(
+  { sql }: WriteTransaction,
+  usages: readonly UsageInput[],
+  otherSpoolIds: readonly string[],
+): Promise<StockRow[]> {
+  return queryInChunks([...usages.map(usage => usage.spoolId), ...otherSpoolIds], chunk =>
+    sql
       .selectFrom('spools')
-      .select(['id', 'lastEntryAt'])
+      .select(['id', 'remainingG', 'lastEntryAt'])
       .where('id', 'in', chunk)
       .execute(),
   );
-  const lastEntryInstants = new Map(spoolRows.map(row => [row.id, row.lastEntryAt]));
+}
+
+/** Returns each of `spoolIds` to its stock in `stockRows`, by an adjustment. */
+function restoreStock(
+  transaction: WriteTransaction,
+  stockRows: readonly StockRow[],
+  spoolIds: readonly string[],
+): Promise<void> {
+  const rows = stockRows.filter(row => spoolIds.includes(row.id));
+  const weights = new Map(rows.map(row => [row.id, row.remainingG]));
+  return insertAdjustments(transaction, weights, 'manual');
+}
+
+/** A usage on a spool that the print already used keeps its `recordedAt`; others get a new one. */
+function stampUsages(
+  now: string,
+  inputs: readonly UsageInput[],
+  previousUsages: readonly SpoolUsage[],
+  stockRows: readonly StockRow[],
+): SpoolUsage[] {
+  const previousInstants = new Map(previousUsages.map(usage => [usage.spoolId, usage.recordedAt]));
+  const lastEntryInstants = new Map(stockRows.map(row => [row.id, row.lastEntryAt]));
 
   return inputs.map((usage, index) => ({
     ...usage,
     id: previousUsages[index]?.id ?? createId(),
     recordedAt:
       previousInstants.get(usage.spoolId) ??
-      getNextInstant(transaction.now, lastEntryInstants.get(usage.spoolId) ?? null),
+      getNextInstant(now, lastEntryInstants.get(usage.spoolId) ?? null),
   }));
 }
 

@@ -16,13 +16,31 @@ export interface PhotoChanges {
   removedPhotoIds: readonly string[];
 }
 
-export async function writePrintPhotos(
+/** Stores the photos of a print that has none yet. */
+export function insertPrintPhotos(
   transaction: WriteTransaction,
   printJobId: string,
-  { photos, removedPhotoIds }: PhotoChanges = { photos: [], removedPhotoIds: [] },
+  photos: readonly DraftPhoto[],
 ): Promise<void> {
-  const photoIds = [...photos.map(photo => photo.id), ...removedPhotoIds];
+  return storePhotoChanges(transaction, printJobId, { photos, removedPhotoIds: [] }, new Map());
+}
+
+export async function updatePrintPhotos(
+  transaction: WriteTransaction,
+  printJobId: string,
+  changes: PhotoChanges,
+): Promise<void> {
+  const photoIds = [...changes.photos.map(photo => photo.id), ...changes.removedPhotoIds];
   const storedPhotos = indexById(await getRecords(transaction, 'photo', photoIds));
+  await storePhotoChanges(transaction, printJobId, changes, storedPhotos);
+}
+
+async function storePhotoChanges(
+  transaction: WriteTransaction,
+  printJobId: string,
+  { photos, removedPhotoIds }: PhotoChanges,
+  storedPhotos: ReadonlyMap<string, Photo>,
+): Promise<void> {
   const added: Photo[] = [];
   const revised: Photo[] = [];
 

@@ -4,6 +4,10 @@ import { convertRowToRecord } from '@/database/records/recordTables';
 import type { Tables } from '@/database/tables';
 import type { SpoolWithStock } from '@/domain/records/spool';
 
+export interface SpoolWithWeighIn extends SpoolWithStock {
+  weighedAt: string | null;
+}
+
 export function convertSpoolRow(row: Tables['spools']): SpoolWithStock {
   const { remainingG, lastUsedAt } = row;
   return { ...convertRowToRecord('spool', row), remainingG, lastUsedAt };
@@ -71,19 +75,25 @@ export async function findSpoolInNumberRange(
   return row ? convertSpoolRow(row) : null;
 }
 
-/** Returns the instant of each spool's latest weigh-in. A spool without one has no entry. */
-export async function getLatestWeighIns(
+/** Like `getSpools`, with the instant of each spool's latest weigh-in. */
+export async function getSpoolsWithWeighIns(
   { sql }: DatabaseReader,
-  spoolIds: readonly string[],
-): Promise<Map<string, string>> {
-  const rows = await queryInChunks(spoolIds, chunk =>
+  ids: readonly string[],
+): Promise<SpoolWithWeighIn[]> {
+  const rows = await queryInChunks(ids, chunk =>
     sql
-      .selectFrom('spoolAdjustments')
-      .select(({ fn }) => ['spoolId', fn.max('at').as('at')])
-      .where('spoolId', 'in', chunk)
+      .selectFrom('spools')
+      .selectAll()
+      .select(({ selectFrom }) =>
+        selectFrom('spoolAdjustments')
+          .select(({ fn }) => fn.max('at').as('at'))
+          .whereRef('spoolId', '=', 'spools.id')
+          .where('spoolAdjustments.deletedAt', 'is', null)
+          .as('weighedAt'),
+      )
+      .where('id', 'in', chunk)
       .where('deletedAt', 'is', null)
-      .groupBy('spoolId')
       .execute(),
   );
-  return new Map(rows.map(row => [row.spoolId, row.at]));
+  return rows.map(row => ({ ...convertSpoolRow(row), weighedAt: row.weighedAt }));
 }

@@ -1,7 +1,7 @@
 import type { WriteTransaction } from '@/database/Database';
 import { buildNewRecord, insertRecords } from '@/database/records/writeRecords';
 import type { AdjustmentReason } from '@/domain/records/spoolAdjustment';
-import { buildAdjustment, calculateRemainingWeight } from '@/domain/spools/stock';
+import { buildAdjustment } from '@/domain/spools/stock';
 import { getStockLedgers } from './stockLedgers';
 
 /** Records one adjustment for each entry of `weightsBySpoolId`, which states the new stock. */
@@ -17,19 +17,4 @@ export async function insertAdjustments(
     return buildNewRecord(transaction, 'spoolAdjustment', { spoolId, reason, ...stock });
   });
   await insertRecords(transaction, 'spoolAdjustment', adjustments);
-}
-
-/** Runs `work`, then returns each of `spoolIds` to the stock it had before, by an adjustment. */
-export async function preserveStock<Result>(
-  transaction: WriteTransaction,
-  spoolIds: readonly string[],
-  work: () => Promise<Result>,
-): Promise<Result> {
-  const ledgers = await getStockLedgers(transaction, spoolIds);
-  const weights = new Map(
-    ledgers.map(ledger => [ledger.spoolId, calculateRemainingWeight(ledger)]),
-  );
-  const result = await work();
-  await insertAdjustments(transaction, weights, 'manual');
-  return result;
 }

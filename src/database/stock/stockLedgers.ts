@@ -1,4 +1,4 @@
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { DatabaseReader } from '@/database/Database';
 import type { Tables } from '@/database/tables';
 import type { LedgerAdjustment, LedgerUsage, StockLedger } from '@/domain/spools/stock';
@@ -10,44 +10,45 @@ export interface SpoolLedger extends StockLedger<LedgerUsage & { startedAt: stri
 
 type SpoolCondition = (builder: ExpressionBuilder<Tables, 'spools'>) => Expression<SqlBool>;
 
-/** Returns the ledger of each spool that meets `condition`, in at most two statements. */
+interface SpoolRow {
+  spoolId: string;
+  printJobId: null;
+  initialWeightG: number;
+  at: string | null;
+  baselineWeightG: number | null;
+  includedPrintJobIds: string | null;
+}
+
+type UsageRow = SpoolLedger['usages'][number] & { spoolId: string };
+
+/** Returns the ledger of each spool that meets `condition`, in one statement. */
 export async function queryStockLedgers(
-  { sql }: DatabaseReader,
+  reader: DatabaseReader,
   condition: SpoolCondition,
 ): Promise<SpoolLedger[]> {
-  const matchingSpools = sql.selectFrom('spools').where(condition);
-  const spoolRows = await matchingSpools
-    .leftJoin('spoolAdjustments as adjustment', join =>
-      join.on('adjustment.id', '=', builder =>
-        builder
-          .selectFrom('spoolAdjustments')
-          .select('spoolAdjustments.id')
-          .whereRef('spoolAdjustments.spoolId', '=', 'spools.id')
-          .where('spoolAdjustments.deletedAt', 'is', null)
-          .orderBy('spoolAdjustments.at', 'desc')
-          .orderBy('spoolAdjustments.id', 'desc')
-          .limit(1),
-      ),
-    )
-    .select(['spools.id', 'initialWeightG', 'at', 'baselineWeightG', 'includedPrintJobIds'])
-    .execute();
-  if (spoolRows.length === 0) {
-    return [];
-  }
-
-  const usageRows = await sql
-    .selectFrom('spoolUsages')
-    .select(['spoolId', 'printJobId', 'grams', 'recordedAt', 'startedAt'])
-    .where('spoolId', 'in', matchingSpools.select('spools.id'))
-    .execute();
+  const matchingIds = reader.sql.selectFrom('spools').select('spools.id').where(condition);
+  const query = sql<SpoolRow | UsageRow>`
+    select spools.id as spoolId, initialWeightG, at, baselineWeightG, includedPrintJobIds,
+      null as printJobId, null as grams, null as recordedAt, null as startedAt
+    from spools left join spoolAdjustments as adjustment on adjustment.id = (
+      select id from spoolAdjustments where spoolId = spools.id and deletedAt is null
+      order by at desc, id desc limit 1)
+    where spools.id in ${matchingIds}
+    union all
+    select spoolId, null, null, null, null, printJobId, grams, recordedAt, startedAt
+    from spoolUsages where spoolId in ${matchingIds}`;
+  const { rows } = await query.execute(reader.sql);
+  const usageRows = rows.filter(row => row.printJobId !== null);
   const usagesBySpoolId = groupBy(usageRows, usage => usage.spoolId);
 
-  return spoolRows.map(row => ({
-    spoolId: row.id,
-    initialWeightG: row.initialWeightG,
-    usages: usagesBySpoolId.get(row.id) ?? [],
-    latestAdjustment: parseAdjustment(row.at, row.baselineWeightG, row.includedPrintJobIds),
-  }));
+  return rows
+    .filter(row => row.printJobId === null)
+    .map(row => ({
+      spoolId: row.spoolId,
+      initialWeightG: row.initialWeightG,
+      usages: usagesBySpoolId.get(row.spoolId) ?? [],
+      latestAdjustment: parseAdjustment(row),
+    }));
 }
 
 export async function getStockLedgers(
@@ -60,13 +61,13 @@ export async function getStockLedgers(
   return queryStockLedgers(reader, builder => builder('spools.id', 'in', spoolIds));
 }
 
-function parseAdjustment(
-  at: string | null,
-  baselineWeightG: number | null,
-  includedIdsJson: string | null,
-): LedgerAdjustment | null {
-  if (at === null || baselineWeightG === null || includedIdsJson === null) {
+function parseAdjustment({
+  at,
+  baselineWeightG,
+  includedPrintJobIds,
+}: SpoolRow): LedgerAdjustment | null {
+  if (at === null || baselineWeightG === null || includedPrintJobIds === null) {
     return null;
   }
-  return { at, baselineWeightG, includedPrintJobIds: JSON.parse(includedIdsJson) };
+  return { at, baselineWeightG, includedPrintJobIds: JSON.parse(includedPrintJobIds) };
 }

@@ -4,12 +4,14 @@ import { useDatabase } from '@/contexts/DatabaseContext';
 import { useUpgrade } from '@/contexts/UpgradeContext';
 import { getCostSettings } from '@/database/costSettings';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
-import { getPrintLinks, type PrintLinks } from '@/database/printJobs/getPrintLinks';
+import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
 import { createPrintJob, updatePrintJob } from '@/database/printJobs/writePrintJobs';
-import { getRecordOrThrow } from '@/database/records/readRecords';
+import { getLiveRecord, getRecordOrThrow } from '@/database/records/readRecords';
+import { getSpoolsWithWeighIns } from '@/database/spools/readSpools';
 import { listSpoolIds } from '@/domain/prints/printDraft';
 import { buildPrintPricing } from '@/domain/prints/printPricing';
 import { definePrintDetailQuery } from '@/hooks/prints/printQueries';
+import { useCostSettings } from '@/hooks/settings/costSettingsQueries';
 import { useSetStaleResult } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { type PrintForm, type PrintValues } from './printForm';
@@ -23,20 +25,22 @@ export function useSavePrint(
   usageRows: UsageRows,
 ): SaveHandler<PrintValues> {
   const database = useDatabase();
+  const shownCostSettings = useCostSettings();
   const { runWithinLimit } = useUpgrade();
   const { completeEditor } = useAppNavigation();
   const setStaleResult = useSetStaleResult();
   const askQuestions = useSaveQuestions(usageRows);
 
   return async (formValues, changedValues) => {
-    // Everything is read again, because a sync may have changed it while the editor was open.
+    // The records are read again, because a sync may have changed them while the editor was open.
     const storedPrint =
       data.storedPrint && (await getRecordOrThrow(database, 'printJob', data.storedPrint.id));
     const values: PrintValues = { ...formValues, ...storedPrint, ...changedValues };
     const spoolIds = listSpoolIds([...values.usages, ...(storedPrint?.usages ?? [])]);
-    const [{ printer, spools }, costSettings] = await Promise.all([
-      getPrintLinks(database, { printerId: values.printerId, spoolIds: [...new Set(spoolIds)] }),
-      getCostSettings(database),
+    const [printer, spools, costSettings] = await Promise.all([
+      getLiveRecord(database, 'printer', values.printerId),
+      getSpoolsWithWeighIns(database, [...new Set(spoolIds)]),
+      shownCostSettings ?? getCostSettings(database),
     ]);
     const sources = { printer, spools, storedPrint, costSettings };
 

@@ -1,7 +1,7 @@
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDialog } from '@/contexts/DialogContext';
 import { listStockReturns } from '@/database/printJobs/listStockReturns';
-import { getLatestWeighIns } from '@/database/spools/readSpools';
+import type { SpoolWithWeighIn } from '@/database/spools/readSpools';
 import { calculatePrintCost } from '@/domain/cost';
 import {
   buildPrintPricing,
@@ -14,6 +14,10 @@ import type { PrintValues } from './printForm';
 import { buildPriceQuestion, buildShortageQuestion, buildWeighInQuestion } from './saveQuestions';
 import type { UsageRows } from './useUsageRows';
 
+interface SaveSources extends PricingSources {
+  spools: readonly SpoolWithWeighIn[];
+}
+
 interface SaveAnswers {
   preservedSpoolIds: string[];
   priceBasis: PriceBasis;
@@ -22,17 +26,16 @@ interface SaveAnswers {
 /** Returns a function that asks what a save needs to know. It resolves to null to keep editing. */
 export function useSaveQuestions(
   usageRows: UsageRows,
-): (values: PrintValues, sources: PricingSources) => Promise<SaveAnswers | null> {
+): (values: PrintValues, sources: SaveSources) => Promise<SaveAnswers | null> {
   const database = useDatabase();
   const { choose } = useDialog();
 
   async function askAboutWeighIns(
     values: PrintValues,
-    { spools, storedPrint }: PricingSources,
+    { spools, storedPrint }: SaveSources,
   ): Promise<string[] | null> {
-    const weighIns = await getLatestWeighIns(
-      database,
-      spools.map(spool => spool.id),
+    const weighIns = new Map(
+      spools.flatMap(({ id, weighedAt }) => (weighedAt === null ? [] : [[id, weighedAt]])),
     );
     const weighedIds = listSpoolsWeighedAfter(values, storedPrint?.usages ?? [], weighIns);
     const weighedSpools = spools.filter(spool => weighedIds.includes(spool.id));
@@ -43,8 +46,11 @@ export function useSaveQuestions(
     values: PrintValues,
     { spools, storedPrint }: PricingSources,
   ): Promise<boolean> {
-    const stockReturns = storedPrint ? await listStockReturns(database, storedPrint) : [];
-    for (const spool of spools) {
+    // What the stored print took can only add to a spool's available grams.
+    const shortSpools = spools.filter(spool => findStockShortage(values.usages, spool, []));
+    const stockReturns =
+      storedPrint && shortSpools.length > 0 ? await listStockReturns(database, storedPrint) : [];
+    for (const spool of shortSpools) {
       const shortage = findStockShortage(values.usages, spool, stockReturns);
       if (shortage === null) {
         continue;
