@@ -18,6 +18,7 @@ interface RecordFieldProps<Input extends FieldValues, Output, Item> extends Fiel
   /** Lets the user create the record in this editor, over the current one. */
   editorName?: RecordEditorName;
   onSelect?: (item: Item) => void;
+  onCreate?: (recordId: string) => void;
 }
 
 /** Holds the id of a record, or null. */
@@ -32,10 +33,16 @@ export function RecordField<Input extends FieldValues, Output, Item extends { id
     isOptional = false,
     editorName,
     onSelect,
+    onCreate,
   } = props;
   const { ref, ...field } = useField<Input, Output, string | null>(props);
   const { createRecord } = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
+
+  function selectCreatedRecord(recordId: string): void {
+    field.commitValue(recordId);
+    onCreate?.(recordId);
+  }
 
   return (
     <>
@@ -55,7 +62,7 @@ export function RecordField<Input extends FieldValues, Output, Item extends { id
           field.commitValue(item.id);
           onSelect?.(item);
         }}
-        onAdd={editorName && (() => createRecord(editorName, field.commitValue))}
+        onAdd={editorName && (() => createRecord(editorName, selectCreatedRecord))}
         onClear={isOptional ? () => field.commitValue(null) : undefined}
         onClose={() => setIsOpen(false)}
       />

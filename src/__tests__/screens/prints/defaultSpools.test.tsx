@@ -32,6 +32,18 @@ describe('choosing another printer', () => {
     expect(await screen.findByRole('button', { name: 'Spool: Jet Black' })).toBeOnTheScreen();
   });
 
+  it('empties the rows for a printer that is added from the editor', async () => {
+    await renderApp({ seed: seedTwoPrinters, route: ['PrintEditor'], isPro: true });
+
+    await pressButton('Printer: MK4S');
+    await pressButton('New printer');
+    await enterText('Average power while printing', '200');
+    await enterText('Name', 'Ender');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Spool: Choose' })).toBeOnTheScreen();
+  });
+
   it('keeps a spool that has grams', async () => {
     await renderApp({ seed: seedTwoPrinters, route: ['PrintEditor'], isPro: true });
     await enterText('Grams of Forest Green', '20');

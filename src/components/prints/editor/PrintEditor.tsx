@@ -47,6 +47,8 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
   const { control } = form;
   const { storedPrint } = data;
   const firstSpoolId = useWatch({ control, name: 'usages.0.spoolId' }) ?? undefined;
+  const applyDefaultSpools = (printerId: string): void =>
+    runAction(() => defaultSpools.applyToRows(printerId));
 
   return (
     <EditorScreen
@@ -80,7 +82,8 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
             picker={PrinterPickerSheet}
             valueText={links.printer?.name ?? storedPrint?.printerName}
             editorName="PrinterEditor"
-            onSelect={printer => runAction(() => defaultSpools.applyToRows(printer.id))}
+            onSelect={printer => applyDefaultSpools(printer.id)}
+            onCreate={applyDefaultSpools}
           />
           <DateTimeField control={control} name="startedAt" label="Started" />
         </FormRow>
