@@ -5,6 +5,14 @@ function isFocusLost(): boolean {
   return activeElement === body || Boolean(activeElement?.closest(HIDDEN_SELECTOR));
 }
 
+/** For a hidden caret, the browser searches the whole page for another position at each change. */
+function removeSelectionIn(screen: HTMLElement): void {
+  const selection = document.getSelection();
+  if (selection && screen.contains(selection.anchorNode)) {
+    selection.removeAllRanges();
+  }
+}
+
 /**
  * A covered screen is hidden, and loses its keyboard focus. This gives the focus back when the
  * screen is uncovered, so that Tab continues from the control that opened an editor.
@@ -27,6 +35,7 @@ export function installFocusRestoration(): void {
       if (element && screen.contains(element)) {
         focusByScreen.set(screen, element);
       }
+      removeSelectionIn(screen);
       return;
     }
     if (isFocusLost()) {

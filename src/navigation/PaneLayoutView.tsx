@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UpdatePrompt } from '@/components/app/UpdatePrompt';
@@ -25,6 +25,8 @@ export function PaneLayoutView({ layout, renderStack }: PaneLayoutViewProps): Re
   const insets = useSafeAreaInsets();
   const topDialogRoute = dialogRoutes[dialogRoutes.length - 1];
   const hasDialog = topDialogRoute !== undefined;
+  // `inert` restyles every element under it, which would delay the dialog's first frame.
+  const isInert = useDeferredValue(hasDialog) && hasDialog;
   const listWidth = Math.min(
     LIST_WIDTH.max,
     Math.max(LIST_WIDTH.min, Math.round(width * LIST_WIDTH.windowFraction)),
@@ -36,7 +38,7 @@ export function PaneLayoutView({ layout, renderStack }: PaneLayoutViewProps): Re
       {/* Fabric flattens a collapsable view unless it is hidden, which would re-attach the stacks. */}
       <View
         aria-hidden={hasDialog}
-        inert={hasDialog}
+        inert={isInert}
         collapsable={false}
         style={[styles.row, { paddingRight: insets.right }]}
       >

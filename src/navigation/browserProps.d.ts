@@ -11,5 +11,7 @@ declare module 'react-native' {
   interface ViewStyle {
     /** A browser skips the content's style, layout and paint, and keeps its sizes. Phones ignore it. */
     contentVisibility?: 'hidden';
+    /** The directions in which a touch scrolls a browser's page. Phones ignore it. */
+    touchAction?: 'pan-y';
   }
 }

@@ -84,12 +84,14 @@ export function createAppNavigation(
   }
 
   function navigate(name: string, params?: object): void {
-    if (name === caller?.name && getRouteDefinition(name).role === 'section') {
-      caller.replaceParams(params ?? {});
-    } else {
-      const route = createRoute(name, params);
-      void preloadRoute(route).then(() => showRoute(route));
-    }
+    const route = createRoute(name, params);
+    void preloadRoute(route).then(() => {
+      if (name === caller?.name && getRouteDefinition(name).role === 'section') {
+        caller.replaceParams(params ?? {});
+      } else {
+        showRoute(route);
+      }
+    });
   }
 
   function goBack(): void {

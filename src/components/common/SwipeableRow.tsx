@@ -93,7 +93,8 @@ export function SwipeableRow({ recordId, title, actions, children }: SwipeableRo
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', overflow: 'hidden' },
+  // The detector sets `touchAction` and `userSelect` after layout, which would restyle the row.
+  row: { justifyContent: 'center', overflow: 'hidden', touchAction: 'pan-y', userSelect: 'none' },
   actions: { position: 'absolute', top: 0, bottom: 0, left: '100%', flexDirection: 'row' },
   menuButton: {
     position: 'absolute',

@@ -59,7 +59,11 @@ export function useEditorSave<Input extends FieldValues, Output extends FieldVal
   }
 
   // Every input reads this from a context, so a new identity would render them all.
-  const submitForm = useLatestCallback((): void => void form.handleSubmit(saveValues)());
+  const submitForm = useLatestCallback((): void => {
+    const result = form.schema.safeParse(form.getValues());
+    // `handleSubmit` renders every field again, which only their errors need.
+    void (result.success ? saveValues(result.data) : form.handleSubmit(saveValues)());
+  });
   useShortcut('save', submitForm);
   useDiscardGuard(isDirty, isSavingRef);
 

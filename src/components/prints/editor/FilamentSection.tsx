@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ListCard } from '@/components/common/ListCard';
 import { Section } from '@/components/common/Section';
-import { SpoolPickerSheet } from '@/components/spools/SpoolPickerSheet';
 import type { PrintEditorData } from '@/database/printJobs/getPrintEditorData';
 import { MAX_USAGE_COUNT } from '@/domain/records/printJob';
 import type { SpoolWithStock } from '@/domain/records/spool';
 import type { PrintForm } from './printForm';
 import { UsageRow } from './UsageRow';
+import { UsageSpoolPicker } from './UsageSpoolPicker';
 import type { UsageRows } from './useUsageRows';
 
 interface FilamentSectionProps {
@@ -17,7 +17,7 @@ interface FilamentSectionProps {
 }
 
 export function FilamentSection({ usageRows, ...rowProps }: FilamentSectionProps): ReactNode {
-  const { rows, pickerProps, addSpool, changeSpool } = usageRows;
+  const { rows, pickerRef, addSpool, changeSpool } = usageRows;
 
   return (
     <Section
@@ -35,7 +35,7 @@ export function FilamentSection({ usageRows, ...rowProps }: FilamentSectionProps
           />
         ))}
       </ListCard>
-      <SpoolPickerSheet {...pickerProps} />
+      <UsageSpoolPicker ref={pickerRef} />
     </Section>
   );
 }

@@ -6,8 +6,8 @@ import type { PrintForm, PrintInput } from './printForm';
 export function useInitialFocus(form: PrintForm): void {
   const focusFirstInvalidField = useEffectEvent(() => {
     const input = form.getValues();
-    const path = form.schema.safeParse(input).error?.issues[0]?.path;
-    if (path && input.todoId !== null) {
+    const path = input.todoId && form.schema.safeParse(input).error?.issues[0]?.path;
+    if (path) {
       form.setFocus(path.join('.') as FieldPath<PrintInput>);
     }
   });

@@ -1,26 +1,17 @@
-import { useState } from 'react';
+import { useRef, type Ref } from 'react';
 import { useFieldArray, type FieldArrayWithId } from 'react-hook-form';
 import { AS_USER_EDIT } from '@/components/form/useEditorForm';
-import type { SpoolPickerSheetProps } from '@/components/spools/SpoolPickerSheet';
 import { listSpoolIds, type DraftUsage } from '@/domain/prints/printDraft';
 import type { StockShortage } from '@/domain/prints/printStock';
 import { MIN_USAGE_WEIGHT_G } from '@/domain/records/fields';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatNumberInput } from '@/utils/formatNumber';
 import { roundGrams } from '@/utils/rounding';
 import { buildUsageInput, type PrintForm, type PrintInput } from './printForm';
-
-/** What the open spool picker is for. */
-interface SpoolRequest {
-  selectedId?: string | null;
-  replacedSpoolId?: string;
-  onSelect: (spoolId: string) => void;
-  onRemove?: () => void;
-}
+import type { SpoolRequest, UsageSpoolPickerHandle } from './UsageSpoolPicker';
 
 export interface UsageRows {
   rows: FieldArrayWithId<PrintInput, 'usages'>[];
-  pickerProps: SpoolPickerSheetProps;
+  pickerRef: Ref<UsageSpoolPickerHandle>;
   addSpool: () => void;
   changeSpool: (index: number) => void;
   replaceUsages: (usages: readonly DraftUsage[]) => void;
@@ -31,18 +22,16 @@ export interface UsageRows {
 
 /** The editor's spool rows, and the one picker that they share. */
 export function useUsageRows(form: PrintForm): UsageRows {
-  const { createRecord } = useAppNavigation();
   const { fields, append, remove, replace } = useFieldArray({
     control: form.control,
     name: 'usages',
   });
-  const [request, setRequest] = useState<SpoolRequest | null>(null);
-  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const pickerRef = useRef<UsageSpoolPickerHandle>(null);
 
-  function openPicker(nextRequest: SpoolRequest): void {
+  function openPicker(request: Omit<SpoolRequest, 'excludedIds'>): void {
     const usedIds = listSpoolIds(form.getValues('usages'));
-    setExcludedIds(usedIds.filter(id => id !== nextRequest.selectedId));
-    setRequest(nextRequest);
+    const excludedIds = usedIds.filter(id => id !== request.selectedId);
+    pickerRef.current?.open({ ...request, excludedIds });
   }
 
   const findRowIndex = (spoolId: string): number =>
@@ -70,17 +59,7 @@ export function useUsageRows(form: PrintForm): UsageRows {
 
   return {
     rows: fields,
-    pickerProps: {
-      isOpen: request !== null,
-      selectedId: request?.selectedId ?? '',
-      replacedSpoolId: request?.replacedSpoolId,
-      excludedIds,
-      clearLabel: 'Remove from this print',
-      onSelect: spool => request?.onSelect(spool.id),
-      onAdd: () => createRecord('SpoolEditor', spoolId => request?.onSelect(spoolId)),
-      onClear: request?.onRemove,
-      onClose: () => setRequest(null),
-    },
+    pickerRef,
     addSpool: () =>
       openPicker({
         onSelect: spoolId => {
