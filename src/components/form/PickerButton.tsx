@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { SPACING } from '@/theme';
+import { ICON_SIZE, SPACING } from '@/theme';
 import { FieldMessage } from './FieldMessage';
 import { useFieldStyles } from './useFieldStyles';
 
@@ -15,6 +15,7 @@ interface PickerButtonProps {
   /** The text of the current choice, or null for none. */
   valueText: string | null;
   placeholder?: string;
+  /** Replaces the chevron. It is on the label's line, which leaves the value the whole width. */
   icon?: LucideIcon;
   leading?: ReactNode;
   error?: string;
@@ -28,7 +29,7 @@ export function PickerButton({
   label,
   valueText,
   placeholder = 'None',
-  icon = ChevronDown,
+  icon,
   leading,
   error,
   hint,
@@ -57,7 +58,13 @@ export function PickerButton({
             {valueText ?? placeholder}
           </AppText>
         </View>
-        <Icon icon={icon} size={16} />
+        {icon ? (
+          <View style={styles.labelIcon}>
+            <Icon icon={icon} size={ICON_SIZE.sm} />
+          </View>
+        ) : (
+          <Icon icon={ChevronDown} size={16} />
+        )}
       </Touchable>
       <FieldMessage error={error} hint={hint} />
     </View>
@@ -67,5 +74,6 @@ export function PickerButton({
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 },
+  labelIcon: { position: 'absolute', top: SPACING.sm, right: SPACING.md },
   value: { paddingVertical: 1 },
 });

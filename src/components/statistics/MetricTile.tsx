@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { createThemedStyles, createTint, RADIUS, SPACING, useIsWideLayout } from '@/theme';
@@ -16,25 +17,28 @@ export function MetricTile({ label, value, isSelected, onPress }: MetricTileProp
   const isWide = useIsWideLayout();
 
   return (
-    <Touchable
-      role="radio"
-      aria-label={`${label}: ${value}`}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.tile, { minWidth: isWide ? '23.5%' : '48%' }, isSelected && styles.selected]}
-    >
-      <AppText variant="caption" color={isSelected ? 'accent' : 'textSecondary'}>
-        {label}
-      </AppText>
-      <AppText variant="title">{value}</AppText>
-    </Touchable>
+    <View style={[styles.cell, { minWidth: isWide ? '25%' : '50%' }]}>
+      <Touchable
+        role="radio"
+        aria-label={`${label}: ${value}`}
+        aria-checked={isSelected}
+        onPress={onPress}
+        style={[styles.tile, isSelected && styles.selected]}
+      >
+        <AppText variant="caption" color={isSelected ? 'accent' : 'textSecondary'}>
+          {label}
+        </AppText>
+        <AppText variant="title">{value}</AppText>
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Padding in place of a gap, so that the cells fill a line exactly and stay equal.
+  cell: { flexGrow: 1, maxWidth: '100%', padding: SPACING.xs },
   tile: {
     flexGrow: 1,
-    maxWidth: '100%',
     gap: 2,
     padding: SPACING.md,
     borderWidth: 1,

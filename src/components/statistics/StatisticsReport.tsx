@@ -80,5 +80,5 @@ export function StatisticsReport({ statistics }: StatisticsReportProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
 });
