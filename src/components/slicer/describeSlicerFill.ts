@@ -4,8 +4,8 @@ import { calculateColorDistance } from '@/domain/spools/colorDistance';
 import { formatDuration, formatGrams } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
-/** About the distance from red to orange. */
-const MAX_SIMILAR_COLOR_DISTANCE = 130;
+/** Two makers' shades of one colour are closer than this. */
+const MAX_SIMILAR_COLOR_DISTANCE = 100;
 
 /** Returns, for example, `1 h 30 min · 12.5 g · PLA`. */
 export function describeTotals({ durationMin, totalGrams, matches }: SlicerFill): string {

@@ -18,6 +18,12 @@ it('has no caution for a complete file and a matching spool', () => {
   expect(listCautions(buildFill())).toEqual([]);
 });
 
+it('cautions when a teal filament gets a green spool', () => {
+  expect(listCautions(buildFill({ filament: { colorHex: '#0F9D9A' } }))).toEqual([
+    'No PLA spool has the file’s colour. Forest Green is the nearest.',
+  ]);
+});
+
 it.each([
   ['The file states no print time. Enter it yourself.', { durationMin: null }],
   ['The file states no weight. Enter the grams yourself.', { totalGrams: null }],
