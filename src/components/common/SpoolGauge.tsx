@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import type { SpoolLabel } from '@/domain/records/spool';
 import { getColorHexes } from '@/domain/spools/spoolLabel';
 import { isLowContrast, useTheme } from '@/theme';
@@ -13,6 +13,11 @@ const HOLE_RADIUS = 11;
 /** Keeps the colour of a nearly empty or empty spool recognisable. */
 const MIN_WINDING_WIDTH = 6;
 const WINDING_LINE_RADII = [26, 32, 38];
+
+function buildCirclePath(radius: number): string {
+  const halfCircle = `A${radius} ${radius} 0 0 1`;
+  return `M${radius} 0${halfCircle} ${-radius} 0${halfCircle} ${radius} 0`;
+}
 
 interface SpoolGaugeProps {
   spool: Pick<SpoolLabel, 'colorHex' | 'extraColorHexes'>;
@@ -34,6 +39,7 @@ export function SpoolGauge({ spool, remainingRatio = 1, size = 48 }: SpoolGaugeP
   const circumference = 2 * Math.PI * middleRadius;
   const hasFaintColor = colorHexes.some(colorHex => isLowContrast(colorHex, isDark));
   const flangeColor = hasFaintColor ? colors.filamentBackdrop : colors.elevated;
+  const windingLines = WINDING_LINE_RADII.filter(radius => radius < outerRadius - 2);
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100" fill="none">
@@ -57,9 +63,7 @@ export function SpoolGauge({ spool, remainingRatio = 1, size = 48 }: SpoolGaugeP
           }
         />
       ))}
-      {WINDING_LINE_RADII.filter(radius => radius < outerRadius - 2).map(radius => (
-        <Circle key={radius} r={radius} stroke="#00000026" strokeWidth={1} />
-      ))}
+      <Path d={windingLines.map(buildCirclePath).join('')} stroke="#00000026" strokeWidth={1} />
       <Circle r={HOLE_RADIUS} fill={colors.surface} />
     </Svg>
   );

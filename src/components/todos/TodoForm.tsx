@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/common/Card';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Section } from '@/components/common/Section';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
@@ -84,38 +85,40 @@ export function TodoForm({
           />
         </Card>
       </Section>
-      <Section title="Commission">
-        <Card>
-          <FormRow>
-            <MoneyField
+      <DeferredContent>
+        <Section title="Commission">
+          <Card>
+            <FormRow>
+              <MoneyField
+                control={control}
+                name="agreedPrice"
+                label="Agreed price"
+                hint="For all pieces."
+                autoFocus={focus === 'agreedPrice'}
+                currency={costSettings.currency}
+              />
+              <DateField
+                control={control}
+                name="paidOn"
+                label="Paid on"
+                isClearable
+                deps={['agreedPrice']}
+              />
+            </FormRow>
+          </Card>
+        </Section>
+        <Section title="Status">
+          <Card>
+            <ChoiceField
               control={control}
-              name="agreedPrice"
-              label="Agreed price"
-              hint="For all pieces."
-              autoFocus={focus === 'agreedPrice'}
-              currency={costSettings.currency}
+              name="status"
+              label="Status"
+              options={TODO_STATUS_OPTIONS}
+              isLabelHidden
             />
-            <DateField
-              control={control}
-              name="paidOn"
-              label="Paid on"
-              isClearable
-              deps={['agreedPrice']}
-            />
-          </FormRow>
-        </Card>
-      </Section>
-      <Section title="Status">
-        <Card>
-          <ChoiceField
-            control={control}
-            name="status"
-            label="Status"
-            options={TODO_STATUS_OPTIONS}
-            isLabelHidden
-          />
-        </Card>
-      </Section>
+          </Card>
+        </Section>
+      </DeferredContent>
     </EditorScreen>
   );
 }

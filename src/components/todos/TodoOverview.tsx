@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { MenuAction } from '@/components/common/ActionSheet';
 import { Columns } from '@/components/common/Columns';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { DetailScreen } from '@/components/common/DetailScreen';
 import { RecentPrints } from '@/components/prints/RecentPrints';
 import type { TodoDetail } from '@/database/todos/getTodoDetail';
@@ -90,8 +91,10 @@ export function TodoOverview({ detail }: TodoOverviewProps): ReactNode {
         }
         second={isEstimateRelevant && <EstimateSection detail={detail} estimate={estimate} />}
       />
-      {printTotals.printCount > 0 && <RecentPrints filter={{ todoId: todo.id }} />}
-      {!areLinksInColumn && <TodoLinksSection detail={detail} />}
+      <DeferredContent>
+        {printTotals.printCount > 0 && <RecentPrints filter={{ todoId: todo.id }} />}
+        {!areLinksInColumn && <TodoLinksSection detail={detail} />}
+      </DeferredContent>
     </DetailScreen>
   );
 }
