@@ -9,19 +9,8 @@ import { useExtraScreen } from '@/contexts/ExtraScreenContext';
 import { createThemedStyles, SPACING } from '@/theme';
 import { ROUTE_DEFINITIONS } from './routeDefinitions';
 import { SECTION_ICONS } from './sectionIcons';
-import { SidebarItem } from './SidebarItem';
-import { useAppNavigation } from './useAppNavigation';
+import { SECTION_NAMES, SidebarItem, type SidebarRouteName } from './SidebarItem';
 
-const SECTION_NAMES = [
-  'Home',
-  'PrintList',
-  'SpoolList',
-  'TodoList',
-  'PrinterList',
-  'ProjectList',
-  'Statistics',
-  'Settings',
-] as const;
 const WIDTH = { full: 220, compact: 84 };
 
 interface SidebarProps {
@@ -32,14 +21,9 @@ interface SidebarProps {
 export function Sidebar({ sectionName, isCompact }: SidebarProps): ReactNode {
   const styles = useStyles();
   const { top, bottom, left } = useSafeAreaInsets();
-  const { navigate } = useAppNavigation();
   const extraScreen = useExtraScreen();
 
-  function renderItem(
-    name: (typeof SECTION_NAMES)[number] | 'Extra',
-    label: string,
-    icon: LucideIcon,
-  ): ReactNode {
+  function renderItem(name: SidebarRouteName, label: string, icon: LucideIcon): ReactNode {
     const isSelected = name === sectionName;
 
     return (
@@ -49,7 +33,7 @@ export function Sidebar({ sectionName, isCompact }: SidebarProps): ReactNode {
         icon={icon}
         isSelected={isSelected}
         isCompact={isCompact}
-        onPress={() => navigate(name)}
+        name={name}
       />
     );
   }

@@ -1,26 +1,41 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { createThemedStyles, createTint, RADIUS, SPACING } from '@/theme';
+import { useAppNavigation } from './useAppNavigation';
+
+export const SECTION_NAMES = [
+  'Home',
+  'PrintList',
+  'SpoolList',
+  'TodoList',
+  'PrinterList',
+  'ProjectList',
+  'Statistics',
+  'Settings',
+] as const;
+
+export type SidebarRouteName = (typeof SECTION_NAMES)[number] | 'Extra';
 
 interface SidebarItemProps {
+  name: SidebarRouteName;
   label: string;
   icon: LucideIcon;
   isSelected: boolean;
   isCompact: boolean;
-  onPress: () => void;
 }
 
-export function SidebarItem({
+export const SidebarItem = memo(function SidebarItem({
+  name,
   label,
   icon,
   isSelected,
   isCompact,
-  onPress,
 }: SidebarItemProps): ReactNode {
   const styles = useStyles();
+  const { navigate } = useAppNavigation();
   const color = isSelected ? 'accent' : 'textSecondary';
 
   return (
@@ -28,7 +43,7 @@ export function SidebarItem({
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => navigate(name)}
       style={[isCompact ? styles.compactItem : styles.item, isSelected && styles.selected]}
     >
       <Icon icon={icon} color={color} size={20} />
@@ -42,7 +57,7 @@ export function SidebarItem({
       </AppText>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   item: {

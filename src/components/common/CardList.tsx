@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePane } from '@/contexts/PaneContext';
 import { SPACING } from '@/theme';
 import { CardListCell } from './CardListCell';
 import { KEYBOARD_DISMISS_MODE } from './keyboardDismissMode';
@@ -57,7 +56,6 @@ export function CardList<Item extends { id: string }>({
   onEndReached,
 }: CardListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
-  const { selectedRecordId } = usePane();
   const entries = useMemo(() => sections.flatMap(flattenSection), [sections]);
 
   if (entries.length === 0 && !header) {
@@ -75,11 +73,7 @@ export function CardList<Item extends { id: string }>({
         entry.type === 'header' ? (
           <SectionHeader {...entry.header} />
         ) : (
-          <CardListCell
-            isFirst={entry.isFirst}
-            isLast={entry.isLast}
-            isSelected={entry.key === selectedRecordId}
-          >
+          <CardListCell isFirst={entry.isFirst} isLast={entry.isLast} recordId={entry.key}>
             {renderItem(entry.item)}
           </CardListCell>
         )

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePane } from '@/contexts/PaneContext';
 import { createThemedStyles, createTint, RADIUS, SPACING } from '@/theme';
 import { RowDivider } from './RowDivider';
 
 interface CardListCellProps {
   isFirst: boolean;
   isLast: boolean;
-  isSelected: boolean;
+  recordId: string;
   children: ReactNode;
 }
 
@@ -14,10 +15,12 @@ interface CardListCellProps {
 export function CardListCell({
   isFirst,
   isLast,
-  isSelected,
+  recordId,
   children,
 }: CardListCellProps): ReactNode {
   const styles = useStyles();
+  // Read here, because a list that renders again measures every row again.
+  const isSelected = usePane().selectedRecordId === recordId;
 
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>

@@ -4,6 +4,7 @@ import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { SPACING, useIsWideLayout } from '@/theme';
 import { ActionSheet, type MenuAction } from './ActionSheet';
+import { DeferredContent } from './DeferredContent';
 import { IconButton } from './IconButton';
 import { RowActionsContext, type RowActionProps } from './RowActionsContext';
 import { SWIPE_ACTION_WIDTH, SwipeActionButton } from './SwipeActionButton';
@@ -75,15 +76,17 @@ export function SwipeableRow({ recordId, title, actions, children }: SwipeableRo
         </Animated.View>
       </GestureDetector>
       {isWide && !isRevealed && (
-        <IconButton
-          icon={Ellipsis}
-          label={`Actions for ${title}`}
-          variant="secondary"
-          onFocus={() => setIsButtonFocused(true)}
-          onBlur={() => setIsButtonFocused(false)}
-          onPress={() => setIsMenuOpen(true)}
-          style={[styles.menuButton, !isHovered && !isButtonFocused && styles.hidden]}
-        />
+        <DeferredContent>
+          <IconButton
+            icon={Ellipsis}
+            label={`Actions for ${title}`}
+            variant="secondary"
+            onFocus={() => setIsButtonFocused(true)}
+            onBlur={() => setIsButtonFocused(false)}
+            onPress={() => setIsMenuOpen(true)}
+            style={[styles.menuButton, !isHovered && !isButtonFocused && styles.hidden]}
+          />
+        </DeferredContent>
       )}
       {isMenuOpen && (
         <ActionSheet isOpen title={title} actions={actions} onClose={() => setIsMenuOpen(false)} />
