@@ -1,5 +1,6 @@
 import { listPrinters } from '@/database/printers/readPrinters';
 import { listPrintJobs } from '@/database/printJobs/listPrintJobs';
+import { getStockLedgers } from '@/database/stock/stockLedgers';
 import { InMemorySqlDriver } from '../../../test/database/InMemorySqlDriver';
 import { openTestDatabase } from '../../../test/database/openTestDatabase';
 
@@ -15,6 +16,7 @@ async function listSubquerySorts(sqlDriver: InMemorySqlDriver) {
 it.each([
   ['a printer’s last maintenance', database => listPrinters(database)],
   ['a print’s cover photo', database => listPrintJobs(database, {}, { offset: 0, limit: 30 })],
+  ['a spool’s latest adjustment', database => getStockLedgers(database, ['spool-id'])],
 ])('finds %s in index order', async (_name, readRows) => {
   const sqlDriver = new InMemorySqlDriver();
 
