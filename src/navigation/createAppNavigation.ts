@@ -84,14 +84,12 @@ export function createAppNavigation(
   }
 
   function navigate(name: string, params?: object): void {
-    const route = createRoute(name, params);
-    void preloadRoute(route).then(() => {
-      if (name === caller?.name && getRouteDefinition(name).role === 'section') {
-        caller.replaceParams(params ?? {});
-      } else {
-        showRoute(route);
-      }
-    });
+    if (name === caller?.name && getRouteDefinition(name).role === 'section') {
+      caller.replaceParams(params ?? {});
+    } else {
+      const route = createRoute(name, params);
+      void preloadRoute(route).then(() => showRoute(route));
+    }
   }
 
   function goBack(): void {
