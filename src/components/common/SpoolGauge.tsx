@@ -39,7 +39,7 @@ export function SpoolGauge({ spool, remainingRatio = 1, size = 48 }: SpoolGaugeP
   const circumference = 2 * Math.PI * middleRadius;
   const hasFaintColor = colorHexes.some(colorHex => isLowContrast(colorHex, isDark));
   const flangeColor = hasFaintColor ? colors.filamentBackdrop : colors.elevated;
-  const windingLines = WINDING_LINE_RADII.filter(radius => radius < outerRadius - 2);
+  const windingLineRadii = WINDING_LINE_RADII.filter(radius => radius < outerRadius - 2);
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100" fill="none">
@@ -63,7 +63,7 @@ export function SpoolGauge({ spool, remainingRatio = 1, size = 48 }: SpoolGaugeP
           }
         />
       ))}
-      <Path d={windingLines.map(buildCirclePath).join('')} stroke="#00000026" strokeWidth={1} />
+      <Path d={windingLineRadii.map(buildCirclePath).join('')} stroke="#00000026" strokeWidth={1} />
       <Circle r={HOLE_RADIUS} fill={colors.surface} />
     </Svg>
   );

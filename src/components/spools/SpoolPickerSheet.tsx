@@ -19,7 +19,7 @@ function buildSpoolOption(spool: SpoolWithStock): PickerOption {
   };
 }
 
-export interface SpoolPickerSheetProps extends RecordPickerProps<SpoolWithStock> {
+interface SpoolPickerSheetProps extends RecordPickerProps<SpoolWithStock> {
   /** Spools of the same filament as this one are listed first. */
   replacedSpoolId?: string;
 }

@@ -10,7 +10,7 @@ export interface SpoolLedger extends StockLedger<LedgerUsage & { startedAt: stri
 
 type SpoolCondition = (builder: ExpressionBuilder<Tables, 'spools'>) => Expression<SqlBool>;
 
-interface SpoolRow {
+interface LedgerSpoolRow {
   spoolId: string;
   printJobId: null;
   initialWeightG: number;
@@ -19,7 +19,7 @@ interface SpoolRow {
   includedPrintJobIds: string | null;
 }
 
-type UsageRow = SpoolLedger['usages'][number] & { spoolId: string };
+type LedgerUsageRow = SpoolLedger['usages'][number] & { spoolId: string };
 
 /** Returns the ledger of each spool that meets `condition`, in one statement. */
 export async function queryStockLedgers(
@@ -27,7 +27,7 @@ export async function queryStockLedgers(
   condition: SpoolCondition,
 ): Promise<SpoolLedger[]> {
   const matchingIds = reader.sql.selectFrom('spools').select('spools.id').where(condition);
-  const query = sql<SpoolRow | UsageRow>`
+  const query = sql<LedgerSpoolRow | LedgerUsageRow>`
     select spools.id as spoolId, initialWeightG, at, baselineWeightG, includedPrintJobIds,
       null as printJobId, null as grams, null as recordedAt, null as startedAt
     from spools left join spoolAdjustments as adjustment on adjustment.id = (
@@ -65,7 +65,7 @@ function parseAdjustment({
   at,
   baselineWeightG,
   includedPrintJobIds,
-}: SpoolRow): LedgerAdjustment | null {
+}: LedgerSpoolRow): LedgerAdjustment | null {
   if (at === null || baselineWeightG === null || includedPrintJobIds === null) {
     return null;
   }

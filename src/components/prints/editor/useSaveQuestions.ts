@@ -46,7 +46,7 @@ export function useSaveQuestions(
     values: PrintValues,
     { spools, storedPrint }: PricingSources,
   ): Promise<boolean> {
-    // What the stored print took can only add to a spool's available grams.
+    // `stockReturns` can only increase `availableG`, so only these spools need them.
     const shortSpools = spools.filter(spool => findStockShortage(values.usages, spool, []));
     const stockReturns =
       storedPrint && shortSpools.length > 0 ? await listStockReturns(database, storedPrint) : [];
