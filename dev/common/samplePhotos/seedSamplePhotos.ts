@@ -1,5 +1,5 @@
 import type { Database } from '@/database/Database';
-import { insertPrintPhotos, type DraftPhoto } from '@/database/printJobs/writePrintPhotos';
+import { storePhotoChanges, type DraftPhoto } from '@/database/printJobs/writePrintPhotos';
 import type { PrintJob } from '@/domain/records/printJob';
 import { getColorHexes } from '@/domain/spools/spoolLabel';
 import type { PhotoStorage } from '@/services/PhotoStorage';
@@ -42,6 +42,8 @@ export async function seedSamplePhotos(
         return { id, ...(await photoStorage.importImage(id, { bytes })) };
       }),
     );
-    await database.write(transaction => insertPrintPhotos(transaction, printJob.id, photos));
+    await database.write(transaction =>
+      storePhotoChanges(transaction, printJob.id, { photos, removedPhotoIds: [] }, []),
+    );
   }
 }

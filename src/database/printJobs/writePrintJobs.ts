@@ -1,6 +1,4 @@
-import { queryInChunks } from '@/database/batchStatements';
 import type { Database, WriteTransaction } from '@/database/Database';
-import { getLiveRecord, getRecordOrThrow } from '@/database/records/readRecords';
 import { storeLocalRecords } from '@/database/records/storeRecords';
 import {
   buildNewRecord,
@@ -9,12 +7,14 @@ import {
   writeTombstone,
 } from '@/database/records/writeRecords';
 import { insertAdjustments } from '@/database/stock/adjustStock';
-import type { Tables } from '@/database/tables';
 import { calculatePrintCost } from '@/domain/cost';
+import { listSpoolIds } from '@/domain/prints/printDraft';
 import { getNextInstant } from '@/domain/records/metadata';
 import type { PrintCost, PrintJob, PrintJobFields, SpoolUsage } from '@/domain/records/printJob';
+import type { Todo } from '@/domain/records/todo';
 import { createId } from '@/utils/ids';
-import { insertPrintPhotos, updatePrintPhotos, type PhotoChanges } from './writePrintPhotos';
+import { getAffectedRecords, type StockRow } from './getAffectedRecords';
+import { listPhotoIds, storePhotoChanges, type PhotoChanges } from './writePrintPhotos';
 
 export type UsageInput = Omit<SpoolUsage, 'id' | 'recordedAt'>;
 
@@ -32,22 +32,25 @@ export interface SaveOptions extends StockOptions {
   photoChanges?: PhotoChanges;
 }
 
-type StockRow = Pick<Tables['spools'], 'id' | 'remainingG' | 'lastEntryAt'>;
+const NO_PHOTO_CHANGES: PhotoChanges = { photos: [], removedPhotoIds: [] };
 
 export function createPrintJob(
   database: Database,
   input: PrintJobInput,
-  { preservedSpoolIds = [], photoChanges }: SaveOptions = {},
+  { preservedSpoolIds = [], photoChanges = NO_PHOTO_CHANGES }: SaveOptions = {},
 ): Promise<PrintJob> {
   return database.write(async transaction => {
-    const stockRows = await listStockRows(transaction, input.usages, preservedSpoolIds);
+    const { todo, stockRows } = await getAffectedRecords(transaction, {
+      todoId: input.todoId,
+      spoolIds: [...listSpoolIds(input.usages), ...preservedSpoolIds],
+    });
     const usages = stampUsages(transaction.now, input.usages, [], stockRows);
     const fields = { ...input, usages, ...calculatePrintCost(input) };
     const printJob = buildNewRecord(transaction, 'printJob', fields);
     await insertRecords(transaction, 'printJob', [printJob]);
     await restoreStock(transaction, stockRows, preservedSpoolIds);
-    await insertPrintPhotos(transaction, printJob.id, photoChanges?.photos ?? []);
-    await startPlannedTodo(transaction, printJob.todoId);
+    await storePhotoChanges(transaction, printJob.id, photoChanges, []);
+    await startPlannedTodo(transaction, todo);
     return printJob;
   });
 }
@@ -57,11 +60,23 @@ export function updatePrintJob(
   database: Database,
   id: string,
   changes: Partial<PrintJobInput>,
-  { preservedSpoolIds = [], photoChanges }: SaveOptions = {},
+  { preservedSpoolIds = [], photoChanges = NO_PHOTO_CHANGES }: SaveOptions = {},
 ): Promise<PrintJob> {
   return database.write(async transaction => {
-    const current = await getRecordOrThrow(transaction, 'printJob', id);
-    const stockRows = await listStockRows(transaction, changes.usages ?? [], preservedSpoolIds);
+    const {
+      printJob: current,
+      todo,
+      photos,
+      stockRows,
+    } = await getAffectedRecords(transaction, {
+      printJobId: id,
+      todoId: changes.todoId,
+      photoIds: listPhotoIds(photoChanges),
+      spoolIds: [...listSpoolIds(changes.usages ?? []), ...preservedSpoolIds],
+    });
+    if (!current) {
+      throw new Error(`No record of type "printJob" has id "${id}".`);
+    }
     const inputs = changes.usages ?? current.usages;
     const usages = stampUsages(transaction.now, inputs, current.usages, stockRows);
     const cost = calculatePrintCost({ ...current, ...changes });
@@ -69,10 +84,8 @@ export function updatePrintJob(
     const printJob = buildRevisedRecord(transaction, 'printJob', current, fieldChanges);
     await storeLocalRecords(transaction, 'printJob', [printJob]);
     await restoreStock(transaction, stockRows, preservedSpoolIds);
-    if (photoChanges) {
-      await updatePrintPhotos(transaction, id, photoChanges);
-    }
-    await startPlannedTodo(transaction, changes.todoId ?? null);
+    await storePhotoChanges(transaction, id, photoChanges, photos);
+    await startPlannedTodo(transaction, todo);
     return printJob;
   });
 }
@@ -83,24 +96,10 @@ export function deletePrintJob(
   { preservedSpoolIds = [] }: StockOptions = {},
 ): Promise<void> {
   return database.write(async transaction => {
-    const stockRows = await listStockRows(transaction, [], preservedSpoolIds);
+    const { stockRows } = await getAffectedRecords(transaction, { spoolIds: preservedSpoolIds });
     await writeTombstone(transaction, 'printJob', id);
     await restoreStock(transaction, stockRows, preservedSpoolIds);
   });
-}
-
-function listStockRows(
-  { sql }: WriteTransaction,
-  usages: readonly UsageInput[],
-  otherSpoolIds: readonly string[],
-): Promise<StockRow[]> {
-  return queryInChunks([...usages.map(usage => usage.spoolId), ...otherSpoolIds], chunk =>
-    sql
-      .selectFrom('spools')
-      .select(['id', 'remainingG', 'lastEntryAt'])
-      .where('id', 'in', chunk)
-      .execute(),
-  );
 }
 
 /** Returns each of `spoolIds` to its stock in `stockRows`, by an adjustment. */
@@ -133,9 +132,11 @@ function stampUsages(
   }));
 }
 
-async function startPlannedTodo(transaction: WriteTransaction, id: string | null): Promise<void> {
-  const todo = id === null ? null : await getLiveRecord(transaction, 'todo', id);
-  if (todo?.status === 'planned') {
+async function startPlannedTodo(
+  transaction: WriteTransaction,
+  todo: Todo | undefined,
+): Promise<void> {
+  if (todo?.deletedAt === null && todo.status === 'planned') {
     const started = buildRevisedRecord(transaction, 'todo', todo, { status: 'printing' });
     await storeLocalRecords(transaction, 'todo', [started]);
   }

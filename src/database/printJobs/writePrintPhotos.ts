@@ -1,6 +1,5 @@
 import type { WriteTransaction } from '@/database/Database';
 import { storePhotoFileRows } from '@/database/photos/photoFiles';
-import { getRecords } from '@/database/records/readRecords';
 import { storeLocalRecords } from '@/database/records/storeRecords';
 import { buildNewRecord, buildRevisedRecord } from '@/database/records/writeRecords';
 import type { Photo } from '@/domain/records/photo';
@@ -16,36 +15,23 @@ export interface PhotoChanges {
   removedPhotoIds: readonly string[];
 }
 
-/** Stores the photos of a print that has none yet. */
-export function insertPrintPhotos(
-  transaction: WriteTransaction,
-  printJobId: string,
-  photos: readonly DraftPhoto[],
-): Promise<void> {
-  return storePhotoChanges(transaction, printJobId, { photos, removedPhotoIds: [] }, new Map());
+export function listPhotoIds({ photos, removedPhotoIds }: PhotoChanges): string[] {
+  return [...photos.map(photo => photo.id), ...removedPhotoIds];
 }
 
-export async function updatePrintPhotos(
-  transaction: WriteTransaction,
-  printJobId: string,
-  changes: PhotoChanges,
-): Promise<void> {
-  const photoIds = [...changes.photos.map(photo => photo.id), ...changes.removedPhotoIds];
-  const storedPhotos = indexById(await getRecords(transaction, 'photo', photoIds));
-  await storePhotoChanges(transaction, printJobId, changes, storedPhotos);
-}
-
-async function storePhotoChanges(
+/** `storedPhotos` are the existing records among `listPhotoIds(changes)`, tombstones included. */
+export async function storePhotoChanges(
   transaction: WriteTransaction,
   printJobId: string,
   { photos, removedPhotoIds }: PhotoChanges,
-  storedPhotos: ReadonlyMap<string, Photo>,
+  storedPhotos: readonly Photo[],
 ): Promise<void> {
+  const storedPhotosById = indexById(storedPhotos);
   const added: Photo[] = [];
   const revised: Photo[] = [];
 
   photos.forEach(({ id, width, height }, sortIndex) => {
-    const stored = storedPhotos.get(id);
+    const stored = storedPhotosById.get(id);
     if (!stored) {
       const fields = { printJobId, remoteId: null, width, height, sortIndex };
       added.push(buildNewRecord(transaction, 'photo', fields, id));
@@ -54,7 +40,7 @@ async function storePhotoChanges(
     }
   });
   for (const id of removedPhotoIds) {
-    const stored = storedPhotos.get(id);
+    const stored = storedPhotosById.get(id);
     if (stored) {
       revised.push(
         buildRevisedRecord(transaction, 'photo', stored, { deletedAt: transaction.now }),

@@ -28,7 +28,7 @@ export const TABLE_NAMES = {
 const BOOLEAN_FIELDS = new Set(['archived']);
 const JSON_FIELDS = new Set(['extraColorHexes', 'includedPrintJobIds', 'usages', 'rates']);
 
-const FIELD_NAMES = Object.fromEntries(
+export const FIELD_NAMES = Object.fromEntries(
   RECORD_TYPES.map(type => [
     type,
     Object.keys({ ...recordMetadataSchema.shape, ...FIELDS_SCHEMAS[type].shape }),

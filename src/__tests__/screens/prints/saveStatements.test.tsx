@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { seedTodo } from '../../../../test/factories';
-import { savePrint, seedEquipment, seedLoggedPrint } from '../../../../test/printScreens';
+import { adjustSpoolWeight } from '@/database/spools/writeSpools';
+import { seedPrintJob, seedTodo } from '../../../../test/factories';
+import { seedEquipment, seedLoggedPrint, waitForPrintDetail } from '../../../../test/printScreens';
 import { renderApp } from '../../../../test/renderApp';
 import { enterText, pressButton } from '../../../../test/screenActions';
 
@@ -12,10 +13,11 @@ async function addPhoto() {
   await screen.findByText('1 of 10');
 }
 
-/** Returns the statements from the Save tap to the commit. */
-async function listSaveStatements({ services: { sqlDriver } }) {
+/** Returns the statements from the tap on `buttonName` to the commit. */
+async function listSaveStatements({ services: { sqlDriver } }, buttonName = 'Save') {
   const startIndex = sqlDriver.statements.length;
-  await savePrint();
+  await pressButton(buttonName);
+  await waitForPrintDetail();
   return sqlDriver.statements.slice(startIndex, sqlDriver.statements.lastIndexOf('commit') + 1);
 }
 
@@ -34,15 +36,45 @@ it('saves a free user’s new print with a photo and a to-do within the statemen
   expect(statements.length).toBeLessThanOrEqual(MAX_STATEMENT_COUNT);
 });
 
-it('saves an edit of the grams with a new photo within the statement budget', async () => {
-  const app = await renderApp({
-    seed: seedLoggedPrint,
-    route: ({ printJob }) => ['PrintEditor', { printJobId: printJob.id }],
+describe('an edit of the grams with a new photo and a planned to-do', () => {
+  async function editPrint(seed) {
+    const app = await renderApp({
+      seed: async database => {
+        await seedTodo(database, { title: 'Dice tower' });
+        return seed(database);
+      },
+      route: printJob => ['PrintEditor', { printJobId: printJob.id }],
+    });
+    await enterText('Grams of Forest Green', '70');
+    await addPhoto();
+    await pressButton('To-do: None');
+    await pressButton(/^Dice tower/);
+    return app;
+  }
+
+  it('stays within the statement budget when it also checks a nearly empty spool', async () => {
+    const app = await editPrint(async database =>
+      seedPrintJob(database, await seedEquipment(database, { spool: { initialWeightG: 80 } })),
+    );
+
+    const statements = await listSaveStatements(app);
+
+    expect(statements.length).toBeLessThanOrEqual(MAX_STATEMENT_COUNT);
   });
-  await enterText('Grams of Forest Green', '70');
-  await addPhoto();
 
-  const statements = await listSaveStatements(app);
+  it('stays within the statement budget when it keeps the weight of a later weigh-in', async () => {
+    const app = await editPrint(async database => {
+      const { spool, printJob } = await seedLoggedPrint(database, {
+        startedAt: '2025-01-10T09:00:00.000Z',
+      });
+      await adjustSpoolWeight(database, spool.id, { remainingG: 880, reason: 'weighed' });
+      return printJob;
+    });
+    await pressButton('Save');
+    await screen.findByText('Weighed since this print');
 
-  expect(statements.length).toBeLessThanOrEqual(MAX_STATEMENT_COUNT);
+    const statements = await listSaveStatements(app, 'Keep the weight');
+
+    expect(statements.length).toBeLessThanOrEqual(MAX_STATEMENT_COUNT);
+  });
 });
