@@ -46,8 +46,8 @@ test.describe('in Los Angeles, on the evening of 28 February, when it is March i
     await clickButton(page, /^Due/);
 
     await clickButton(page, /^February 2027/);
-    await clickButton(page, '2029');
-    await clickButton(page, 'Next');
+    await page.getByRole('radio', { name: '2029' }).click();
+    await clickButton(page, 'Next month');
     await page.getByText('15', { exact: true }).click();
 
     await expect(page.getByRole('button', { name: 'Due date: 15 Mar 2029' })).toBeVisible();

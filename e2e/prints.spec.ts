@@ -99,7 +99,7 @@ test('picking a day keeps the start time of a print', async ({ page }) => {
   await openPreview(page, '/prints/edit');
 
   await clickButton(page, /^Started/);
-  await page.getByTestId('react-native-paper-dates-day-2027-0-12').click();
+  await page.getByRole('radio', { name: 'Tuesday 12 January 2027' }).click();
   await clickButton(page, 'Done');
 
   await expect(page.getByRole('button', { name: 'Started: 12 Jan, 09:15' })).toBeVisible();

@@ -93,6 +93,15 @@ describeScreens('prints', [
     readyText: 'Done',
   },
   {
+    name: 'editor-year',
+    path: '/prints/edit',
+    prepare: async page => {
+      await pressButton(page, /^Started/);
+      await pressButton(page, /change year$/);
+    },
+    readyText: 'Done',
+  },
+  {
     name: 'editor-time',
     path: '/prints/edit',
     // Before noon the thin hand crosses a number, and axe takes it for that number's background.

@@ -1,14 +1,9 @@
-import { useEffect, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { Appearance, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DARK_PALETTE, LIGHT_PALETTE } from './colors';
 import { createPaperTheme } from './libraryThemes';
-import { PaperIcon } from './PaperIcon';
 import { ThemeContext, type Theme, type ThemeMode } from './ThemeContext';
-
-const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: props => <PaperIcon {...props} />,
-};
 
 interface ThemeProviderProps {
   mode: ThemeMode;
@@ -36,9 +31,7 @@ export function ThemeProvider({ mode, fontFamily, children }: ThemeProviderProps
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        {children}
-      </PaperProvider>
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
     </ThemeContext>
   );
 }

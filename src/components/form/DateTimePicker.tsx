@@ -3,12 +3,16 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TimePicker } from 'react-native-paper-dates';
+import { enGB, registerTranslation, TimePicker } from 'react-native-paper-dates';
 import { Button } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { FilterChip } from '@/components/common/FilterChip';
 import { formatFullDate, formatTime } from '@/utils/formatDate';
-import { CALENDAR_HEIGHT, DayCalendar, PICKER_LOCALE } from './DayCalendar';
+import { CALENDAR_HEIGHT, DayCalendar } from './DayCalendar';
+
+const PICKER_LOCALE = 'en-GB';
+
+registerTranslation(PICKER_LOCALE, enGB);
 
 interface DateTimePickerProps {
   initialDate: Date;
