@@ -19,7 +19,12 @@ export async function selectFromTables(
   selections: readonly RowSelection[],
 ): Promise<SqlRow[][]> {
   const columnCount = Math.max(...selections.map(({ columnNames }) => columnNames.length));
-  const selects = selections.map((selection, index) => buildSelect(selection, index, columnCount));
+  const selects = selections.flatMap((selection, index) =>
+    selection.ids.length > 0 ? [buildSelect(selection, index, columnCount)] : [],
+  );
+  if (selects.length === 0) {
+    return selections.map(() => []);
+  }
   const parameters = selections.flatMap(({ ids }) => ids);
   const { rows } = await sql.executeQuery<SqlRow>(
     CompiledQuery.raw(selects.join(' union all '), parameters),
