@@ -29,10 +29,10 @@ describeScreens('loading', [
     prepare: async page => {
       await page.getByText('Add printer').waitFor();
       await suspendDatabase(page);
-      await page.getByRole('tab', { name: 'Prints' }).click();
+      await page.getByRole('tab', { name: 'Spools' }).click();
       await page.getByRole('progressbar', { name: 'Loading' }).locator('div').first().waitFor();
     },
-    readyText: 'Outcome',
+    readyText: 'Archived',
   },
 ]);
 

@@ -6,9 +6,11 @@ describeScreens('photos', [
   { name: 'carousel', path: '/prints', prepare: openSamplePrintWithPhotos, readyText: '1 / 3' },
   {
     name: 'placeholder',
-    // A screen that loads no photo while the files are removed.
     path: '/settings',
     async prepare(page) {
+      await page.getByRole('heading', { name: 'Appearance' }).waitFor();
+      // A document of the same origin without the app, which would be loading the removed files.
+      await page.goto('/icons/icon-192.png');
       await page.evaluate(async () => {
         const root = await navigator.storage.getDirectory();
         const logbook = await root.getDirectoryHandle('preview-sample-1');

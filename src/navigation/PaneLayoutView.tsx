@@ -8,9 +8,9 @@ import { DialogPane } from './DialogPane';
 import type { PaneLayout } from './paneLayout';
 import type { StackRoute } from './routeStack';
 import { Sidebar } from './Sidebar';
+import { useListPaneWidth } from './useListPaneWidth';
 
 const FULL_SIDEBAR_MIN_WINDOW_WIDTH = 1100;
-const LIST_WIDTH = { min: 340, windowFraction: 0.33, max: 480 };
 
 interface PaneLayoutViewProps {
   layout: PaneLayout;
@@ -27,10 +27,7 @@ export function PaneLayoutView({ layout, renderStack }: PaneLayoutViewProps): Re
   const hasDialog = topDialogRoute !== undefined;
   // `inert` restyles every element under it, which would delay the dialog's first frame.
   const isInert = useDeferredValue(hasDialog) && hasDialog;
-  const listWidth = Math.min(
-    LIST_WIDTH.max,
-    Math.max(LIST_WIDTH.min, Math.round(width * LIST_WIDTH.windowFraction)),
-  );
+  const listWidth = useListPaneWidth();
 
   return (
     <View style={styles.window}>
@@ -71,5 +68,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   window: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  list: { borderRightWidth: 1, borderRightColor: colors.border },
+  list: { boxSizing: 'content-box', borderRightWidth: 1, borderRightColor: colors.border },
 }));

@@ -7,10 +7,12 @@ import { MoreScreen } from '@/screens/settings/MoreScreen';
 import { SpoolListScreen } from '@/screens/spools/SpoolListScreen';
 import { TodoListScreen } from '@/screens/todos/TodoListScreen';
 import { useIsWideLayout } from '@/theme';
+import { isRecordList } from './recordRoutes';
 import { ROUTE_DEFINITIONS, type TabName } from './routeDefinitions';
 import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
 import type { RouteParams } from './types';
+import { useListPaneWidth } from './useListPaneWidth';
 
 // A browser's Back retraces every tab that was visited. Android's returns to Home.
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
@@ -23,6 +25,7 @@ function renderTabLayout({ children }: { children: ReactNode }): ReactElement {
 
 export function TabNavigator(): ReactNode {
   const isWide = useIsWideLayout();
+  const listWidth = useListPaneWidth();
 
   return (
     <Tab.Navigator
@@ -32,10 +35,13 @@ export function TabNavigator(): ReactNode {
       screenOptions={({ route }) => ({
         title: ROUTE_DEFINITIONS[route.name].title,
         headerShown: false,
+        // A list that mounts behind the wider Home must measure its rows at its own width.
+        sceneStyle: isWide && isRecordList(route.name) && { width: listWidth },
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="PrintList" component={PrintListScreen} />
+      {/* The first list to mount runs cold code, so the most used one mounts during the start. */}
+      <Tab.Screen name="PrintList" component={PrintListScreen} options={{ lazy: false }} />
       <Tab.Screen name="SpoolList" component={SpoolListScreen} />
       <Tab.Screen name="TodoList" component={TodoListScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
