@@ -27,14 +27,14 @@ export function usePreloadRoute(): PreloadRoute {
       const { queries = [], pagedQuery, editorQuery } = getRouteQueries(route, clock);
       const reads = [
         pagedQuery &&
-          queryClient.ensureInfiniteQueryData(buildPagedQueryOptions(database, pagedQuery)),
+          queryClient.prefetchInfiniteQuery(buildPagedQueryOptions(database, pagedQuery)),
         editorQuery &&
-          queryClient.ensureQueryData(buildEditorQueryOptions(database, editorQuery, route.key)),
-        ...queries.map(query => queryClient.ensureQueryData(buildQueryOptions(database, query))),
+          queryClient.prefetchQuery(buildEditorQueryOptions(database, editorQuery, route.key)),
+        ...queries.map(query => queryClient.prefetchQuery(buildQueryOptions(database, query))),
       ];
       return new Promise(resolve => {
         const timer = setTimeout(resolve, PRELOAD_TIMEOUT_MS);
-        void Promise.allSettled(reads).then(() => {
+        void Promise.all(reads).then(() => {
           clearTimeout(timer);
           resolve();
         });
