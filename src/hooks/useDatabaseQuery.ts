@@ -26,10 +26,12 @@ export interface PagedQuery<Item> {
   loadNextPage: () => void;
 }
 
-interface DatabaseQueryOptions {
+interface DatabaseQueryOptions<Data> {
   /** Shows the previous key's data while the new key loads, as a search or a filter should. */
   keepsPreviousData?: boolean;
   isEnabled?: boolean;
+  /** A current result for the key, which replaces its first read. */
+  initialData?: Data;
 }
 
 /**
@@ -38,12 +40,13 @@ interface DatabaseQueryOptions {
  */
 export function useDatabaseQuery<Data>(
   definition: QueryDefinition<Data>,
-  { keepsPreviousData = false, isEnabled = true }: DatabaseQueryOptions = {},
+  { keepsPreviousData = false, isEnabled = true, initialData }: DatabaseQueryOptions<Data> = {},
 ): UseQueryResult<Data> {
   const getIsActive = useGetIsScreenActive();
   return useQuery({
     ...buildQueryOptions(useDatabase(), definition),
     enabled: query => isEnabled && (getIsActive() || query.state.data === undefined),
+    initialData,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

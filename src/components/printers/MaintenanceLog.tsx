@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -22,6 +22,8 @@ import { MaintenanceProgress } from './MaintenanceProgress';
 import { MaintenanceRow } from './MaintenanceRow';
 
 const ENTRIES_PER_PAGE = 8;
+/** The entries that a phone has in view at first. The others mount after them. */
+const INITIAL_ENTRY_COUNT = 5;
 
 interface MaintenanceLogProps {
   printer: PrinterSummary;
@@ -36,6 +38,7 @@ export function MaintenanceLog({ printer }: MaintenanceLogProps): ReactNode {
 
   const schedule = getMaintenanceSchedule(printer);
   const visibleCount = isPro ? pageCount * ENTRIES_PER_PAGE : FREE_MAINTENANCE_ENTRY_COUNT;
+  const mountedCount = useDeferredValue(visibleCount, Math.min(visibleCount, INITIAL_ENTRY_COUNT));
   const hiddenCount = (entriesQuery.data?.length ?? 0) - visibleCount;
   const totalCost = sumBy(entriesQuery.data ?? [], entry => entry.cost ?? 0);
 
@@ -55,7 +58,7 @@ export function MaintenanceLog({ printer }: MaintenanceLogProps): ReactNode {
             </Card>
           ) : (
             <ListCard>
-              {entries.slice(0, visibleCount).map(entry => (
+              {entries.slice(0, mountedCount).map(entry => (
                 <MaintenanceRow key={entry.id} entry={entry} currency={currency} />
               ))}
             </ListCard>

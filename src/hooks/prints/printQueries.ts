@@ -59,12 +59,13 @@ export function definePrintEditorQuery(
   };
 }
 
-export function usePrintLinks(ids: PrintLinkIds): UseQueryResult<PrintLinks> {
+export function usePrintLinks(
+  ids: PrintLinkIds,
+  initialData?: PrintLinks,
+): UseQueryResult<PrintLinks> {
   return useDatabaseQuery(
     { key: ['printLinks', ids], read: database => getPrintLinks(database, ids) },
-    {
-      keepsPreviousData: true,
-    },
+    { keepsPreviousData: true, initialData },
   );
 }
 

@@ -91,8 +91,8 @@ export function PrintEditor({ title, data }: PrintEditorProps): ReactNode {
       </Card>
       <FilamentSection form={form} data={data} spools={links.spools} usageRows={usageRows} />
       <ResultSection form={form} />
-      <PhotosSection form={form} />
       <DeferredContent>
+        <PhotosSection form={form} />
         <SettingsSection form={form} printerId={links.printer?.id} spoolId={firstSpoolId} />
         <LinksSection form={form} links={links} />
       </DeferredContent>

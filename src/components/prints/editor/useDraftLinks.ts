@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { PrintLinks } from '@/database/printJobs/getPrintLinks';
 import { listSpoolIds } from '@/domain/prints/printDraft';
@@ -15,5 +16,6 @@ export function useDraftLinks({ control }: PrintForm, initialLinks: PrintLinks):
       spoolIds: listSpoolIds(usages),
     }),
   });
-  return usePrintLinks(ids).data ?? initialLinks;
+  const [initialIds] = useState(ids);
+  return usePrintLinks(ids, ids === initialIds ? initialLinks : undefined).data ?? initialLinks;
 }
