@@ -6,21 +6,20 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { useStartOfToday } from '@/contexts/TodayContext';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme';
+import { RADIUS, SPACING } from '@/theme';
 import { MonthGrid } from './MonthGrid';
 import { YearGrid } from './YearGrid';
 
-/** Fits the header, the weekdays and a month of six weeks, so that the sheet keeps its height. */
-export const CALENDAR_HEIGHT = 8 * MIN_TARGET_SIZE;
-/** Seven touch targets, which on a 320 px screen reach into the sheet's padding. */
-const MIN_WIDTH = 7 * MIN_TARGET_SIZE + SPACING.xs;
+/** Fits a month of six weeks and the time picker's clock face, so that a sheet keeps its height. */
+export const CALENDAR_HEIGHT = 388;
+const MONTH_FORMAT = 'MMMM yyyy';
 
 interface DayCalendarProps {
   date: Date | undefined;
@@ -32,24 +31,32 @@ export function DayCalendar({ date, onSelect }: DayCalendarProps): ReactNode {
   const todayMs = useStartOfToday();
   const [month, setMonth] = useState(() => startOfMonth(date ?? todayMs));
   const [isChoosingYear, setIsChoosingYear] = useState(false);
-  const monthName = format(month, 'MMMM yyyy');
+  const monthButtonRef = useRef<View>(null);
+  const monthLabel = format(month, MONTH_FORMAT);
+
+  function showMonth(nextMonth: Date): void {
+    setMonth(nextMonth);
+    AccessibilityInfo.announceForAccessibility(format(nextMonth, MONTH_FORMAT));
+  }
 
   function selectYear(year: number): void {
-    setMonth(setYear(month, year));
+    showMonth(setYear(month, year));
     setIsChoosingYear(false);
+    monthButtonRef.current?.focus();
   }
 
   return (
     <View style={styles.calendar}>
       <View style={styles.header}>
         <Touchable
-          aria-label={`${monthName}, change year`}
+          ref={monthButtonRef}
+          aria-label={`${monthLabel}, change year`}
           aria-expanded={isChoosingYear}
           onPress={() => setIsChoosingYear(!isChoosingYear)}
           style={styles.monthButton}
         >
-          <AppText variant="heading" maxFontSizeMultiplier={1.3} aria-live="polite">
-            {monthName}
+          <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+            {monthLabel}
           </AppText>
           <Icon icon={isChoosingYear ? ChevronUp : ChevronDown} />
         </Touchable>
@@ -58,12 +65,12 @@ export function DayCalendar({ date, onSelect }: DayCalendarProps): ReactNode {
             <IconButton
               icon={ChevronLeft}
               label="Previous month"
-              onPress={() => setMonth(addMonths(month, -1))}
+              onPress={() => showMonth(addMonths(month, -1))}
             />
             <IconButton
               icon={ChevronRight}
               label="Next month"
-              onPress={() => setMonth(addMonths(month, 1))}
+              onPress={() => showMonth(addMonths(month, 1))}
             />
           </>
         )}
@@ -78,8 +85,8 @@ export function DayCalendar({ date, onSelect }: DayCalendarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  calendar: { alignSelf: 'center', width: '100%', minWidth: MIN_WIDTH, minHeight: CALENDAR_HEIGHT },
-  header: { flexDirection: 'row' },
+  calendar: { minHeight: CALENDAR_HEIGHT },
+  header: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
   monthButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,12 +7,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { useStartOfToday } from '@/contexts/TodayContext';
-import { SPACING } from '@/theme';
-import { CalendarButton } from './CalendarButton';
+import { MIN_TARGET_SIZE, SPACING } from '@/theme';
+import { CalendarCell } from './CalendarCell';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 /** Slightly less than a seventh, so that rounding cannot wrap a week's last day. */
 const DAY_WIDTH_PERCENT = 14.28;
+/** Seven touch targets, which on a 320 px screen reach into the sheet's padding. */
+const MIN_GRID_WIDTH = 7 * MIN_TARGET_SIZE + 1;
+
+function describeDay(day: Date, todayMs: number): string {
+  const fullDate = format(day, 'EEEE d MMMM yyyy');
+  return isSameDay(day, todayMs) ? `${fullDate}, today` : fullDate;
+}
 
 interface MonthGridProps {
   /** The start of the month. */
@@ -27,7 +34,7 @@ export function MonthGrid({ month, selectedDate, onSelect }: MonthGridProps): Re
   const firstColumnIndex = getISODay(month) - 1;
 
   return (
-    <>
+    <View style={styles.grid}>
       <View aria-hidden style={styles.weekdays}>
         {WEEKDAY_NAMES.map(name => (
           <AppText
@@ -45,10 +52,10 @@ export function MonthGrid({ month, selectedDate, onSelect }: MonthGridProps): Re
       <View role="radiogroup" aria-label="Day" style={styles.days}>
         <View style={{ width: `${firstColumnIndex * DAY_WIDTH_PERCENT}%` }} />
         {days.map(day => (
-          <CalendarButton
+          <CalendarCell
             key={day.getDate()}
             value={day.getDate()}
-            aria-label={format(day, 'EEEE d MMMM yyyy')}
+            aria-label={describeDay(day, todayMs)}
             isSelected={selectedDate !== undefined && isSameDay(day, selectedDate)}
             isCurrent={isSameDay(day, todayMs)}
             onPress={() => onSelect(day)}
@@ -56,12 +63,13 @@ export function MonthGrid({ month, selectedDate, onSelect }: MonthGridProps): Re
           />
         ))}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  grid: { alignSelf: 'center', width: '100%', minWidth: MIN_GRID_WIDTH },
   weekdays: { flexDirection: 'row', paddingVertical: SPACING.md },
-  days: { flexDirection: 'row', flexWrap: 'wrap' },
+  days: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
   day: { width: `${DAY_WIDTH_PERCENT}%` },
 });

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStartOfToday } from '@/contexts/TodayContext';
 import { SPACING } from '@/theme';
-import { CalendarButton } from './CalendarButton';
+import { clamp } from '@/utils/clamp';
+import { CalendarCell } from './CalendarCell';
 
 const YEAR_COUNT = 20;
 const EARLIER_YEAR_COUNT = 14;
@@ -12,16 +13,20 @@ interface YearGridProps {
   onSelect: (year: number) => void;
 }
 
-/** The years around `selectedYear`, most of them earlier ones. */
+/** The years around the current one, shifted as far as needed to include `selectedYear`. */
 export function YearGrid({ selectedYear, onSelect }: YearGridProps): ReactNode {
   const currentYear = new Date(useStartOfToday()).getFullYear();
-  const firstYear = selectedYear - EARLIER_YEAR_COUNT;
+  const firstYear = clamp(
+    currentYear - EARLIER_YEAR_COUNT,
+    selectedYear - YEAR_COUNT + 1,
+    selectedYear,
+  );
   const years = Array.from({ length: YEAR_COUNT }, (_, index) => firstYear + index);
 
   return (
     <View role="radiogroup" aria-label="Year" style={styles.years}>
       {years.map(year => (
-        <CalendarButton
+        <CalendarCell
           key={year}
           value={year}
           aria-label={String(year)}
@@ -36,6 +41,11 @@ export function YearGrid({ selectedYear, onSelect }: YearGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  years: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, padding: SPACING.md },
+  years: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.lg,
+    paddingVertical: SPACING.lg,
+  },
   year: { width: '25%' },
 });

@@ -28,9 +28,12 @@ export function StatusHeading({
           <Icon icon={icon} color={tone} size={30} />
         </View>
       </View>
-      <AppText role="heading" aria-live="polite" variant="subtitle" align="center">
-        {title}
-      </AppText>
+      {/* On Android, a Text ignores `aria-live`. */}
+      <View aria-live="polite">
+        <AppText role="heading" variant="subtitle" align="center">
+          {title}
+        </AppText>
+      </View>
       <AppText color="textSecondary" align="center" style={styles.message}>
         {children}
       </AppText>

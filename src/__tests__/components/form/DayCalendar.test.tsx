@@ -45,6 +45,22 @@ it('goes back from January into the previous year', async () => {
   expect(screen.getByText('December 2026')).toBeOnTheScreen();
 });
 
+it('still offers the current year after an early one was chosen', async () => {
+  await openCalendar(null);
+  await pressButton(/change year$/);
+  await pressRadio('2013');
+
+  await pressButton(/change year$/);
+
+  expect(screen.getByRole('radio', { name: '2027' })).toBeOnTheScreen();
+});
+
+it('names today for a screen reader', async () => {
+  await openCalendar(null);
+
+  expect(screen.getByRole('radio', { name: 'Monday 15 March 2027, today' })).toBeOnTheScreen();
+});
+
 it('offers 29 February after a change to a leap year', async () => {
   await openCalendar('2027-02-10');
 

@@ -3,7 +3,7 @@ import { AppText } from '@/components/common/AppText';
 import { Touchable, type TouchableProps } from '@/components/common/Touchable';
 import { createThemedStyles, RADIUS } from '@/theme';
 
-interface CalendarButtonProps extends Omit<TouchableProps, 'children'> {
+interface CalendarCellProps extends Omit<TouchableProps, 'children'> {
   value: number;
   isSelected: boolean;
   /** Outlines today, or the current year. */
@@ -11,13 +11,13 @@ interface CalendarButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 /** One day or one year of the calendar. */
-export function CalendarButton({
+export function CalendarCell({
   value,
   isSelected,
   isCurrent,
   style,
   ...touchableProps
-}: CalendarButtonProps): ReactNode {
+}: CalendarCellProps): ReactNode {
   const styles = useStyles();
 
   return (
