@@ -6,6 +6,7 @@ import type { Tables } from './tables';
 
 export interface RowSelection {
   tableName: keyof Tables;
+  /** Constants only: they become SQL text. */
   columnNames: readonly string[];
   ids: readonly string[];
 }

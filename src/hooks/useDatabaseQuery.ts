@@ -80,7 +80,8 @@ export function usePagedDatabaseQuery<Item>(
   const { data, isError, isPlaceholderData, refetch, fetchNextPage } = useInfiniteQuery({
     ...options,
     select: flattenPages,
-    enabled: query => getIsActive() || query.state.data === undefined,
+    // A covered list reads until it has a row, so that it never opens on an outdated empty state.
+    enabled: query => getIsActive() || !query.state.data?.pages[0]?.length,
     placeholderData: keepPreviousData,
   });
 

@@ -40,7 +40,7 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      {/* The first list to mount runs cold code, so the most used one mounts during the start. */}
+      {/* The first list to mount also initialises the list libraries, so it mounts at startup. */}
       <Tab.Screen name="PrintList" component={PrintListScreen} options={{ lazy: false }} />
       <Tab.Screen name="SpoolList" component={SpoolListScreen} />
       <Tab.Screen name="TodoList" component={TodoListScreen} />

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
 import { getPrintDetail, type PrintDetail } from '@/database/printJobs/getPrintDetail';
 import {
   getPrintEditorData,
@@ -63,8 +64,10 @@ export function usePrintLinks(
   ids: PrintLinkIds,
   initialData?: PrintLinks,
 ): UseQueryResult<PrintLinks> {
+  // Without it, the stale result of an earlier editor would be shown instead of `initialData`.
+  const callerId = useId();
   return useDatabaseQuery(
-    { key: ['printLinks', ids], read: database => getPrintLinks(database, ids) },
+    { key: ['printLinks', callerId, ids], read: database => getPrintLinks(database, ids) },
     { keepsPreviousData: true, initialData },
   );
 }

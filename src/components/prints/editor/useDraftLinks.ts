@@ -16,6 +16,7 @@ export function useDraftLinks({ control }: PrintForm, initialLinks: PrintLinks):
       spoolIds: listSpoolIds(usages),
     }),
   });
+  // `useWatch` returns the same object until an id changes.
   const [initialIds] = useState(ids);
   return usePrintLinks(ids, ids === initialIds ? initialLinks : undefined).data ?? initialLinks;
 }
